@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{domain,server,dev,web}/test/**/*.test.ts'],
+    setupFiles: ['test/fast-check-setup.ts'],
+    // A zone far from Europe/Rome exposes code that depends on the process time zone.
+    env: { TZ: 'America/Los_Angeles' },
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
