@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{domain,server,dev,web}/test/**/*.test.ts'],
+    globalSetup: ['server/test/support/global-setup.ts'],
     setupFiles: ['test/fast-check-setup.ts'],
     // A zone far from Europe/Rome exposes code that depends on the process time zone.
     env: { TZ: 'America/Los_Angeles' },

@@ -1,0 +1,133 @@
+create extension if not exists postgis;
+create extension if not exists unaccent;
+
+create table source (
+  id integer generated always as identity primary key,
+  name text not null unique,
+  last_imported_at timestamptz(3)
+);
+
+-- A lot. Null means unknown.
+create table property (
+  id uuid primary key default gen_random_uuid(),
+  title text not null,
+  description text,
+  category text check (category in ('residential', 'commercial', 'land', 'industrial')),
+  subtype text,
+  town_code text not null,
+  city text not null,
+  province text not null,
+  region text not null,
+  region_code text not null,
+  town_lat double precision not null,
+  town_lng double precision not null,
+  exact_lat double precision,
+  exact_lng double precision,
+  -- Used only to link the rounds of a lot. Never public.
+  address text,
+  area_m2 numeric(14, 2) check (area_m2 > 0),
+  rooms numeric(5, 1) check (rooms > 0),
+  occupancy text check (occupancy in ('vacant', 'being_vacated', 'occupied', 'occupied_without_title')),
+  right_sold text check (right_sold in ('whole', 'share', 'bare_ownership', 'usufruct', 'surface_right')),
+  appraised_value_eur numeric(14, 2) check (appraised_value_eur > 0),
+  court text,
+  -- The reference as displayed, such as "RGE 412/2023".
+  case_code text,
+  case_number text,
+  case_year integer,
+  lot_number text,
+  photos text[] not null default '{}',
+  created_at timestamptz(3) not null,
+  updated_at timestamptz(3) not null,
+  -- A deleted lot keeps its row, so that a later import does not create it again.
+  deleted_at timestamptz(3),
+  check ((exact_lat is null) = (exact_lng is null))
+);
+
+-- One attempt to sell a lot.
+create table auction (
+  id uuid primary key default gen_random_uuid(),
+  property_id uuid not null references property on delete cascade,
+  source_id integer not null references source,
+  -- The source's id. It may name one round or the whole lot, so round_index counts the rounds seen under it.
+  source_key text not null,
+  round_index integer not null default 0,
+  round_number integer check (round_number > 0),
+  status text not null check (status in ('scheduled', 'deserted', 'sold', 'withdrawn', 'suspended')),
+  status_changed_at timestamptz(3) not null,
+  auction_at timestamptz(3) not null,
+  auction_has_time boolean not null,
+  offer_deadline_at timestamptz(3),
+  offer_deadline_has_time boolean not null default false,
+  starting_price_eur numeric(14, 2) not null check (starting_price_eur > 0),
+  minimum_offer_eur numeric(14, 2) check (minimum_offer_eur > 0),
+  minimum_raise_eur numeric(14, 2) check (minimum_raise_eur > 0),
+  sale_price_eur numeric(14, 2) check (sale_price_eur > 0),
+  sale_type text check (sale_type in ('sealed_offers', 'open_bidding', 'competitive')),
+  sale_mode text check (sale_mode in ('live_online', 'mixed', 'timed_online', 'in_person')),
+  documents jsonb not null default '[]',
+  official_url text,
+  unique (source_id, source_key, round_index)
+);
+create index on auction (property_id);
+
+-- Lots that changed since the alert job last ran. A row becomes visible when the change commits, so the job can
+-- claim rows by deleting them and never misses an import that is still open.
+create table catalogue_change (
+  property_id uuid not null,
+  should_alert boolean not null,
+  changed_at timestamptz(3) not null
+);
+
+-- Splits at punctuation that the text parser would read as part of a path, host name or address.
+create function normalize_search_text(content text) returns text
+  language sql immutable parallel safe
+  return translate(unaccent('unaccent', content), './-_:@<>&', '         ');
+
+-- One row for each public lot, derived from the lot and its latest auction. Every search reads only this table.
+create table search_entry (
+  auction_at timestamptz(3) not null,
+  -- When the sale stops being upcoming: auction_at, or the end of its day if it has no time.
+  ends_at timestamptz(3) not null,
+  created_at timestamptz(3) not null,
+  lng double precision not null,
+  lat double precision not null,
+  starting_price_eur double precision not null,
+  lowest_offer_eur double precision not null,
+  property_id uuid not null,
+  auction_id uuid not null,
+  -- True for every upcoming sale, and for a day after it.
+  is_live boolean not null,
+  is_redacted boolean not null,
+  has_exact_position boolean not null,
+  is_whole_ownership boolean not null,
+  area_m2 double precision,
+  -- When the passing of time next changes this row.
+  stale_at timestamptz(3),
+  region_code text collate "C" not null,
+  province text collate "C" not null,
+  town_code text collate "C" not null,
+  category text,
+  subtype text,
+  occupancy text,
+  court text collate "C",
+  location geography(point) not null,
+  mercator geometry(point, 3857) not null,
+  words tsvector not null
+) partition by list (is_live);
+
+-- Default searches touch only the small live partition.
+create table search_entry_live partition of search_entry for values in (true);
+create table search_entry_archive partition of search_entry for values in (false);
+
+create unique index on search_entry (property_id, is_live);
+create index on search_entry (auction_at, property_id) include (ends_at, is_live);
+create index on search_entry (starting_price_eur, property_id);
+create index on search_entry (created_at, property_id);
+create index on search_entry (region_code);
+create index on search_entry (province);
+create index on search_entry (town_code);
+create index on search_entry (court);
+create index on search_entry (lat, lng);
+create index on search_entry using gin (words);
+create index on search_entry (stale_at) where stale_at is not null;

@@ -1,0 +1,53 @@
+import { SUBTYPE_LABELS } from '@aste/domain/labels';
+import { sql } from 'kysely';
+import type { Database } from '../db/database.ts';
+
+/** Rewrites the search_entry rows of the given lots as of `now`. The caller holds the catalogue lock. */
+export async function rebuildSearchEntries(trx: Database, propertyIds: readonly string[], now: Date): Promise<void> {
+  await sql`delete from search_entry where property_id in (select unnest(${propertyIds}::uuid[]))`.execute(trx);
+  await sql`
+    insert into search_entry (
+      property_id, auction_id, auction_at, ends_at, created_at, starting_price_eur, lowest_offer_eur,
+      is_live, is_redacted, stale_at, has_exact_position, lng, lat, location, mercator,
+      region_code, province, town_code, category, subtype, occupancy, court, area_m2, is_whole_ownership, words
+    )
+    select
+      property.id, auction.id, auction_at, ends_at, property.created_at,
+      starting_price_eur, coalesce(minimum_offer_eur, starting_price_eur),
+      is_live, is_redacted, case when is_live then archive_at when not is_redacted then redact_at end,
+      has_exact_position, lng, lat, ST_Point(lng, lat, 4326)::geography, ST_Transform(ST_Point(lng, lat, 4326), 3857),
+      region_code, province, town_code, category, subtype, occupancy, court, area_m2,
+      right_sold is not distinct from 'whole',
+      strip(to_tsvector('italian', normalize_search_text(concat_ws(' ',
+        title, city, case_code, subtype_labels ->> 'it', subtype_labels ->> 'en',
+        case when not is_redacted then description end
+      )))) || array_to_tsvector(array_remove(array[case_number || '/' || case_year], null))
+    from property
+    cross join lateral (
+      select * from auction where property_id = property.id order by auction_at desc, round_index desc limit 1
+    ) auction
+    cross join lateral (
+      select
+        ${JSON.stringify(SUBTYPE_LABELS)}::jsonb -> subtype as subtype_labels,
+        case when auction_has_time then auction_at
+          else (auction_at at time zone 'Europe/Rome' + interval '1 day') at time zone 'Europe/Rome'
+        end as ends_at
+    ) sale
+    cross join lateral (
+      select
+        -- The extra day keeps a cursor from before the sale valid.
+        ends_at + interval '1 day' as archive_at,
+        case when status in ('scheduled', 'suspended') then ends_at else least(ends_at, status_changed_at) end
+          + interval '3 months' as redact_at
+    ) deadlines
+    cross join lateral (
+      select status = 'scheduled' and archive_at > ${now} as is_live, redact_at <= ${now} as is_redacted
+    ) state
+    cross join lateral (select exact_lng is not null and not is_redacted as has_exact_position) accuracy
+    cross join lateral (
+      select
+        case when has_exact_position then exact_lng else town_lng end as lng,
+        case when has_exact_position then exact_lat else town_lat end as lat
+    ) public_position
+    where property.id in (select unnest(${propertyIds}::uuid[])) and property.deleted_at is null`.execute(trx);
+}

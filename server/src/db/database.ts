@@ -1,0 +1,41 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { CatalogueTables } from '../catalogue/tables.ts';
+
+export type Tables = CatalogueTables;
+export type Database = Kysely<Tables>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+function createTypeParsers(): pg.TypeOverrides {
+  const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+  const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
+  const parsers = new pg.TypeOverrides();
+  // Counts and numeric(14, 2) amounts have at most 15 digits, so they survive conversion to a double.
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(NUMERIC, Number);
+  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  return parsers;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: createTypeParsers(),
+    // PostGIS functions declare high costs, which trigger JIT compilation that takes longer than the query.
+    options: '-c jit=off',
+  });
+  // An 'error' event with no listener ends the process. The pool listens only while a connection is idle.
+  pool.on('connect', (client) =>
+    client.on('error', (error) => logger.warn(`Database connection lost: ${error.message}`)),
+  );
+  pool.on('error', () => logger.debug('Removed a broken idle connection from the pool'));
+  return pool;
+}
+
+/** Destroying the returned database ends `pool`. */
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}

@@ -1,0 +1,21 @@
+import { problemSchema } from '@aste/domain/api/problem';
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import type { FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+
+const PROBLEM_RESPONSE = { description: 'Error', content: { 'application/problem+json': { schema: problemSchema } } };
+
+/** Documents every tagged route that is registered after this call. */
+export async function registerOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: { openapi: '3.1.0', info: { title: 'Aste API', version: '1' } },
+    hideUntagged: true,
+    transform(route) {
+      const response = { ...(route.schema?.response as object | undefined), default: PROBLEM_RESPONSE };
+      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+    },
+  });
+  await app.register(swaggerUi, { routePrefix: '/api/docs' });
+  app.get('/api/openapi.json', () => app.swagger());
+}

@@ -1,0 +1,51 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { createApp } from './app.ts';
+import { createDatabase, createPool } from './db/database.ts';
+import { migrateDatabase } from './db/migrate.ts';
+import { registerWebApp } from './http/web-app.ts';
+import { openJobQueue, startJobs } from './jobs.ts';
+import { createLogger } from './logger.ts';
+import { runEntryPoint } from './run-entry-point.ts';
+import type { Services } from './services.ts';
+import { parseSettings, settingsSchema } from './settings.ts';
+
+const WEB_BUILD_DIRECTORY = path.join(import.meta.dirname, '../../web/dist');
+
+await runEntryPoint(async () => {
+  const settings = parseSettings(settingsSchema, process.env);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const pool = createPool(settings.DATABASE_URL, logger);
+  const db = createDatabase(pool);
+  await migrateDatabase(db);
+  const queue = await openJobQueue(settings.DATABASE_URL, logger);
+
+  const services: Services = {
+    db,
+    pool,
+    logger,
+    now: () => new Date(),
+    site: {
+      public_url: settings.PUBLIC_URL,
+      is_demo: false,
+      map_style_urls: { light: settings.MAP_STYLE_URL, dark: settings.MAP_STYLE_DARK_URL },
+    },
+  };
+  const app = await createApp({
+    ...services,
+    publicRateLimit: settings.PUBLIC_RATE_LIMIT,
+    trustedProxies: settings.TRUSTED_PROXIES,
+  });
+  if (existsSync(WEB_BUILD_DIRECTORY)) await registerWebApp(app, WEB_BUILD_DIRECTORY);
+  else logger.warn('Serving the API only: run "npm run build" to build the web app');
+
+  await startJobs(queue, services);
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+
+  async function shutDown(): Promise<void> {
+    await app.close();
+    await queue.stop();
+    await db.destroy();
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void runEntryPoint(shutDown));
+});

@@ -1,0 +1,35 @@
+import { SORTS, type Sort } from '@aste/domain/search';
+import { z } from 'zod';
+import { InvalidRequestError } from '../http/problem.ts';
+
+// Above every price and every epoch time in milliseconds, and inside the range of timestamptz.
+const boundedNumberSchema = z.number().min(0).max(1e13);
+
+const cursorSchema = z.object({
+  sort: z.enum(SORTS),
+  /** When the first page was read, in epoch milliseconds. */
+  startedAt: boundedNumberSchema,
+  segment: z.enum(['upcoming', 'past']),
+  /** Sort key and id of the last item returned. */
+  key: boundedNumberSchema,
+  id: z.guid(),
+});
+export type Cursor = z.infer<typeof cursorSchema>;
+
+export function encodeCursor(cursor: Cursor): string {
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+}
+
+export function decodeCursor(encodedCursor: string, sort: Sort): Cursor {
+  try {
+    const cursor = cursorSchema.parse(JSON.parse(Buffer.from(encodedCursor, 'base64url').toString()));
+    if (cursor.sort === sort) return cursor;
+  } catch {
+    // A malformed cursor gets the same error as one from another sort.
+  }
+  throw new InvalidRequestError({
+    field: 'cursor',
+    code: 'cursor_invalid',
+    message: `Expected the next_cursor of a search with sort "${sort}"`,
+  });
+}

@@ -1,0 +1,106 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Criteria } from './criteria.ts';
+
+type Sql = RawBuilder<unknown>;
+type CriterionName = keyof Criteria;
+
+/** Returns the SQL operand of a criterion, or undefined if the search is known not to use it. */
+type GetOperand = (name: CriterionName) => Sql | undefined;
+
+const castToList = (value: Sql): Sql => sql`${value}::text[]`;
+const castToNumber = (value: Sql): Sql => sql`${value}::double precision`;
+
+/** Converts the value of each criterion to the operand that its condition uses. */
+const OPERAND_CONVERTERS: Record<CriterionName, (value: Sql) => Sql> = {
+  place_codes: castToList,
+  near_point: (value) => sql`${value}::geography`,
+  near_radius_m: castToNumber,
+  categories: castToList,
+  subtypes: castToList,
+  courts: castToList,
+  occupancies: castToList,
+  is_whole_ownership: (value) => sql`${value}::boolean`,
+  starting_price_min: castToNumber,
+  starting_price_max: castToNumber,
+  lowest_offer_min: castToNumber,
+  lowest_offer_max: castToNumber,
+  area_min: castToNumber,
+  area_max: castToNumber,
+  date_from: (day) => sql`(${day}::date::timestamp at time zone 'Europe/Rome')`,
+  date_to: (day) => sql`((${day}::date + 1)::timestamp at time zone 'Europe/Rome')`,
+  words: (text) => sql`plainto_tsquery('italian', normalize_search_text(${text}))`,
+  case_reference: (value) => sql`${value}::tsquery`,
+  polygon: (value) => sql`${value}::geometry`,
+  west: castToNumber,
+  south: castToNumber,
+  east: castToNumber,
+  north: castToNumber,
+};
+
+/** Defines what it means for the search_entry row `entry` to match a search. Every kind of search goes through here. */
+function buildCondition(getOperand: GetOperand): Sql {
+  // An operand that is null at run time does not filter. PostgreSQL folds that test away for a bound parameter.
+  function filterBy(name: CriterionName, buildTest: (operand: Sql) => Sql): Sql[] {
+    const operand = getOperand(name);
+    return operand ? [sql`(${operand} is null or ${buildTest(operand)})`] : [];
+  }
+
+  return sql.join(
+    [
+      buildLocationCondition(getOperand),
+      ...filterBy('categories', (values) => sql`entry.category = any(${values})`),
+      ...filterBy('subtypes', (values) => sql`entry.subtype = any(${values})`),
+      ...filterBy('courts', (values) => sql`entry.court = any(${values})`),
+      ...filterBy('occupancies', (values) => sql`entry.occupancy = any(${values})`),
+      ...filterBy('is_whole_ownership', () => sql`entry.is_whole_ownership`),
+      ...filterBy('starting_price_min', (min) => sql`entry.starting_price_eur >= ${min}`),
+      ...filterBy('starting_price_max', (max) => sql`entry.starting_price_eur <= ${max}`),
+      ...filterBy('lowest_offer_min', (min) => sql`entry.lowest_offer_eur >= ${min}`),
+      ...filterBy('lowest_offer_max', (max) => sql`entry.lowest_offer_eur <= ${max}`),
+      ...filterBy('area_min', (min) => sql`entry.area_m2 >= ${min}`),
+      ...filterBy('area_max', (max) => sql`entry.area_m2 <= ${max}`),
+      ...filterBy('date_from', (dayStart) => sql`entry.auction_at >= ${dayStart}`),
+      ...filterBy('date_to', (dayEnd) => sql`entry.auction_at < ${dayEnd}`),
+      // Text made only of stop words gives an empty query, which would match nothing.
+      ...filterBy('words', (query) => sql`numnode(${query}) = 0 or entry.words @@ ${query}`),
+      ...filterBy('case_reference', (query) => sql`entry.words @@ ${query}`),
+      ...filterBy('west', (west) => sql`entry.lng >= ${west}`),
+      ...filterBy('south', (south) => sql`entry.lat >= ${south}`),
+      ...filterBy('east', (east) => sql`entry.lng <= ${east}`),
+      ...filterBy('north', (north) => sql`entry.lat <= ${north}`),
+      ...filterBy('polygon', (polygon) => sql`ST_Intersects(${polygon}, entry.mercator)`),
+    ],
+    sql` and `,
+  );
+}
+
+/** The places and the radius of a search are alternatives. */
+function buildLocationCondition(getOperand: GetOperand): Sql {
+  const codes = getOperand('place_codes');
+  const point = getOperand('near_point');
+  const radius = getOperand('near_radius_m');
+
+  const alternatives = [sql`(${codes ?? sql`null`} is null and ${point ?? sql`null`} is null)`];
+  if (codes) {
+    // Codes of different levels never collide: towns have six digits, provinces two letters, regions two digits.
+    alternatives.push(
+      sql`entry.town_code = any(${codes})`,
+      sql`entry.province = any(${codes})`,
+      sql`entry.region_code = any(${codes})`,
+    );
+  }
+  if (point && radius) alternatives.push(sql`ST_DWithin(entry.location, ${point}, ${radius})`);
+  return sql`(${sql.join(alternatives, sql` or `)})`;
+}
+
+/** Builds the condition on `entry` for one search, with its values as bound parameters. */
+export function buildMatchCondition(criteria: Criteria): Sql {
+  return buildCondition((name) =>
+    criteria[name] === undefined ? undefined : OPERAND_CONVERTERS[name](sql.val(criteria[name])),
+  );
+}
+
+/** Builds the condition that `entry` is scheduled and not yet past at `instant`. */
+export function buildUpcomingCondition(instant: Date): Sql {
+  return sql`(entry.is_live and entry.ends_at > ${instant})`;
+}

@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './support/find-chromium.ts';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: '../server/test/support/global-setup.ts',
+  forbidOnly: true,
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    // A zone far from Europe/Rome exposes any time that the app shows in the zone of the device.
+    timezoneId: 'America/Los_Angeles',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+  },
+});
