@@ -10,7 +10,7 @@ const REGION_NAMES = [
   ['Piemonte', 'Piedmont'],
   ["Valle d'Aosta", "Vallée d'Aoste", "Val d'Aosta", 'Aosta Valley'],
   ['Lombardia', 'Lombardy'],
-  ['Trentino-Alto Adige', 'Trentino-Südtirol', 'Trentino-South Tyrol'],
+  ['Trentino-Alto Adige', 'Trentino-Alto Adige/Südtirol', 'Trentino-Südtirol', 'Trentino-South Tyrol'],
   ['Veneto'],
   ['Friuli-Venezia Giulia', 'Friuli'],
   ['Liguria'],
@@ -32,6 +32,7 @@ const REGION_NAMES = [
 /** The official name, then other names. Any other province has the names of its capital town. */
 const PROVINCE_NAMES: Record<string, string[]> = {
   AO: ["Valle d'Aosta", 'Aosta', "Vallée d'Aoste"],
+  AQ: ["L'Aquila", 'Aquila'],
   BZ: ['Bolzano', 'Bozen', 'Alto Adige', 'Südtirol', 'South Tyrol'],
   CI: ['Sulcis Iglesiente', 'Carbonia-Iglesias'],
   FC: ['Forlì-Cesena', 'Forlì', 'Forlì e Cesena'],
@@ -41,6 +42,7 @@ const PROVINCE_NAMES: Record<string, string[]> = {
   PU: ['Pesaro e Urbino', 'Pesaro-Urbino', 'Pesaro'],
   RC: ['Reggio Calabria', 'Reggio di Calabria'],
   RE: ["Reggio nell'Emilia", 'Reggio Emilia'],
+  SP: ['La Spezia', 'Spezia'],
   TN: ['Trento', 'Trentino'],
   VB: ['Verbano-Cusio-Ossola', 'Verbania'],
 };

@@ -68,7 +68,29 @@ export const SUCCESSOR_CODES: Record<string, string> = {
   '041060': '099031',
 };
 
-/** Town centres as [lat, lng], where GeoNames has no row for the town or its best row is far from the seat. */
+/** Town centres as [lat, lng], where GeoNames' point is kilometres from the built-up area. */
 export const TOWN_POINTS: Record<string, [number, number]> = {
-  '081025': [37.91, 12.54],
+  '028082': [45.346, 12.007], // Sant'Angelo di Piove di Sacco
+  '058088': [41.793, 12.76], // Rocca Priora
+  '064015': [40.9, 15.435], // Calitri
+  '073029': [40.564, 17.207], // Statte
+  '092051': [39.241, 9.184], // Quartu Sant'Elena
+  '093005': [45.881, 12.715], // Azzano Decimo
+};
+
+/** Localities, as "code name" in GeoNames, that belong to another town. Null drops a row that is not a real hamlet. */
+export const LOCALITY_TOWN_CODES: Record<string, string | null> = {
+  '018166 Solaro': null,
+  '080014 Weather Station': null,
+  '081021 Guarrato': '081025',
+  '081021 Locogrande': '081025',
+  '081021 Marausa': '081025',
+  '081021 Rilievo': '081025',
+  '081021 Salinagrande': '081025',
+};
+
+/** Well-known hamlets that GeoNames has only under a longer name or without a town. */
+export const EXTRA_HAMLETS: Record<string, string[]> = {
+  '058091': ['Ostia', 'Ostia Lido', 'Acilia'],
+  '087002': ['Aci Trezza'],
 };

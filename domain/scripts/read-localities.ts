@@ -3,7 +3,6 @@ import { readFileSync } from 'node:fs';
 /** A populated place from GeoNames: a town's seat, a hamlet, a former town or a city district. */
 export interface Locality {
   name: string;
-  alternateNames: string[];
   lat: number;
   lng: number;
   featureCode: string;
@@ -20,7 +19,6 @@ export function readLocalities(): Locality[] {
     .filter((columns) => columns[8] === 'IT')
     .map((columns) => ({
       name: columns[1] ?? '',
-      alternateNames: columns[3]?.split(',') ?? [],
       lat: Number(columns[4]),
       lng: Number(columns[5]),
       featureCode: columns[7] ?? '',

@@ -1,10 +1,8 @@
+import { getBounds, getCircleBounds, type Bounds, type Point } from '../geometry.ts';
 import type { Place, PlaceLevel, Town } from './place.ts';
 import { listPlaceRecords } from './place-records.ts';
 
-type PlaceBounds = [west: number, south: number, east: number, north: number];
-
 const CODE_LENGTHS: Record<PlaceLevel, number> = { region: 2, province: 2, city: 6 };
-const KM_PER_DEGREE = 111.2;
 
 let places: Place[] | undefined;
 let towns: Town[] | undefined;
@@ -37,23 +35,19 @@ export function findTownByCode(code: string): Town | undefined {
 }
 
 /** The list has no boundaries, so the radius is estimated from the population: 3 km for a village, 15 km for Rome. */
-function getTownBounds({ lat, lng, population }: Town): PlaceBounds {
-  const radiusKm = 2.75 + Math.sqrt(population) / 140;
-  const latRadius = radiusKm / KM_PER_DEGREE;
-  const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
-  return [lng - lngRadius, lat - latRadius, lng + lngRadius, lat + latRadius];
+function getTownBounds({ lat, lng, population }: Town): Bounds {
+  return getCircleBounds([lng, lat], 2750 + 7 * Math.sqrt(population));
 }
 
 /** Returns an approximate box for fitting a map to `place`. It is not exact enough for filtering. */
-export function getPlaceBounds(place: Place): PlaceBounds {
+export function getPlaceBounds(place: Place): Bounds {
   if (place.level === 'city') return getTownBounds(place);
-  return listTowns()
+  const corners = listTowns()
     .filter((town) => (place.level === 'region' ? town.region_code : town.province) === place.code)
     .map(getTownBounds)
-    .reduce((union, bounds) => [
-      Math.min(union[0], bounds[0]),
-      Math.min(union[1], bounds[1]),
-      Math.max(union[2], bounds[2]),
-      Math.max(union[3], bounds[3]),
+    .flatMap(([west, south, east, north]): Point[] => [
+      [west, south],
+      [east, north],
     ]);
+  return getBounds(corners);
 }

@@ -36,6 +36,8 @@ const OBSOLETE_PROVINCE_CODES = new Map([
 
 const PROVINCE_PREFIX =
   /^(prov|provincia|provincia autonoma|citta metropolitana|libero consorzio comunale) (?!autonoma )((di|del|della|dell) )?/;
+/** The province after a town's name: "Avegno (GE)", "Avegno (Genova)", "Avegno, GE" or "Avegno - GE". */
+const PROVINCE_SUFFIX = /\(([^()]*)\)$|(?:, ?| - )([a-z]{2})$/i;
 const FINAL_ACCENT = /([àèéìòù]|[aeiou]['’`])$/i;
 
 let namesByCompactKey: Map<string, PlaceName[]> | undefined;
@@ -80,7 +82,7 @@ export function findPlacesByName(level: PlaceLevel, name: string): Place[] {
 }
 
 function findProvinceCode(text: string): string | undefined {
-  const key = normalizeText(text.split('/')[0] ?? '').replace(PROVINCE_PREFIX, '');
+  const key = normalizeText(text.split(/[/(]/).find(Boolean) ?? '').replace(PROVINCE_PREFIX, '');
   return OBSOLETE_PROVINCE_CODES.get(key) ?? findPlacesByName('province', key)[0]?.code;
 }
 
@@ -94,11 +96,12 @@ function isInProvince({ code, province }: Place, provinceCode: string | undefine
  * ambiguous. `name` may carry its own province, as in "Avegno (GE)".
  */
 export function findTowns(query: { name: string; province?: string | null }): Town[] {
-  const [nameText = '', provinceText] = query.name.split(/[()]/);
-  const name = nameText.trim().replace(/^comune di\s+/i, '');
+  const fullName = query.name.trim();
+  const suffix = PROVINCE_SUFFIX.exec(fullName);
+  const name = fullName.slice(0, suffix?.index).replace(/^comune di\s+/i, '');
 
   let names = findBilingualNames('city', name);
-  for (const text of [provinceText, query.province]) {
+  for (const text of [suffix?.[1] ?? suffix?.[2], query.province]) {
     if (!text || normalizeText(text) === '') continue;
     const provinceCode = findProvinceCode(text);
     names = names.filter(({ place }) => isInProvince(place, provinceCode));

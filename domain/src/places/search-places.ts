@@ -11,29 +11,43 @@ export interface PlaceSuggestion {
 
 interface Match extends PlaceSuggestion {
   rank: number;
+  weight: number;
 }
 
-const RANKS = { provinceCode: 0, exact: 1, exactHamlet: 2, prefix: 3, word: 4, hamlet: 5, substring: 6 };
+const RANKS = { provinceCode: 0, exact: 1, prefix: 2, words: 3, partialHamlet: 4, substring: 5 };
 
 /** Scales populations so that a capital precedes its province, and a region competes with the large towns. */
 const LEVEL_WEIGHTS: Record<PlaceLevel, number> = { city: 1, province: 0.05, region: 0.1 };
+const HAMLET_WEIGHT = 0.2;
 
-function rankName(name: PlaceName, key: string, compactKey: string): number | null {
-  if (!name.compactKey.includes(compactKey)) return null;
-  const isHamlet = name.kind === 'hamlet';
-  if (name.compactKey === compactKey) return isHamlet ? RANKS.exactHamlet : RANKS.exact;
-  if (name.compactKey.startsWith(compactKey)) return isHamlet ? RANKS.hamlet : RANKS.prefix;
-  if (name.key.includes(` ${key}`)) return isHamlet ? RANKS.hamlet : RANKS.word;
-  return isHamlet ? null : RANKS.substring;
+/** Returns a function that ranks a name against `key`, or gives null when they do not match. */
+function createRanker(key: string): (name: PlaceName) => number | null {
+  const compactKey = removeSpaces(key);
+  // Each typed word starts a word of the name, in order. A key holds only letters, digits and spaces.
+  const wordsPattern = new RegExp(`\\b${key.replace(/ /g, '.* ')}`);
+  const lastWord = key.slice(key.lastIndexOf(' ') + 1);
+  return (name) => {
+    if (!name.compactKey.includes(lastWord)) return null;
+    const isHamlet = name.kind === 'hamlet';
+    // Many hamlets are called "San Giovanni": they compete with the towns whose names start that way.
+    if (name.compactKey === compactKey) return isHamlet ? RANKS.prefix : RANKS.exact;
+    if (name.compactKey.startsWith(compactKey)) return isHamlet ? RANKS.partialHamlet : RANKS.prefix;
+    if (wordsPattern.test(name.key)) return isHamlet ? RANKS.partialHamlet : RANKS.words;
+    return !isHamlet && name.key.includes(key) ? RANKS.substring : null;
+  };
+}
+
+function createMatch({ place, text, kind }: PlaceName, rank: number): Match {
+  const weight = place.population * (kind === 'hamlet' ? HAMLET_WEIGHT : LEVEL_WEIGHTS[place.level]);
+  return { place, alias: place.name.startsWith(text) ? null : text, rank, weight };
 }
 
 function matchNames(query: string): Match[] {
   const matches: Match[] = [];
-  for (const key of listQueryKeys(query)) {
-    const compactKey = removeSpaces(key);
+  for (const rankName of listQueryKeys(query).map(createRanker)) {
     for (const name of listPlaceNames()) {
-      const rank = rankName(name, key, compactKey);
-      if (rank !== null) matches.push({ place: name.place, alias: name.kind === 'official' ? null : name.text, rank });
+      const rank = rankName(name);
+      if (rank !== null) matches.push(createMatch(name, rank));
     }
   }
   return matches;
@@ -44,12 +58,8 @@ function matchProvinceCode(key: string): Match[] {
   const words = key.split(' ');
   const province = findPlaceByCode('province', words.pop() ?? '');
   if (!province) return [];
-  if (words.length === 0) return [{ place: province, alias: null, rank: RANKS.provinceCode }];
+  if (words.length === 0) return [{ place: province, alias: null, rank: RANKS.provinceCode, weight: 0 }];
   return matchNames(words.join(' ')).filter(({ place }) => place.province === province.code);
-}
-
-function getWeight({ place }: Match): number {
-  return place.population * LEVEL_WEIGHTS[place.level];
 }
 
 /** Suggests places while the user types: exact names, then prefixes, then inner matches, each by population. */
@@ -57,7 +67,7 @@ export function searchPlaces(query: string, limit = 10): PlaceSuggestion[] {
   const key = normalizeText(query);
   if (key === '') return [];
   const matches = [...matchProvinceCode(key), ...matchNames(key)];
-  matches.sort((left, right) => left.rank - right.rank || getWeight(right) - getWeight(left));
+  matches.sort((left, right) => left.rank - right.rank || right.weight - left.weight);
 
   const suggestions = new Map<Place, PlaceSuggestion>();
   for (const { place, alias } of matches) {
