@@ -1,0 +1,78 @@
+import { getMapPoints, searchProperties } from '@aste/domain/api/search';
+import { SORTS } from '@aste/domain/search';
+import * as fc from 'fast-check';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { startTestServer } from '../support/test-server.ts';
+import { bboxArbitrary, lotArbitrary, NOW, searchArbitrary, TOWNS } from './arbitraries.ts';
+import { createRecord, matchesSearch, sortRecords } from './reference-search.ts';
+
+const sortArbitrary = fc.constantFrom(...SORTS);
+const getIds = (items) => items.map((item) => item.id);
+
+let server;
+let records;
+
+beforeAll(async () => {
+  server = await startTestServer({ now: () => NOW });
+  const lots = await server.addLots(await fc.sample(fc.noBias(lotArbitrary), 900));
+  records = lots.map((lot) =>
+    createRecord(
+      lot,
+      TOWNS.find((town) => town.name === lot.city),
+      NOW,
+    ),
+  );
+});
+afterAll(() => server.stop());
+
+const findExpectedRecords = (search) => records.filter((record) => matchesSearch(record, search));
+
+test('following the cursors lists each matching lot once, in order', async () => {
+  await fc.assert(
+    fc.asyncProperty(searchArbitrary, sortArbitrary, async (search, sort) => {
+      const listedIds = [];
+      let cursor = null;
+      do {
+        const page = await server.call(searchProperties, { body: { ...search, sort, cursor } });
+        listedIds.push(...getIds(page.items));
+        cursor = page.next_cursor;
+      } while (cursor);
+
+      expect(listedIds).toEqual(getIds(sortRecords(findExpectedRecords(search), sort)));
+    }),
+    { numRuns: 50 },
+  );
+});
+
+test('a numbered page is that slice of the matching lots, with their total', async () => {
+  await fc.assert(
+    fc.asyncProperty(searchArbitrary, sortArbitrary, fc.nat(), async (search, sort, pageSeed) => {
+      const expectedIds = getIds(sortRecords(findExpectedRecords(search), sort));
+      const pageIndex = pageSeed % (Math.ceil(expectedIds.length / 20) + 1);
+
+      const { items, total } = await server.call(searchProperties, { body: { ...search, sort, page: pageIndex + 1 } });
+
+      expect({ ids: getIds(items), total }).toEqual({
+        ids: expectedIds.slice(pageIndex * 20, pageIndex * 20 + 20),
+        total: expectedIds.length,
+      });
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test('the map accounts for exactly the matching lots inside its bounds', async () => {
+  await fc.assert(
+    fc.asyncProperty(searchArbitrary, bboxArbitrary, async (search, bbox) => {
+      const expectedIds = getIds(findExpectedRecords({ ...search, bbox }));
+
+      const { points, total, truncated } = await server.call(getMapPoints, { body: { ...search, bbox } });
+
+      expect(total).toBe(expectedIds.length);
+      expect(points.reduce((sum, point) => sum + point.count, 0)).toBe(total);
+      expect(truncated).toBe(total > 500);
+      if (!truncated) expect(getIds(points).sort()).toEqual(expectedIds.sort());
+    }),
+    { numRuns: 300, examples: [[{ filters: {}, polygon: null }, [6, 35, 19, 48]]] },
+  );
+});
