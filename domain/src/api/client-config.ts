@@ -5,6 +5,7 @@ const siteSchema = z.object({
   public_url: z.string().describe('Origin of shared links, without a trailing slash.'),
   is_demo: z.boolean().describe('True when the catalogue holds generated lots.'),
   map_style_urls: z.object({ light: z.string(), dark: z.string() }).describe('MapLibre styles for the browser map.'),
+  operator: z.object({ name: z.string(), email: z.string() }).describe('Who runs the service and controls its data.'),
 });
 /** The public settings of one deployment. */
 export type Site = z.infer<typeof siteSchema>;

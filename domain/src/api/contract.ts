@@ -2,11 +2,16 @@ import type { z } from 'zod';
 
 export const API_PREFIX = '/api/v1';
 
+/** Who may call an endpoint: anyone, or the bearer of a user's access token. */
+export type Access = 'public' | 'user';
+
 /** One endpoint. The server spreads it into a route; clients derive the request and response types from it. */
 export interface Contract {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Path under API_PREFIX, with `:name` placeholders. */
   url: string;
+  /** An endpoint without it is public. */
+  config?: { access: Access };
   schema: {
     summary: string;
     tags: readonly string[];
