@@ -31,7 +31,7 @@ const SEATS_BY_KEY = new Map([
   ['spezia', 'La Spezia'],
 ]);
 
-const COURT_PREFIX = /^((tribunale|trib)\b\.? ?((ordinario|civile) )?((di|della)( |$)|dell')?)+/i;
+const COURT_PREFIX = /^((tribunale|trib)\b\.? ?((ordinario|civile) )?((di|della)( |$)|dell' ?)?)+/i;
 const OTHER_OFFICE = /^(corte|giudice|procura|ministero)\b/i;
 const LOWER_CASE_WORDS = new Set(['d', 'del', 'della', 'di', 'e', 'ex', 'in']);
 

@@ -26,13 +26,13 @@ test('every seat but Napoli Nord is the name of one town', () => {
   expect(COURT_SEATS.filter((name) => findTowns({ name }).length !== 1)).toEqual(['Napoli Nord']);
 });
 
-test('normalizing twice gives the same name as normalizing once', () => {
+test('normalizing twice gives the same name as normalizing once', async () => {
   const word = fc.oneof(
     fc.constantFrom('Tribunale', 'TRIB.', 'di', 'ordinario', "dell'"),
     fc.constantFrom(...COURT_SEATS),
     fc.string(),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(word, { maxLength: 5 }), (words) => {
       const name = normalizeCourtName(words.join(' '));
 

@@ -78,16 +78,16 @@ test.each(['', '  ', '(*', 'zzzz'])('"%s" suggests nothing', (query) => {
   expect(searchPlaces(query)).toEqual([]);
 });
 
-test('any town is suggested for its name and province code', () => {
-  fc.assert(
+test('any town is suggested for its name and province code', async () => {
+  await fc.assert(
     fc.property(fc.constantFrom(...listTowns()), (town) => {
       expect(searchPlaces(`${town.name} (${town.province})`, 3).map(({ place }) => place)).toContain(town);
     }),
   );
 });
 
-test('any text gives distinct places within the limit', () => {
-  fc.assert(
+test('any text gives distinct places within the limit', async () => {
+  await fc.assert(
     fc.property(fc.string(), fc.nat(20), (query, limit) => {
       const places = searchPlaces(query, limit).map(({ place }) => place);
 
