@@ -4,6 +4,7 @@ import pg from 'pg';
 
 // Where Debian, and then most other builds, put the Unix socket that psql uses by default.
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const CONNECTION_TIMEOUT_MS = 20_000;
 
 /** Returns DATABASE_URL, or else the URL of the database aste_dev on the server that psql would reach. */
 export function getDevelopmentDatabaseUrl(environment: NodeJS.ProcessEnv): string {
@@ -21,13 +22,17 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return databaseUrl.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
-/** Runs a statement such as CREATE DATABASE on the server of `databaseUrl`. */
-export async function runOnServer(databaseUrl: string, statement: string): Promise<void> {
-  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
+export async function runStatement(databaseUrl: string, statement: string): Promise<void> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
   await client.connect();
   try {
     await client.query(statement);
   } finally {
     await client.end();
   }
+}
+
+/** Runs a statement such as CREATE DATABASE on the server of `databaseUrl`. */
+export function runOnServer(databaseUrl: string, statement: string): Promise<void> {
+  return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
 }
