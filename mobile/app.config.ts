@@ -1,0 +1,48 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'it.aste.app';
+
+const config: ExpoConfig = {
+  name: 'Aste',
+  slug: 'aste',
+  scheme: 'aste',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: { package: APPLICATION_ID },
+  locales: { en: './locales/en.json' },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-image',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['it', 'en'] }],
+    [
+      'expo-calendar',
+      {
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: 'Aste aggiunge al tuo calendario le date delle aste che scegli.',
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Aste usa la tua posizione per mostrarti le aste vicine.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+      },
+    ],
+  ],
+};
+
+export default config;

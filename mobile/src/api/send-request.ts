@@ -1,0 +1,46 @@
+import { buildPath, type Contract } from '@aste/domain/api/contract';
+import { problemSchema, type Problem } from '@aste/domain/api/problem';
+import { createFetch } from 'ofetch';
+import type { Device } from '../device/device.ts';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface ApiRequest {
+  contract: Contract;
+  params?: unknown;
+  body?: unknown;
+}
+
+export interface ApiError {
+  /** Null when no response arrived: a network failure or a timeout. */
+  status: number | null;
+  problem: Problem | null;
+}
+
+/** Sends one request, with no retry. */
+export async function sendRequest(
+  { apiUrl, fetch }: Pick<Device, 'apiUrl' | 'fetch'>,
+  { contract, params, body }: ApiRequest,
+  signal: AbortSignal,
+): Promise<{ data: unknown } | { error: ApiError }> {
+  // ofetch ignores its `timeout` option when it gets a signal, and does not apply it to a stalled body.
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  signal.addEventListener('abort', () => controller.abort());
+  try {
+    const response = await createFetch({ fetch }).raw<unknown>(apiUrl + buildPath(contract, params), {
+      method: contract.method,
+      body: body as Record<string, unknown> | undefined,
+      signal: controller.signal,
+      retry: 0,
+      ignoreResponseError: true,
+    });
+    // A captive portal answers 200 with an HTML page.
+    if (response.ok && typeof response._data !== 'string') return { data: response._data ?? null };
+    return { error: { status: response.status, problem: problemSchema.safeParse(response._data).data ?? null } };
+  } catch {
+    return { error: { status: null, problem: null } };
+  } finally {
+    clearTimeout(timer);
+  }
+}

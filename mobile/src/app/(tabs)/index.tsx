@@ -1,0 +1,1 @@
+export { SearchBar as default } from '../../features/search/search-bar.tsx';

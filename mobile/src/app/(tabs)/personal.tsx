@@ -1,0 +1,1 @@
+export { PersonalScreen as default } from '../../features/personal/personal-screen.tsx';

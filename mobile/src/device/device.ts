@@ -1,0 +1,53 @@
+import type { Language } from '@aste/domain/language';
+import type { FontSource } from 'expo-font';
+import type { ComponentType } from 'react';
+import type { LocationAdapter } from '../features/map/location-adapter.ts';
+import type { MapAdapter } from '../features/map/map-adapter.ts';
+import type { FontFamily } from '../ui/theme.ts';
+
+export interface CalendarEvent {
+  /** Stable, so that importing the event again updates it. */
+  id: string;
+  title: string;
+  notes: string;
+  location?: string;
+  url: string;
+  isAllDay: boolean;
+  /** An ISO 8601 timestamp, or YYYY-MM-DD when `isAllDay`. */
+  start: string;
+  /** Exclusive, in the format of `start`. */
+  end: string;
+}
+export type CalendarResult = 'presented' | 'downloaded' | 'denied';
+
+export interface SharedLink {
+  title: string;
+  text: string;
+  url: string;
+}
+export type ShareResult = 'presented' | 'copied';
+
+export interface DateInputProps {
+  label: string;
+  prefix: string;
+  /** YYYY-MM-DD. */
+  value: string | null;
+  hasError: boolean;
+  onChange: (day: string | null) => void;
+}
+
+/** Everything that differs between a phone and a browser. Each entry point passes its own to `start`. */
+export interface Device {
+  /** Origin of the API, without a trailing slash. */
+  apiUrl: string;
+  fetch: typeof fetch;
+  fonts: Record<FontFamily, FontSource>;
+  preferences: { getItem: (key: string) => string | null; setItem: (key: string, value: string) => void };
+  map: MapAdapter;
+  location: LocationAdapter;
+  DateInput: ComponentType<DateInputProps>;
+  addCalendarEvents: (events: CalendarEvent[]) => Promise<CalendarResult>;
+  shareLink: (link: SharedLink) => Promise<ShareResult>;
+  /** Browser only: selects the voice of screen readers. */
+  setDocumentLanguage?: (language: Language) => void;
+}

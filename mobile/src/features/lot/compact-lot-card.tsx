@@ -1,0 +1,75 @@
+import { STATUS_LABELS } from '@aste/domain/labels';
+import { formatArea, formatEuro } from '@aste/domain/numbers';
+import type { PropertySummary } from '@aste/domain/property';
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useDateFormatter } from '../../clock/use-date-formatter.ts';
+import { useTexts } from '../../i18n/texts.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { joinFacts } from '../../ui/join-facts.ts';
+import { layoutStyles } from '../../ui/layout.ts';
+import { Text } from '../../ui/text.tsx';
+import { createStyles, FLOATING_SHADOW, RADIUS, SPACE } from '../../ui/theme.ts';
+import { formatHeadline } from './lot-format.ts';
+import { LotLink } from './lot-link.tsx';
+import { LotPhoto } from './lot-photo.tsx';
+import { lotTexts } from './texts.ts';
+import { useAreOffersClosed } from './use-countdown.ts';
+
+interface CompactLotCardProps {
+  lot: PropertySummary;
+  /** Replaces the border with a shadow, for use over the map. */
+  isFloating?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function CompactLotCard({ lot, isFloating, style }: CompactLotCardProps): ReactNode {
+  const { t, language } = useTexts(lotTexts);
+  const styles = useStyles();
+  const formatDate = useDateFormatter();
+  const areOffersClosed = useAreOffersClosed(lot);
+  const isScheduled = lot.status === 'scheduled';
+  const deadline = lot.offer_deadline_at && t('offersByDate', { date: formatDate(lot.offer_deadline_at, false) });
+
+  return (
+    <LotLink lot={lot} style={[styles.card, isFloating ? FLOATING_SHADOW : styles.bordered, style]}>
+      <LotPhoto lot={lot} size="thumbnail" style={styles.photo} />
+      <View style={layoutStyles.fill}>
+        <Text variant="caption" color="muted">
+          {t('startingPrice')}
+        </Text>
+        <View style={layoutStyles.wrappingRow}>
+          <Text variant="price" color={isScheduled ? 'ink' : 'muted'} isTabular>
+            {formatEuro(lot.starting_price_eur, language)}
+          </Text>
+          {!isScheduled && <Badge label={STATUS_LABELS[lot.status][language]} />}
+        </View>
+        <Text variant="label" numberOfLines={2}>
+          {formatHeadline(lot, language)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {joinFacts([
+            lot.area_m2 === null ? t('unknownArea') : formatArea(lot.area_m2, language),
+            isScheduled && (areOffersClosed ? t('offersClosed') : deadline),
+          ])}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t('auctionOn', { date: formatDate(lot.auction_at, lot.auction_has_time) })}
+        </Text>
+      </View>
+    </LotLink>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  bordered: { borderWidth: 1, borderColor: colors.hairline },
+  photo: { width: 96, height: 96, borderRadius: RADIUS.control },
+}));

@@ -1,0 +1,33 @@
+import { defineTexts } from '../../i18n/texts.ts';
+
+export const searchTexts = defineTexts('search', {
+  placePrompt: { it: 'Dove cerchi?', en: 'Where are you looking?' },
+  changePlace: { it: 'Cambia zona: {{place}}', en: 'Change location: {{place}}' },
+  filters: { it: 'Filtri', en: 'Filters' },
+  activeFilters_one: { it: 'Filtri, 1 attivo', en: 'Filters, 1 active' },
+  activeFilters_other: { it: 'Filtri, {{count}} attivi', en: 'Filters, {{count}} active' },
+  map: { it: 'Mappa', en: 'Map' },
+  demoData: { it: 'Dati dimostrativi', en: 'Demo data' },
+  refreshedAt: { it: 'Aggiornamento: {{date}}', en: 'Updated {{date}}' },
+
+  sortTitle: { it: 'Ordina per', en: 'Sort by' },
+  sortedBy: { it: 'Ordina per: {{sort}}', en: 'Sort by: {{sort}}' },
+  auction_date: { it: 'Data più vicina', en: 'Soonest auction' },
+  price_asc: { it: 'Prezzo più basso', en: 'Lowest price' },
+  price_desc: { it: 'Prezzo più alto', en: 'Highest price' },
+  newest: { it: 'Più recenti', en: 'Newest' },
+
+  noResults: { it: 'Nessuna asta trovata: allarga i filtri', en: 'No auctions match; widen filters' },
+  noResultsHint: { it: 'Prova con una zona più ampia o con meno limiti.', en: 'Try a larger area or fewer limits.' },
+  reset: { it: 'Azzera', en: 'Reset' },
+
+  drawnArea: { it: 'Area disegnata', en: 'Drawn area' },
+  province: { it: 'Provincia di {{name}}', en: '{{name}} province' },
+  near: { it: '{{name}} + {{radius}} km', en: '{{name}} + {{radius}} km' },
+  min: { it: 'Min {{value}}', en: 'Min {{value}}' },
+  max: { it: 'Max {{value}}', en: 'Max {{value}}' },
+  from: { it: 'Dal {{value}}', en: 'From {{value}}' },
+  until: { it: 'Fino al {{value}}', en: 'Until {{value}}' },
+  onMinimumOffer: { it: '{{range}} (offerta minima)', en: '{{range}} (minimum offer)' },
+  pastIncluded: { it: 'Anche aste passate', en: 'Past auctions too' },
+});

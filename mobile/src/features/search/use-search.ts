@@ -1,0 +1,12 @@
+import { bindActionCreators } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { searchSlice, type SearchState } from './search-slice.ts';
+
+/** Returns the search that the list and the map share, with its setters. The setters are stable. */
+export function useSearch(): SearchState & typeof searchSlice.actions {
+  const dispatch = useDispatch();
+  const state = useSelector((rootState: { search: SearchState }) => rootState.search);
+  const actions = useMemo(() => bindActionCreators(searchSlice.actions, dispatch), [dispatch]);
+  return { ...state, ...actions };
+}

@@ -1,0 +1,34 @@
+import { getCalendars, getDefaultCalendarSync, requestCalendarPermissions, type ExpoCalendar } from 'expo-calendar';
+import { Platform } from 'react-native';
+import type { CalendarEvent, CalendarResult } from '../device/device.ts';
+
+async function findWritableCalendar(): Promise<ExpoCalendar> {
+  // Write-only access on iOS cannot list calendars, and Android has no default calendar.
+  if (Platform.OS === 'ios') return getDefaultCalendarSync();
+  const calendars = (await getCalendars()).filter((calendar) => calendar.allowsModifications);
+  const calendar = calendars.find(({ isPrimary }) => isPrimary) ?? calendars[0];
+  if (!calendar) throw new Error('The device has no writable calendar');
+  return calendar;
+}
+
+/** Presents the system's event form once for each event. */
+export async function addPhoneCalendarEvents(events: CalendarEvent[]): Promise<CalendarResult> {
+  const permission = await requestCalendarPermissions(Platform.OS === 'ios');
+  if (!permission.granted) return 'denied';
+
+  const calendar = await findWritableCalendar();
+  for (const { title, notes, location, url, isAllDay, start, end } of events) {
+    // The form reads an all-day event in the zone of the device. A timestamp without an offset parses in that zone.
+    const timeSuffix = isAllDay ? 'T00:00:00' : '';
+    await calendar.addEventWithForm({
+      title,
+      notes,
+      location,
+      url,
+      allDay: isAllDay,
+      startDate: new Date(start + timeSuffix),
+      endDate: new Date(end + timeSuffix),
+    });
+  }
+  return 'presented';
+}

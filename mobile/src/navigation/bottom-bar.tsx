@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTexts } from '../i18n/texts.ts';
+import { Icon } from '../ui/icon.tsx';
+import { Text } from '../ui/text.tsx';
+import { createStyles, RADIUS, SPACE } from '../ui/theme.ts';
+import { Touchable } from '../ui/touchable.tsx';
+import { TABS, type TabBarProps } from './tabs.ts';
+import { navigationTexts } from './texts.ts';
+
+export function BottomBar({ activeTabName, onTabPress }: TabBarProps): ReactNode {
+  const { t } = useTexts(navigationTexts);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ name, href, icon }) => {
+        const isActive = name === activeTabName;
+        const color = isActive ? 'brand' : 'muted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={t(name)}
+            href={href}
+            aria-selected={isActive}
+            onPress={() => onTabPress(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+              <Icon source={icon} size={22} color={color} />
+            </View>
+            <Text variant="caption" color={color} weight={isActive ? 'semibold' : 'medium'} numberOfLines={1}>
+              {t(name)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, maxWidth: 180, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  indicator: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  activeIndicator: { backgroundColor: colors.brandTint },
+}));

@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Icon } from './icon.tsx';
+import { Text } from './text.tsx';
+import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, TOUCH_TARGET } from './theme.ts';
+import { Touchable, type ActionProps } from './touchable.tsx';
+
+const CONTENT_COLORS = {
+  filled: 'onBrand',
+  outlined: 'brand',
+  text: 'brand',
+  floating: 'ink',
+  floatingFilled: 'onBrand',
+} as const;
+
+interface ButtonProps extends ActionProps {
+  /** Replaces `label` as the accessible name. */
+  spokenLabel?: string;
+  variant?: keyof typeof CONTENT_COLORS;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  isCompact?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  spokenLabel = label,
+  variant = 'filled',
+  icon,
+  trailingIcon,
+  isCompact = variant === 'text',
+  style,
+  ...action
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const color = CONTENT_COLORS[variant];
+  const iconSize = isCompact ? 18 : 20;
+  return (
+    <Touchable {...action} label={spokenLabel} style={[styles.button, styles[variant], style]}>
+      {icon && <Icon source={icon} size={iconSize} color={color} />}
+      <Text variant={isCompact ? 'label' : 'body'} weight="semibold" color={color} style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon source={trailingIcon} size={iconSize} color={color} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  button: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.control,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+  filled: { backgroundColor: colors.brand },
+  outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  text: { paddingHorizontal: 0, gap: 6 },
+  floating: { ...FLOATING_SHADOW, borderRadius: RADIUS.pill, backgroundColor: colors.surface },
+  floatingFilled: {
+    ...FLOATING_SHADOW,
+    paddingHorizontal: 20,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.brand,
+  },
+}));

@@ -1,0 +1,89 @@
+import XIcon from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonTexts } from '../i18n/common-texts.ts';
+import { useTexts } from '../i18n/texts.ts';
+import { IconButton } from './icon-button.tsx';
+import { layoutStyles, MAX_DIALOG_WIDTH, useBreakpoints } from './layout.ts';
+import { Text } from './text.tsx';
+import { createStyles, RADIUS, SPACE } from './theme.ts';
+
+interface DialogHeaderProps {
+  title: string;
+  onClose: () => void;
+}
+
+interface DialogProps extends DialogHeaderProps {
+  /** False when `children` bring their own scroll view and padding. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function DialogHeader({ title, onClose }: DialogHeaderProps): ReactNode {
+  const { t } = useTexts(commonTexts);
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <IconButton label={t('close')} icon={XIcon} onPress={onClose} />
+      <Text role="heading" variant="section" style={layoutStyles.fill}>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+/** A bottom sheet on phones and a centred modal on wide screens. It is open while it is mounted. */
+export function Dialog({ title, onClose, isScrollable = true, children }: DialogProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useBreakpoints();
+  const sheetInsets = { marginTop: insets.top + SPACE.xl, paddingBottom: insets.bottom };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, isWide && styles.centredOverlay]}>
+        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View style={[styles.panel, isWide ? styles.centredPanel : sheetInsets]} onAccessibilityEscape={onClose}>
+          <DialogHeader title={title} onClose={onClose} />
+          {isScrollable ? (
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  overlay: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  centredOverlay: { justifyContent: 'center', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  centredPanel: { width: MAX_DIALOG_WIDTH, marginVertical: SPACE.xxl, borderRadius: RADIUS.sheet },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACE.xs,
+    paddingRight: SPACE.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  content: { gap: SPACE.md, padding: SPACE.lg },
+}));

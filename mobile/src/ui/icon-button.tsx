@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from './icon.tsx';
+import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, TOUCH_TARGET } from './theme.ts';
+import { Touchable, type ActionProps } from './touchable.tsx';
+
+interface IconButtonProps extends ActionProps {
+  icon: LucideIcon;
+  /** `disc` is for use on a photo, and `floating` on the map. */
+  variant?: 'plain' | 'outlined' | 'disc' | 'floating';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({ icon, variant = 'plain', style, ...action }: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable {...action} style={[styles.target, style]}>
+      <View style={[styles.circle, styles[variant]]}>
+        <Icon source={icon} size={variant === 'plain' ? 24 : 20} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  target: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: RADIUS.pill },
+  circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  plain: {},
+  outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  disc: { margin: SPACE.xs, backgroundColor: colors.surface },
+  floating: { ...FLOATING_SHADOW, backgroundColor: colors.surface },
+}));

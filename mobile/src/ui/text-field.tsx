@@ -1,0 +1,60 @@
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Pressable, TextInput, type TextInputProps } from 'react-native';
+import { FieldFrame, type FieldDecorations } from './field-frame.tsx';
+import { createStyles, FONT_FAMILIES, TEXT_VARIANTS, useColors } from './theme.ts';
+
+interface TextFieldProps extends FieldDecorations, Omit<TextInputProps, 'style'> {
+  /** The accessible name. */
+  label: string;
+}
+
+export function TextField({
+  label,
+  icon,
+  prefix,
+  unit,
+  hasError,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
+      <FieldFrame icon={icon} prefix={prefix} unit={unit} hasError={hasError} isFocused={isFocused}>
+        <TextInput
+          {...props}
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={hasError}
+          placeholderTextColor={colors.muted}
+          style={styles.input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+        />
+      </FieldFrame>
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    padding: 0,
+    color: colors.ink,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+  },
+}));

@@ -1,0 +1,93 @@
+import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+
+const LIGHT_COLORS = {
+  canvas: '#F7F5F1',
+  surface: '#FFFFFF',
+  tile: '#F7F5F1',
+  sunken: '#EEEBE5',
+  ink: '#172226',
+  muted: '#556166',
+  brand: '#0B5563',
+  onBrand: '#FFFFFF',
+  brandTint: '#E0F0F2',
+  urgent: '#9A3D0B',
+  urgentTint: '#FDEBDD',
+  saving: '#17643A',
+  savingTint: '#E1F3E7',
+  danger: '#B3202C',
+  dangerTint: '#FCE8E9',
+  outline: '#758085',
+  hairline: '#E2DED6',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  onScrim: '#FFFFFF',
+  photoBackdrop: '#000000',
+};
+export type Colors = typeof LIGHT_COLORS;
+export type ColorName = keyof Colors;
+
+const DARK_COLORS: Colors = {
+  ...LIGHT_COLORS,
+  canvas: '#101517',
+  surface: '#1A2124',
+  tile: '#252E32',
+  sunken: '#252E32',
+  ink: '#F1F3F2',
+  muted: '#A7B2B6',
+  brand: '#6CC9D6',
+  onBrand: '#06262C',
+  brandTint: '#14373E',
+  urgent: '#FFB584',
+  urgentTint: '#3E2413',
+  saving: '#82D6A4',
+  savingTint: '#153424',
+  danger: '#FF9C9C',
+  dangerTint: '#421B1E',
+  outline: '#7C898E',
+  hairline: '#303A3F',
+};
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
+export const RADIUS = { control: 12, card: 16, sheet: 24, pill: 999 };
+export const TOUCH_TARGET = 48;
+export const TRANSITION_MS = 200;
+export const FLOATING_SHADOW = { boxShadow: '0 2px 10px rgba(16, 21, 23, 0.2)' };
+
+export const FONT_FAMILIES = {
+  regular: 'InterRegular',
+  medium: 'InterMedium',
+  semibold: 'InterSemiBold',
+  bold: 'InterBold',
+} as const;
+export type FontWeight = keyof typeof FONT_FAMILIES;
+export type FontFamily = (typeof FONT_FAMILIES)[FontWeight];
+
+export const TEXT_VARIANTS = {
+  display: { fontSize: 32, lineHeight: 38, fontFamily: FONT_FAMILIES.bold, letterSpacing: -0.6 },
+  title: { fontSize: 24, lineHeight: 30, fontFamily: FONT_FAMILIES.bold, letterSpacing: -0.4 },
+  price: { fontSize: 22, lineHeight: 28, fontFamily: FONT_FAMILIES.bold, letterSpacing: -0.3 },
+  section: { fontSize: 18, lineHeight: 24, fontFamily: FONT_FAMILIES.semibold, letterSpacing: -0.2 },
+  body: { fontSize: 16, lineHeight: 24, fontFamily: FONT_FAMILIES.regular },
+  label: { fontSize: 14, lineHeight: 20, fontFamily: FONT_FAMILIES.medium },
+  caption: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.medium },
+};
+
+export function useThemeName(): 'light' | 'dark' {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useColors(): Colors {
+  return useThemeName() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+}
+
+/** Builds a style sheet for each theme, and returns the hook that selects the current one. */
+export function createStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  buildStyles: (colors: Colors) => Styles,
+): () => Readonly<Styles> {
+  const sheets = {
+    light: StyleSheet.create(buildStyles(LIGHT_COLORS)),
+    dark: StyleSheet.create(buildStyles(DARK_COLORS)),
+  };
+  return function useStyles() {
+    return sheets[useThemeName()];
+  };
+}

@@ -1,0 +1,6 @@
+import '@expo/metro-runtime';
+import { start } from '@aste/mobile/src/start.tsx';
+import { browserDevice } from './src/browser-device.ts';
+import './src/global.css';
+
+start(browserDevice);
