@@ -1,0 +1,67 @@
+import type { Point } from '@aste/domain/geometry';
+import type { Translator } from '../../i18n/texts.ts';
+import { getGroupKey, type LotGroup } from './group-lots.ts';
+import type { MapMarker } from './map-adapter.ts';
+import { findCrowdedGroups, getAppearance, getMarkerLabel, getMarkerSize } from './marker-appearance.ts';
+import { LotMarker, PositionMarker, VertexMarker } from './marker-views.tsx';
+import type { mapTexts } from './texts.ts';
+import type { VisibleLots } from './use-visible-lots.ts';
+
+const Z_INDEXES = { position: 1, dot: 2, approximatePill: 3, pill: 4, disc: 5, highlighted: 6, vertex: 7 };
+
+interface LotMarkerOptions {
+  translator: Translator<typeof mapTexts>;
+  selectedGroup: LotGroup | undefined;
+  highlightedLotId: string | undefined;
+  /** Without it the markers are dimmed, and let presses through to the map. */
+  onPress: ((group: LotGroup) => void) | undefined;
+}
+
+export function createLotMarkers(
+  { groups, zoom }: VisibleLots,
+  { translator, selectedGroup, highlightedLotId, onPress }: LotMarkerOptions,
+): MapMarker[] {
+  const markers = groups.map((group) => ({ group, appearance: getAppearance(group, translator) }));
+  const crowdedGroups = findCrowdedGroups(markers, zoom);
+  const isDimmed = !onPress;
+
+  return markers.map(({ group, appearance: fullAppearance }) => {
+    const key = getGroupKey(group);
+    const isSelected = selectedGroup !== undefined && key === getGroupKey(selectedGroup);
+    const isHighlighted = isSelected || group.lotIds.some((id) => id === highlightedLotId);
+    const shape = crowdedGroups.has(group) && !isHighlighted ? 'dot' : fullAppearance.shape;
+    const appearance = { ...fullAppearance, shape };
+    const layer = shape === 'pill' && group.isApproximate ? 'approximatePill' : shape;
+    return {
+      key,
+      point: group.point,
+      size: getMarkerSize(appearance, isHighlighted),
+      zIndex: Z_INDEXES[isHighlighted ? 'highlighted' : layer],
+      content: <LotMarker appearance={appearance} isHighlighted={isHighlighted} isDimmed={isDimmed} />,
+      appearanceKey: [shape, appearance.text, appearance.suffix, isHighlighted, isDimmed].join(),
+      button: onPress && { label: getMarkerLabel(group, translator), isSelected, onPress: () => onPress(group) },
+    };
+  });
+}
+
+export function createVertexMarker(point: Point, color: string): MapMarker {
+  return {
+    key: `vertex/${point.join()}`,
+    point,
+    size: { width: 14, height: 14 },
+    zIndex: Z_INDEXES.vertex,
+    content: <VertexMarker color={color} />,
+    appearanceKey: color,
+  };
+}
+
+export function createPositionMarker(point: Point): MapMarker {
+  return {
+    key: 'position',
+    point,
+    size: { width: 36, height: 36 },
+    zIndex: Z_INDEXES.position,
+    content: <PositionMarker />,
+    appearanceKey: '',
+  };
+}

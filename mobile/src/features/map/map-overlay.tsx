@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_DIALOG_WIDTH } from '../../ui/layout.ts';
+import { SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
+import type { Padding } from './camera.ts';
+
+/** The terms of the map providers require their logo or attribution, on the bottom edge, to stay visible. */
+export const ATTRIBUTION_HEIGHT = 32;
+const ROW_HEIGHT = TOUCH_TARGET + SPACE.md;
+
+/** Returns the edges of the map that the overlay covers, plus room for half a marker. */
+export function useOverlayPadding(hasHeader: boolean): Padding {
+  const insets = useSafeAreaInsets();
+  return {
+    top: (hasHeader ? insets.top + ROW_HEIGHT : 0) + ROW_HEIGHT + SPACE.xl,
+    bottom: ATTRIBUTION_HEIGHT + TOUCH_TARGET + SPACE.xl,
+    horizontal: SPACE.lg,
+  };
+}
+
+interface MapOverlayProps {
+  header: ReactNode;
+  notices: ReactNode;
+  actions: ReactNode;
+  cameraButtons: ReactNode;
+  preview: ReactNode;
+}
+
+/** Lays out the controls over the map. Touches between them reach the map. */
+export function MapOverlay({ header, notices, actions, cameraButtons, preview }: MapOverlayProps): ReactNode {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.overlay, { top: header ? top : 0, left, right }]}>
+      <View style={styles.top}>
+        {header}
+        {notices}
+      </View>
+      {preview ?? (
+        <View style={styles.bottom}>
+          {actions}
+          <View style={styles.cameraButtons}>{cameraButtons}</View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The desktop layout: the controls are in the top corners, and stay there while a preview is open. */
+export function DesktopMapOverlay({ notices, actions, cameraButtons, preview }: MapOverlayProps): ReactNode {
+  return (
+    <View style={styles.overlay}>
+      <View style={styles.desktopTop}>
+        <View style={styles.desktopActions}>{actions}</View>
+        <View style={styles.desktopNotices}>{notices}</View>
+        <View style={[styles.cameraButtons, styles.desktopCameraButtons]}>{cameraButtons}</View>
+      </View>
+      {preview}
+    </View>
+  );
+}
+
+const PASS_THROUGH = { pointerEvents: 'box-none' } as const;
+
+const styles = StyleSheet.create({
+  overlay: {
+    ...PASS_THROUGH,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+    paddingTop: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: ATTRIBUTION_HEIGHT,
+  },
+  top: { ...PASS_THROUGH, width: '100%', maxWidth: MAX_DIALOG_WIDTH, alignSelf: 'center', gap: SPACE.md },
+  bottom: { ...PASS_THROUGH, flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
+  cameraButtons: { ...PASS_THROUGH, gap: SPACE.sm },
+  desktopTop: { ...PASS_THROUGH, flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md, marginTop: SPACE.xs },
+  desktopActions: { ...PASS_THROUGH, flex: 1, minWidth: 160, flexDirection: 'row' },
+  desktopNotices: { ...PASS_THROUGH, flexShrink: 1, width: 440, gap: SPACE.md },
+  desktopCameraButtons: { flex: 1, minWidth: TOUCH_TARGET, alignItems: 'flex-end' },
+});

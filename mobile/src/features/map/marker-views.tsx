@@ -1,0 +1,138 @@
+import LayersIcon from 'lucide-react-native/icons/layers';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../ui/icon.tsx';
+import { Text } from '../../ui/text.tsx';
+import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
+import { HALO_DIAMETER, type MarkerAppearance } from './marker-appearance.ts';
+
+const MARKER_SHADOW = { boxShadow: '0 1px 3px rgba(16, 21, 23, 0.25)' };
+
+interface LotMarkerProps {
+  appearance: MarkerAppearance;
+  isHighlighted: boolean;
+}
+
+function Disc({ appearance: { text, size }, isHighlighted }: LotMarkerProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.disc, size, isHighlighted && styles.highlightedDisc]}>
+      <Text
+        weight="semibold"
+        color="onBrand"
+        allowFontScaling={false}
+        style={[styles.text, text.length > 5 && styles.smallText]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function Pill({ appearance: { text, suffix, hasStackIcon, size }, isHighlighted }: LotMarkerProps) {
+  const styles = useStyles();
+  const color = isHighlighted ? 'onBrand' : 'ink';
+  const isApproximate = suffix !== '';
+  return (
+    <>
+      {isApproximate && <View style={[styles.halo, styles.dashed]} />}
+      {isHighlighted && <View style={styles.tail} />}
+      <View style={[styles.pill, size, isApproximate && styles.dashed, isHighlighted && styles.raisedPill]}>
+        {hasStackIcon && <Icon source={LayersIcon} size={14} color={color} />}
+        <Text weight="semibold" color={color} isTabular allowFontScaling={false} numberOfLines={1} style={styles.text}>
+          {text}
+          <Text variant="caption" color={isHighlighted ? color : 'muted'} allowFontScaling={false}>
+            {suffix}
+          </Text>
+        </Text>
+      </View>
+    </>
+  );
+}
+
+function Dot() {
+  return <View style={useStyles().dot} />;
+}
+
+const SHAPE_VIEWS = { disc: Disc, pill: Pill, dot: Dot };
+
+export function LotMarker({ isDimmed, ...props }: LotMarkerProps & { isDimmed: boolean }): ReactNode {
+  const styles = useStyles();
+  const ShapeView = SHAPE_VIEWS[props.appearance.shape];
+  return (
+    <View style={[styles.frame, isDimmed && styles.dimmed]}>
+      <ShapeView {...props} />
+    </View>
+  );
+}
+
+export function VertexMarker({ color }: { color: string }): ReactNode {
+  return <View style={[useStyles().vertex, { borderColor: color }]} />;
+}
+
+export function PositionMarker(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, styles.positionHalo]}>
+      <View style={[styles.disc, styles.position]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dimmed: { opacity: 0.6 },
+  text: { fontSize: 13, lineHeight: 18 },
+  smallText: { fontSize: 11 },
+  disc: {
+    ...MARKER_SHADOW,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.brand,
+  },
+  highlightedDisc: { borderColor: colors.brand, backgroundColor: colors.ink },
+  pill: {
+    ...MARKER_SHADOW,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  raisedPill: { borderColor: colors.brand, backgroundColor: colors.brand, transform: [{ translateY: -20 }] },
+  tail: {
+    position: 'absolute',
+    width: 10,
+    height: 10,
+    backgroundColor: colors.brand,
+    transform: [{ translateY: -7 }, { rotate: '45deg' }],
+  },
+  dashed: { borderStyle: 'dashed' },
+  halo: {
+    position: 'absolute',
+    width: HALO_DIAMETER,
+    height: HALO_DIAMETER,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: `${colors.outline}26`,
+  },
+  dot: {
+    ...MARKER_SHADOW,
+    width: 18,
+    height: 12,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: colors.brand,
+    backgroundColor: colors.surface,
+  },
+  vertex: { flex: 1, borderRadius: RADIUS.pill, borderWidth: 2, backgroundColor: colors.surface },
+  positionHalo: { borderRadius: RADIUS.pill, backgroundColor: `${colors.brand}33` },
+  position: { width: 16, height: 16 },
+}));

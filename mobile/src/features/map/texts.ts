@@ -1,0 +1,45 @@
+import { defineTexts } from '../../i18n/texts.ts';
+
+export const mapTexts = defineTexts('map', {
+  mapLabel: { it: 'Mappa delle aste', en: 'Map of auctions' },
+  list: { it: 'Elenco', en: 'List' },
+  zoomIn: { it: 'Ingrandisci', en: 'Zoom in' },
+  zoomOut: { it: 'Riduci', en: 'Zoom out' },
+  locate: { it: 'La mia posizione', en: 'My location' },
+  enableLocation: { it: 'Attiva la posizione', en: 'Turn on location' },
+  locationDenied: {
+    it: 'Posizione non consentita. Puoi attivarla nelle impostazioni.',
+    en: 'Location is not allowed. You can turn it on in settings.',
+  },
+  locationFailed: { it: 'Non riusciamo a trovare la tua posizione', en: "We can't find your location" },
+
+  searching: { it: 'Cerco le aste…', en: 'Finding auctions…' },
+  zoomInToSeeAll: { it: 'Ingrandisci per vederle tutte', en: 'Zoom in to see all' },
+  emptyView: { it: 'Nessuna asta in questa zona', en: 'No auctions around here' },
+  showAll: { it: 'Mostra tutte', en: 'Show all' },
+  lotUnavailable: { it: 'Questo lotto non è più tra i risultati', en: 'This lot is no longer in the results' },
+  tilesFailed: { it: 'La mappa non si carica', en: "The map can't be loaded" },
+  openList: { it: 'Apri l’elenco', en: 'Open the list' },
+
+  millions: { it: '{{amount}}\u00a0Mln\u00a0€', en: '€{{amount}}M' },
+  approximate: { it: 'in zona', en: 'nearby' },
+  approximatePosition: { it: 'Posizione approssimativa', en: 'Approximate position' },
+  lotCount: { it: '{{count, grouped}} lotti', en: '{{count, grouped}} lots' },
+  lotMarker: { it: 'Asta da {{price}}', en: 'Auction from {{price}}' },
+  stackMarker: { it: '{{count, grouped}} lotti in questo punto', en: '{{count, grouped}} lots on this spot' },
+  clusterMarker: { it: '{{count, grouped}} aste: ingrandisci', en: '{{count, grouped}} auctions: zoom in' },
+
+  drawArea: { it: 'Disegna area', en: 'Draw area' },
+  removeArea: { it: 'Togli area', en: 'Remove area' },
+  cancelDrawing: { it: 'Esci', en: 'Cancel' },
+  undoPoint: { it: 'Annulla punto', en: 'Undo point' },
+  drawingHint: { it: 'Tocca la mappa intorno alla zona', en: 'Tap the map around the area' },
+  pointCount_one: { it: '1 punto', en: '1 point' },
+  pointCount_other: { it: '{{count}} punti', en: '{{count}} points' },
+  areaCount_one: { it: '1 asta nell’area', en: '1 auction inside' },
+  areaCount_other: { it: '{{count, grouped}} aste nell’area', en: '{{count, grouped}} auctions inside' },
+  polygon_too_few_points: { it: 'Servono almeno 3 punti', en: 'An area needs at least 3 points' },
+  polygon_too_many_points: { it: 'Puoi usare al massimo 50 punti', en: 'An area can have at most 50 points' },
+  polygon_outside_italy: { it: 'L’area deve restare in Italia', en: 'The area must be within Italy' },
+  polygon_edges_cross: { it: 'I lati si incrociano: ridisegna', en: 'Shape edges cross; redraw' },
+});

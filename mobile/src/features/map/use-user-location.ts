@@ -1,0 +1,71 @@
+import type { Point } from '@aste/domain/geometry';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDevice } from '../../device/use-device.ts';
+import { useTexts } from '../../i18n/texts.ts';
+import { useToast } from '../../ui/toast.tsx';
+import type { LocationAdapter, LocationPermission } from './location-adapter.ts';
+import { mapTexts } from './texts.ts';
+
+export interface UserLocation {
+  permission: LocationPermission | undefined;
+  position: Point | undefined;
+  /** Asks for permission if necessary, then finds the position. */
+  locate: () => Promise<void>;
+}
+
+interface UserLocationCallbacks {
+  /** Called with the position that was found, unasked, when the map opened. */
+  onInitialPosition: (position: Point) => void;
+  onLocate: (position: Point) => void;
+}
+
+async function getInitialPermission(location: LocationAdapter): Promise<LocationPermission> {
+  const permission = await location.getPermission();
+  return permission === 'undetermined' && location.requestsOnOpen ? location.requestPermission() : permission;
+}
+
+/** The map works without a position, so only a failure of the user's own request gets a message. */
+function ignoreError() {}
+
+export function useUserLocation({ onInitialPosition, onLocate }: UserLocationCallbacks): UserLocation {
+  const { location } = useDevice();
+  const { t } = useTexts(mapTexts);
+  const showToast = useToast();
+  const [permission, setPermission] = useState<LocationPermission>();
+  const [position, setPosition] = useState<Point>();
+
+  const reportInitialPosition = useEffectEvent(onInitialPosition);
+  useEffect(() => {
+    async function findInitialPosition() {
+      const initialPermission = await getInitialPermission(location);
+      setPermission(initialPermission);
+      if (initialPermission !== 'granted') return;
+      const initialPosition = await location.getPosition();
+      setPosition(initialPosition);
+      reportInitialPosition(initialPosition);
+    }
+    findInitialPosition().catch(ignoreError);
+
+    // The user can change the permission in the system settings.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') location.getPermission().then(setPermission, ignoreError);
+    });
+    return () => subscription.remove();
+  }, [location]);
+
+  async function locate() {
+    try {
+      const newPermission = permission === 'granted' ? permission : await location.requestPermission();
+      setPermission(newPermission);
+      if (newPermission !== 'granted') return showToast(t('locationDenied'));
+      const newPosition = await location.getPosition();
+      setPosition(newPosition);
+      onLocate(newPosition);
+    } catch {
+      showToast(t('locationFailed'));
+    }
+  }
+
+  return { permission, position, locate };
+}

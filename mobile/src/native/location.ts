@@ -1,0 +1,16 @@
+import * as Location from 'expo-location';
+import type { LocationAdapter } from '../features/map/location-adapter.ts';
+
+const MAX_POSITION_AGE_MS = 60_000;
+
+export const phoneLocation: LocationAdapter = {
+  requestsOnOpen: true,
+  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  async getPosition() {
+    const { coords } =
+      (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+    return [coords.longitude, coords.latitude];
+  },
+};
