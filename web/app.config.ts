@@ -5,7 +5,7 @@ const config: ExpoConfig = {
   slug: 'aste',
   platforms: ['web'],
   web: { output: 'single', lang: 'it', description: 'Le aste giudiziarie immobiliari di tutta Italia.' },
-  plugins: [['expo-router', { root: '../mobile/src/app', sitemap: false, asyncRoutes: false }]],
+  plugins: [['expo-router', { sitemap: false, asyncRoutes: false }]],
 };
 
 export default config;

@@ -4,13 +4,14 @@ export async function downloadCalendarFile(events: CalendarEvent[]): Promise<Cal
   const { ICalCalendar } = await import('ical-generator');
   const calendar = new ICalCalendar({
     prodId: { company: 'Aste', product: 'Aste', language: 'IT' },
-    events: events.map(({ title, notes, isAllDay, start, end, ...event }) => ({
+    events: events.map(({ title, notes, isAllDay, start, end, reminderMinutes, ...event }) => ({
       ...event,
       summary: title,
       description: notes,
       allDay: isAllDay,
       start: new Date(start),
-      end: new Date(end),
+      end: end ? new Date(end) : null,
+      alarms: [{ trigger: reminderMinutes * 60 }],
     })),
   });
 

@@ -10,13 +10,14 @@ export interface CalendarEvent {
   id: string;
   title: string;
   notes: string;
-  location?: string;
   url: string;
   isAllDay: boolean;
   /** An ISO 8601 timestamp, or YYYY-MM-DD when `isAllDay`. */
   start: string;
-  /** Exclusive, in the format of `start`. */
-  end: string;
+  /** An ISO 8601 timestamp. Absent for an all-day event and for one with no duration. */
+  end?: string;
+  /** How long before `start` the calendar alerts the user. */
+  reminderMinutes: number;
 }
 export type CalendarResult = 'presented' | 'downloaded' | 'denied';
 

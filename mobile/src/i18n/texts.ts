@@ -34,5 +34,5 @@ export function defineTexts<Key extends string>(namespace: string, entries: Text
 
 export function useTexts<T extends Texts<string>>({ namespace }: T): Translator<T> {
   const { t } = useTranslation(namespace, { i18n });
-  return { t: t as Translator<T>['t'], language: i18n.language as Language };
+  return { t: (key, values = {}) => t(String(key), values), language: i18n.language as Language };
 }

@@ -17,17 +17,17 @@ export async function addPhoneCalendarEvents(events: CalendarEvent[]): Promise<C
   if (!permission.granted) return 'denied';
 
   const calendar = await findWritableCalendar();
-  for (const { title, notes, location, url, isAllDay, start, end } of events) {
+  for (const { title, notes, url, isAllDay, start, end, reminderMinutes } of events) {
     // The form reads an all-day event in the zone of the device. A timestamp without an offset parses in that zone.
-    const timeSuffix = isAllDay ? 'T00:00:00' : '';
+    const startDate = new Date(isAllDay ? `${start}T12:00:00` : start);
     await calendar.addEventWithForm({
       title,
       notes,
-      location,
       url,
       allDay: isAllDay,
-      startDate: new Date(start + timeSuffix),
-      endDate: new Date(end + timeSuffix),
+      startDate,
+      endDate: end ? new Date(end) : startDate,
+      alarms: [{ relativeOffset: -reminderMinutes }],
     });
   }
   return 'presented';

@@ -16,10 +16,12 @@ interface ChipProps extends ActionProps {
   isSelected?: boolean;
   /** The chip stands for an active value, and `onPress` removes it. */
   isRemovable?: boolean;
+  /** Shares the width of the row with its siblings. */
+  isStretched?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, icon, isSelected, isRemovable, style, ...action }: ChipProps): ReactNode {
+export function Chip({ label, icon, isSelected, isRemovable, isStretched, style, ...action }: ChipProps): ReactNode {
   const { t } = useTexts(commonTexts);
   const styles = useStyles();
   const color = isSelected || isRemovable ? 'brand' : 'ink';
@@ -28,14 +30,26 @@ export function Chip({ label, icon, isSelected, isRemovable, style, ...action }:
       {...action}
       {...(isSelected !== undefined && { role: 'checkbox', 'aria-checked': isSelected })}
       label={isRemovable ? t('remove', { name: label }) : label}
-      style={[styles.target, style]}
+      style={[styles.target, isStretched && styles.stretchedTarget, style]}
     >
-      <View style={[styles.pill, isSelected && styles.selected, isRemovable && styles.removable]}>
+      <View
+        style={[
+          styles.pill,
+          isStretched && styles.stretchedPill,
+          isSelected && styles.selected,
+          isRemovable && styles.removable,
+        ]}
+      >
         {icon && <Icon source={icon} size={18} color={color} />}
-        <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          style={[styles.label, isStretched && styles.stretchedLabel]}
+        >
           {label}
         </Text>
-        {isSelected && <Icon source={CheckIcon} size={16} color={color} />}
+        {isSelected && !isStretched && <Icon source={CheckIcon} size={16} color={color} />}
         {isRemovable && <Icon source={XIcon} size={16} color={color} />}
       </View>
     </Touchable>
@@ -56,6 +70,9 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   label: { flexGrow: 1, flexShrink: 1 },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedPill: { paddingHorizontal: 6 },
+  stretchedLabel: { textAlign: 'center' },
   selected: {
     borderColor: colors.brand,
     backgroundColor: colors.brandTint,

@@ -46,6 +46,7 @@ export function Dialog({ title, onClose, isScrollable = true, children }: Dialog
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >

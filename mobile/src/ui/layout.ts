@@ -15,6 +15,11 @@ export const layoutStyles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  // The negative margin cancels the part of each touch target that lies outside its chip.
+  chipRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, marginVertical: -SPACE.xs },
+  // Two columns on most phones, and one on the narrowest.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  gridCell: { flexGrow: 1, flexBasis: '40%', minWidth: 156 },
   spaceBetween: { justifyContent: 'space-between' },
   page: { width: '100%', maxWidth: MAX_PAGE_WIDTH, alignSelf: 'center' },
 });

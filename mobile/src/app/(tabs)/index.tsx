@@ -1,1 +1,1 @@
-export { SearchBar as default } from '../../features/search/search-bar.tsx';
+export { SearchScreen as default } from '../../features/search/search-screen.tsx';

@@ -36,6 +36,8 @@ interface LotPhotoProps {
   /** `thumbnail` and `card` load the small rendition, where the server has one. */
   size: 'thumbnail' | 'card' | 'full';
   contentFit?: 'cover' | 'contain';
+  /** Shown over the photo, but not over the illustration. */
+  overlay?: ReactNode;
   style: StyleProp<ViewStyle>;
 }
 
@@ -49,7 +51,7 @@ function resolvePhotoUrl(photo: string, size: LotPhotoProps['size'], apiUrl: str
 }
 
 /** Shows a photo of `lot`, or a labelled illustration when the photo is missing or fails to load. */
-export function LotPhoto({ lot, index = 0, size, contentFit = 'cover', style }: LotPhotoProps): ReactNode {
+export function LotPhoto({ lot, index = 0, size, contentFit = 'cover', overlay, style }: LotPhotoProps): ReactNode {
   const { t } = useTexts(lotTexts);
   const styles = useStyles();
   const { apiUrl } = useDevice();
@@ -61,7 +63,10 @@ export function LotPhoto({ lot, index = 0, size, contentFit = 'cover', style }: 
   return (
     <View style={[styles.frame, style]}>
       {url !== null && url !== failedUrl ? (
-        <Image {...imageProps} source={url} recyclingKey={url} onError={() => setFailedUrl(url)} />
+        <>
+          <Image {...imageProps} source={url} recyclingKey={url} onError={() => setFailedUrl(url)} />
+          {overlay}
+        </>
       ) : (
         <>
           <Image {...imageProps} source={getIllustration(lot)} />

@@ -25,7 +25,7 @@ export function SearchBar({ isFloating }: { isFloating?: boolean }): ReactNode {
   const filterCount = locationLabels.length + listActiveFilters(search.filters, translator).length;
 
   return (
-    <View role="search" style={layoutStyles.row}>
+    <View style={layoutStyles.row}>
       <Touchable
         label={place ? t('changePlace', { place }) : t('placePrompt')}
         href="/filters?focus=place"

@@ -1,0 +1,101 @@
+import type { PropertySummary } from '@aste/domain/property';
+import { StatusBar } from 'expo-status-bar';
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
+import XIcon from 'lucide-react-native/icons/x';
+import { useRef, useState, type ReactNode } from 'react';
+import { Modal, ScrollView, View, type FlatList } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonTexts } from '../../i18n/common-texts.ts';
+import { useTexts } from '../../i18n/texts.ts';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { layoutStyles } from '../../ui/layout.ts';
+import { Text } from '../../ui/text.tsx';
+import { createStyles, SPACE } from '../../ui/theme.ts';
+import { LotPhoto } from '../lot/lot-photo.tsx';
+import { PhotoPager } from './photo-pager.tsx';
+import { propertyTexts } from './texts.ts';
+
+const MAX_ZOOM_SCALE = 4;
+
+interface PhotoViewerProps {
+  lot: PropertySummary;
+  initialIndex: number;
+  onClose: () => void;
+}
+
+export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): ReactNode {
+  const { t } = useTexts(propertyTexts);
+  const common = useTexts(commonTexts);
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const pagerRef = useRef<FlatList<string>>(null);
+  const [index, setIndex] = useState(initialIndex);
+
+  function renderPhoto(photoIndex: number) {
+    return (
+      <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={layoutStyles.fill}>
+        <LotPhoto lot={lot} index={photoIndex} size="full" contentFit="contain" style={styles.backdrop} />
+      </ScrollView>
+    );
+  }
+
+  return (
+    <Modal
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={t('photos')}
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <View
+        style={[styles.backdrop, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
+      >
+        <IconButton
+          label={common.t('close')}
+          icon={XIcon}
+          variant="disc"
+          onPress={onClose}
+          style={styles.closeButton}
+        />
+        <PhotoPager
+          ref={pagerRef}
+          photos={lot.photos}
+          index={index}
+          onIndexChange={setIndex}
+          renderPhoto={renderPhoto}
+        />
+        <View style={styles.controls}>
+          <IconButton
+            label={t('previousPhoto')}
+            icon={ChevronLeftIcon}
+            variant="disc"
+            disabled={index <= 0}
+            onPress={() => pagerRef.current?.scrollToIndex({ index: index - 1 })}
+          />
+          <Text
+            aria-live="polite"
+            color="onScrim"
+            weight="medium"
+            isTabular
+          >{`${index + 1}/${lot.photos.length}`}</Text>
+          <IconButton
+            label={t('nextPhoto')}
+            icon={ChevronRightIcon}
+            variant="disc"
+            disabled={index >= lot.photos.length - 1}
+            onPress={() => pagerRef.current?.scrollToIndex({ index: index + 1 })}
+          />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.photoBackdrop },
+  closeButton: { margin: SPACE.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xl, padding: SPACE.lg },
+}));

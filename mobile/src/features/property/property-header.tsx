@@ -1,0 +1,63 @@
+import { formatEuro } from '@aste/domain/numbers';
+import type { PropertySummary } from '@aste/domain/property';
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTexts } from '../../i18n/texts.ts';
+import { useGoBack } from '../../navigation/use-go-back.ts';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { joinFacts } from '../../ui/join-facts.ts';
+import { layoutStyles } from '../../ui/layout.ts';
+import { Text } from '../../ui/text.tsx';
+import { createStyles, SPACE } from '../../ui/theme.ts';
+import { formatTown } from '../lot/lot-format.ts';
+import { ShareButton } from './share-button.tsx';
+import { propertyTexts } from './texts.ts';
+
+export function PropertyHeader({ lot, isOverPhoto }: { lot?: PropertySummary; isOverPhoto?: boolean }): ReactNode {
+  const { t, language } = useTexts(propertyTexts);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const goBack = useGoBack();
+  const buttonVariant = isOverPhoto ? 'disc' : 'plain';
+
+  return (
+    <View style={[styles.header, !isOverPhoto && styles.opaqueHeader]}>
+      {/* The status bar keeps an opaque background, because a photo can have any colour. */}
+      <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      <View style={[layoutStyles.page, styles.bar]}>
+        <IconButton label={t('back')} icon={ChevronLeftIcon} variant={buttonVariant} onPress={goBack} />
+        {lot && !isOverPhoto && (
+          <View style={layoutStyles.fill}>
+            <Text weight="semibold" numberOfLines={1}>
+              {lot.title}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {joinFacts([formatEuro(lot.starting_price_eur, language), formatTown(lot)])}
+            </Text>
+          </View>
+        )}
+        {lot && <ShareButton lot={lot} variant={buttonVariant} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: { pointerEvents: 'box-none' },
+  opaqueHeader: {
+    pointerEvents: 'auto',
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  statusBarBackground: { backgroundColor: colors.surface },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+}));

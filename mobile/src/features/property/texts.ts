@@ -1,0 +1,106 @@
+import { defineTexts } from '../../i18n/texts.ts';
+import { lotTexts } from '../lot/texts.ts';
+
+const { unknown, startingPrice, auctionOn, auctionHeld, offersClosed, today } = lotTexts.entries;
+
+export const propertyTexts = defineTexts('property', {
+  unknown,
+  startingPrice,
+  auctionOn,
+  auctionHeld,
+  offersClosed,
+  today,
+  back: { it: 'Indietro', en: 'Back' },
+  share: { it: 'Condividi', en: 'Share' },
+  linkCopied: { it: 'Link copiato', en: 'Link copied' },
+  shareFailed: { it: 'Condivisione non riuscita, riprova', en: "Couldn't share, try again" },
+  notFound: { it: 'Annuncio non trovato', en: 'Listing not found' },
+  notFoundHint: {
+    it: 'È stato rimosso, oppure il link è incompleto.',
+    en: 'It was removed, or the link is incomplete.',
+  },
+  browse: { it: 'Vai alle aste', en: 'Browse auctions' },
+
+  photos: { it: 'Foto', en: 'Photos' },
+  openPhoto: { it: 'Apri la foto {{number}} di {{total}}', en: 'Open photo {{number}} of {{total}}' },
+  previousPhoto: { it: 'Foto precedente', en: 'Previous photo' },
+  nextPhoto: { it: 'Foto successiva', en: 'Next photo' },
+
+  explain: { it: '{{term}} {{value}}. Che cosa significa?', en: '{{term}} {{value}}. What does it mean?' },
+  minimumOffer: { it: 'Offerta minima', en: 'Minimum offer' },
+  minimumOfferExplanation: {
+    it: 'È la cifra più bassa che puoi offrire: al di sotto, l’offerta non vale. Un’offerta inferiore al prezzo base può comunque essere rifiutata. Fa fede l’avviso di vendita.',
+    en: 'The lowest amount that you may offer: anything less is void. An offer below the starting price may still be refused. The sale notice prevails.',
+  },
+  appraisedValue: { it: 'Valore di stima', en: 'Appraised value' },
+  appraisedValueExplanation: {
+    it: 'È il valore indicato dal perito del tribunale alla data della perizia. Non è un prezzo precedente, e il valore di mercato di oggi può essere diverso.',
+    en: "The value set by the court's expert on the date of the appraisal. It is not a former price, and today's market value may differ.",
+  },
+
+  dates: { it: 'Date da ricordare', en: 'Key dates' },
+  romeTime: { it: 'Ora italiana', en: 'Rome time' },
+  offerDeadline: { it: 'Termine offerte', en: 'Offer deadline' },
+  deadlineUnknown: { it: 'n.d., vedi l’avviso', en: 'n/a, see the notice' },
+  auction: { it: 'Asta', en: 'Auction' },
+  remaining: { it: 'mancano', en: 'time left' },
+  addToCalendar: { it: 'Aggiungi al calendario', en: 'Add to calendar' },
+  calendarNote: {
+    it: 'Controlla date e orari sull’avviso di vendita.',
+    en: 'Check dates and times in the sale notice.',
+  },
+  calendarDownloaded: {
+    it: 'Apri il file scaricato per salvare le date',
+    en: 'Open the downloaded file to save the dates',
+  },
+  calendarFailed: { it: 'Calendario non disponibile, riprova', en: "Couldn't open the calendar, try again" },
+  calendarDenied: { it: 'Serve l’accesso al calendario', en: 'Calendar access is needed' },
+  calendarDeniedHint: {
+    it: 'Nelle impostazioni del telefono scegli Aste e consenti l’accesso al calendario, poi riprova.',
+    en: "In your phone's settings, choose Aste and allow calendar access, then try again.",
+  },
+  openSettings: { it: 'Apri le impostazioni', en: 'Open settings' },
+
+  area: { it: 'Superficie', en: 'Floor area' },
+  rooms: { it: 'Locali', en: 'Rooms' },
+  occupancy: { it: 'Occupazione', en: 'Occupancy' },
+  rightSold: { it: 'Diritto in vendita', en: 'Right sold' },
+
+  description: { it: 'Descrizione', en: 'Description' },
+  readMore: { it: 'Leggi tutto', en: 'Read more' },
+  readLess: { it: 'Mostra meno', en: 'Show less' },
+
+  history: { it: 'Storico delle aste', en: 'Auction history' },
+  priceCut: { it: 'Ribasso {{percent}}%', en: '{{percent}}% price cut' },
+  round: { it: '{{number}}ª asta', en: 'Round {{number}}' },
+  awaitingOutcome: { it: 'In attesa di esito', en: 'Awaiting outcome' },
+  unknownOutcome: { it: 'Esito non noto', en: 'Outcome unknown' },
+  soldFor: { it: 'Aggiudicato a {{amount}}', en: 'Sold for {{amount}}' },
+
+  documents: { it: 'Documenti', en: 'Documents' },
+  noDocuments: {
+    it: 'Non abbiamo documenti per questo lotto. Cerca avviso e perizia sul Portale delle vendite pubbliche.',
+    en: 'We have no documents for this lot. Look for the notice and appraisal on the Portale delle vendite pubbliche.',
+  },
+  officialListing: { it: 'Annuncio ufficiale', en: 'Official listing' },
+  officialListingHint: {
+    it: 'Anche per contattare il custode e prenotare una visita',
+    en: 'Also to reach the custodian and book a visit',
+  },
+
+  procedure: { it: 'Procedura', en: 'Court case' },
+  court: { it: 'Tribunale', en: 'Court' },
+  caseCode: { it: 'Numero', en: 'Case code' },
+  copyCaseCode: { it: 'Copia il numero di procedura {{code}}', en: 'Copy case code {{code}}' },
+  caseCodeCopied: { it: 'Numero di procedura copiato', en: 'Case code copied' },
+  copyFailed: { it: 'Copia non riuscita', en: "Couldn't copy" },
+  lot: { it: 'Lotto', en: 'Lot' },
+  singleLot: { it: 'Lotto unico', en: 'Single lot' },
+  roundNumber: { it: 'Esperimento', en: 'Round' },
+  saleType: { it: 'Tipo di vendita', en: 'Sale type' },
+  minimumRaise: { it: 'Rilancio minimo', en: 'Minimum raise' },
+  disclaimer: {
+    it: 'Aste non è il tribunale. Fa fede l’avviso di vendita.',
+    en: 'Aste is not the court. The sale notice prevails.',
+  },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { commonTexts } from '../../i18n/common-texts.ts';
+import { useTexts } from '../../i18n/texts.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
+import { RetryRow } from '../../ui/retry-row.tsx';
+import { Text } from '../../ui/text.tsx';
+import { SPACE } from '../../ui/theme.ts';
+import { useAnnouncement } from '../../ui/use-announcement.ts';
+import { CatalogueStatus } from './catalogue-status.tsx';
+import { FilterChips } from './filter-chips.tsx';
+import { SortMenu } from './sort-menu.tsx';
+import type { Results } from './use-results.ts';
+
+export function ResultsHeader({ results }: { results: Results }): ReactNode {
+  const { t } = useTexts(commonTexts);
+  const { isDesktop } = useBreakpoints();
+  const countText = results.total === undefined ? undefined : t('auctionCount', { count: results.total });
+  const refreshError = results.items.length > 0 && !results.isNextPageError && results.error;
+  useAnnouncement(countText);
+
+  return (
+    <View style={isDesktop && styles.desktopHeader}>
+      <FilterChips />
+      <View style={styles.summary}>
+        <View style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
+          <View aria-live="polite">
+            {countText && (
+              <Text role="heading" variant={isDesktop ? 'title' : 'section'}>
+                {countText}
+              </Text>
+            )}
+          </View>
+          <SortMenu />
+        </View>
+        <View style={styles.status}>
+          <CatalogueStatus />
+        </View>
+        {refreshError && <RetryRow error={refreshError} onRetry={results.retry} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  desktopHeader: { paddingTop: SPACE.md },
+  summary: { paddingHorizontal: SPACE.sm },
+  // The height is reserved, so that the cards do not move when the status arrives.
+  status: { minHeight: 20, marginTop: -10, pointerEvents: 'none' },
+});

@@ -1,0 +1,35 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTexts } from '../../i18n/texts.ts';
+import { Button } from '../../ui/button.tsx';
+import { useBreakpoints } from '../../ui/layout.ts';
+import { Screen } from '../../ui/screen.tsx';
+import { SPACE } from '../../ui/theme.ts';
+import { ResultList } from './result-list.tsx';
+import { SearchBar } from './search-bar.tsx';
+import { searchTexts } from './texts.ts';
+
+export function SearchScreen(): ReactNode {
+  const { t } = useTexts(searchTexts);
+  const { isDesktop } = useBreakpoints();
+
+  return (
+    <Screen>
+      {!isDesktop && (
+        <View style={styles.searchBar}>
+          <SearchBar />
+        </View>
+      )}
+      <ResultList />
+      {!isDesktop && (
+        <Button label={t('map')} href="/map" icon={MapIcon} variant="floatingFilled" style={styles.mapButton} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchBar: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: 6 },
+  mapButton: { position: 'absolute', bottom: SPACE.lg, alignSelf: 'center' },
+});

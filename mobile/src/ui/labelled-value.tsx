@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text.tsx';
+import type { ColorName } from './theme.ts';
+
+interface LabelledValueProps {
+  label: string;
+  value: string;
+  variant?: 'label' | 'body' | 'section';
+  color?: ColorName;
+}
+
+/** A caption above a value. It fills the free width of its row. */
+export function LabelledValue({ label, value, variant = 'body', color }: LabelledValueProps): ReactNode {
+  return (
+    <View accessible style={styles.pair}>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text variant={variant} weight="semibold" color={color}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { flex: 1, gap: 2 } });
