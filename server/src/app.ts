@@ -2,13 +2,20 @@ import { API_PREFIX } from '@aste/domain/api/contract';
 import helmet from '@fastify/helmet';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler } from 'fastify-type-provider-zod';
+import { registerAccessHook } from './accounts/access-hook.ts';
+import { registerAccountRoutes } from './accounts/routes.ts';
+import { registerUnsubscribeRoutes } from './alerts/unsubscribe.ts';
 import { registerCatalogueRoutes } from './catalogue/routes.ts';
+import { registerFavouriteRoutes } from './favourites/routes.ts';
 import type { Api } from './http/api.ts';
 import { rejectUnknownRoute, sendProblem } from './http/error-handler.ts';
 import { registerHealthRoute } from './http/health-route.ts';
 import { registerOpenApi } from './http/openapi.ts';
 import { createAddressRateLimitHook } from './http/rate-limit.ts';
 import { compileValidator } from './http/validation.ts';
+import { registerPhotoRoutes } from './photos/routes.ts';
+import { registerRequestRoutes } from './requests/routes.ts';
+import { registerSavedSearchRoutes } from './saved-searches/routes.ts';
 import { registerSearchRoutes } from './search/routes.ts';
 import type { Services } from './services.ts';
 
@@ -45,12 +52,19 @@ export async function createApp({
   await app.register(helmet, { contentSecurityPolicy: false });
   await registerOpenApi(app);
   registerHealthRoute(app, services);
+  await registerPhotoRoutes(app, services);
 
   await app.register(
     (api: Api, _options, done) => {
       api.addHook('onRequest', createAddressRateLimitHook(publicRateLimit));
+      registerAccessHook(api, services);
       registerSearchRoutes(api, services);
       registerCatalogueRoutes(api, services);
+      registerAccountRoutes(api, services, publicRateLimit);
+      registerFavouriteRoutes(api, services);
+      registerSavedSearchRoutes(api, services);
+      registerUnsubscribeRoutes(api, services);
+      registerRequestRoutes(api, services);
       done();
     },
     { prefix: API_PREFIX },

@@ -1,20 +1,12 @@
 import { Command } from 'commander';
-import { createDatabase, createPool } from './db/database.ts';
+import { runAlerts } from './alerts/run-alerts.ts';
+import { registerImportCommand } from './cli/import-command.ts';
+import { runWithDatabase } from './cli/run-with-database.ts';
+import { registerSourceCommand } from './cli/source-command.ts';
 import { migrateDatabase } from './db/migrate.ts';
-import { createLogger } from './logger.ts';
+import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { runEntryPoint } from './run-entry-point.ts';
-import type { Services } from './services.ts';
-import { parseSettings, settingsSchema } from './settings.ts';
-
-type CommandServices = Pick<Services, 'db' | 'pool' | 'logger' | 'now'>;
-
-async function runWithDatabase(action: (services: CommandServices) => Promise<void>): Promise<void> {
-  const { DATABASE_URL } = parseSettings(settingsSchema.pick({ DATABASE_URL: true }), process.env);
-  const logger = createLogger('warn', process.stderr);
-  const pool = createPool(DATABASE_URL, logger);
-  await using db = createDatabase(pool);
-  await action({ db, pool, logger, now: () => new Date() });
-}
+import { buildSite, mailSettingsSchema, parseSettings } from './settings.ts';
 
 const program = new Command('npm run cli --');
 
@@ -25,6 +17,27 @@ program
     runWithDatabase(async ({ db }) => {
       const migrationNames = await migrateDatabase(db);
       console.log(migrationNames.length > 0 ? `Applied ${migrationNames.join(', ')}` : 'The database is up to date');
+    }),
+  );
+
+registerImportCommand(program);
+registerSourceCommand(program);
+
+program
+  .command('alerts')
+  .description('run the daily alert job now and wait for its mail')
+  .action(() =>
+    runWithDatabase(async (services) => {
+      const settings = parseSettings(mailSettingsSchema, process.env);
+      using mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
+      const { sent, failed, awaitingConfirmation } = await runAlerts({
+        ...services,
+        mailer,
+        site: buildSite(settings),
+        appSecret: settings.APP_SECRET,
+      });
+      console.log(`Alerts: ${sent} sent, ${failed} failed, ${awaitingConfirmation} waiting for a confirmed address`);
+      if (failed > 0) process.exitCode = 1;
     }),
   );
 

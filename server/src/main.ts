@@ -6,9 +6,10 @@ import { migrateDatabase } from './db/migrate.ts';
 import { registerWebApp } from './http/web-app.ts';
 import { openJobQueue, startJobs } from './jobs.ts';
 import { createLogger } from './logger.ts';
+import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { runEntryPoint } from './run-entry-point.ts';
 import type { Services } from './services.ts';
-import { parseSettings, settingsSchema } from './settings.ts';
+import { buildSite, parseSettings, settingsSchema } from './settings.ts';
 
 const WEB_BUILD_DIRECTORY = path.join(import.meta.dirname, '../../web/dist');
 
@@ -19,17 +20,18 @@ await runEntryPoint(async () => {
   const db = createDatabase(pool);
   await migrateDatabase(db);
   const queue = await openJobQueue(settings.DATABASE_URL, logger);
+  const mailer = createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
 
   const services: Services = {
     db,
     pool,
+    queue,
+    mailer,
     logger,
     now: () => new Date(),
-    site: {
-      public_url: settings.PUBLIC_URL,
-      is_demo: false,
-      map_style_urls: { light: settings.MAP_STYLE_URL, dark: settings.MAP_STYLE_DARK_URL },
-    },
+    site: buildSite(settings),
+    photos: { directory: settings.PHOTO_DIRECTORY, hosts: settings.PHOTO_HOSTS },
+    appSecret: settings.APP_SECRET,
   };
   const app = await createApp({
     ...services,
@@ -45,6 +47,7 @@ await runEntryPoint(async () => {
   async function shutDown(): Promise<void> {
     await app.close();
     await queue.stop();
+    mailer[Symbol.dispose]();
     await db.destroy();
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void runEntryPoint(shutDown));

@@ -1,14 +1,28 @@
+import type { Site } from '@aste/domain/api/client-config';
+import addressparser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
+import { photoSettingsShape } from './photos/photo-settings.ts';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+const SECRET_ERROR = 'Expected at least 32 random characters, such as the output of "openssl rand -base64 32"';
+const SENDER_ERROR = 'Expected a sender, such as "Aste <avvisi@aste.example>"';
+
+export function isLoopbackUrl(url: URL): boolean {
+  return LOOPBACK_HOSTS.includes(url.hostname);
+}
+
+export function isSecureUrl(url: URL): boolean {
+  return url.protocol === 'https:' || (url.protocol === 'http:' && isLoopbackUrl(url));
+}
+
+function extractAddress(sender: string): string {
+  return addressparser(sender, { flatten: true })[0]?.address ?? '';
+}
 
 const publicUrlSchema = z
   .url({ protocol: /^https?$/, abort: true, error: 'Expected the public origin, such as https://aste.example' })
   .transform((text) => new URL(text))
-  .refine(
-    (url) => url.protocol === 'https:' || LOOPBACK_HOSTS.includes(url.hostname),
-    'Expected https, except on loopback',
-  )
+  .refine(isSecureUrl, 'Expected https, except on loopback')
   .refine((url) => url.pathname === '/', 'Expected an origin with no path')
   .transform((url) => url.origin);
 
@@ -16,6 +30,15 @@ const publicUrlSchema = z
 export const settingsSchema = z.object({
   DATABASE_URL: z.string({ error: 'Expected a PostgreSQL URL, such as postgresql://user:password@host/aste' }),
   PUBLIC_URL: publicUrlSchema,
+  APP_SECRET: z.string({ error: SECRET_ERROR }).min(32, SECRET_ERROR),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: 'Expected an SMTP URL, such as smtps://user:password@host',
+  }),
+  MAIL_FROM: z.string({ error: SENDER_ERROR }).refine((sender) => extractAddress(sender).includes('@'), SENDER_ERROR),
+  OPERATOR_NAME: z.string().default('Aste'),
+  OPERATOR_EMAIL: z.email().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   PUBLIC_RATE_LIMIT: z.coerce.number().int().positive().default(1200),
@@ -23,7 +46,29 @@ export const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   MAP_STYLE_URL: z.url().default('https://tiles.openfreemap.org/styles/positron'),
   MAP_STYLE_DARK_URL: z.url().default('https://tiles.openfreemap.org/styles/dark'),
+  ...photoSettingsShape,
 });
+
+/** The settings of a command that sends mail. */
+export const mailSettingsSchema = settingsSchema.pick({
+  PUBLIC_URL: true,
+  APP_SECRET: true,
+  SMTP_URL: true,
+  MAIL_FROM: true,
+  OPERATOR_NAME: true,
+  OPERATOR_EMAIL: true,
+  MAP_STYLE_URL: true,
+  MAP_STYLE_DARK_URL: true,
+});
+
+export function buildSite(settings: z.output<typeof mailSettingsSchema>): Site {
+  return {
+    public_url: settings.PUBLIC_URL,
+    is_demo: false,
+    map_style_urls: { light: settings.MAP_STYLE_URL, dark: settings.MAP_STYLE_DARK_URL },
+    operator: { name: settings.OPERATOR_NAME, email: settings.OPERATOR_EMAIL ?? extractAddress(settings.MAIL_FROM) },
+  };
+}
 
 /** Parses environment variables, treating an empty one as unset. Throws one error that names every invalid setting. */
 export function parseSettings<Schema extends z.ZodType>(

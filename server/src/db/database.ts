@@ -1,9 +1,21 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import type { AccountTables } from '../accounts/tables.ts';
+import type { AlertTables } from '../alerts/tables.ts';
 import type { CatalogueTables } from '../catalogue/tables.ts';
+import type { FavouriteTables } from '../favourites/tables.ts';
+import type { ImportTables } from '../import/tables.ts';
+import type { RequestTables } from '../requests/tables.ts';
+import type { SavedSearchTables } from '../saved-searches/tables.ts';
 
-export type Tables = CatalogueTables;
+export type Tables = CatalogueTables &
+  ImportTables &
+  AccountTables &
+  FavouriteTables &
+  SavedSearchTables &
+  AlertTables &
+  RequestTables;
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;

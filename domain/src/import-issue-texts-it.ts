@@ -1,0 +1,58 @@
+import type { ENGLISH_ISSUE_TEXTS } from './import-issue-texts-en.ts';
+
+export const ITALIAN_ISSUE_TEXTS: typeof ENGLISH_ISSUE_TEXTS = {
+  file_unreadable: 'Impossibile leggere il file ({{cause}})',
+  file_too_large: 'Il file supera il limite di {{limit_mb}} MB per questo formato; dividilo o salvalo come CSV',
+  too_many_rows: 'Il caricamento supera il limite di {{limit}} righe; dividilo',
+  row_too_long: 'La riga supera 1 MB; controlla che le virgolette siano chiuse',
+  unsupported_format: 'I file {{extension}} non sono supportati; salvalo come XLSX, CSV, JSON o JSON Lines',
+  unknown_encoding: 'Codifica "{{encoding}}" sconosciuta; usa un nome come utf-8, windows-1252 o utf-16le',
+  invalid_encoding:
+    'Il file non è un testo {{encoding}} valido. Imposta la codifica (--encoding, o nella fonte): Excel di solito salva i CSV in windows-1252 e il "Testo Unicode" in utf-16le',
+  invalid_workbook: 'Il file non è una cartella XLSX leggibile; può essere incompleto o protetto da password',
+  invalid_json: 'JSON non valido; il testo può essere incompleto',
+  no_listings: 'Il JSON non contiene un elenco di annunci: serve un elenco di oggetti, da solo o sotto una sola chiave',
+  empty_file: 'Il file non ha righe',
+  missing_columns:
+    'Mancano colonne obbligatorie: {{fields}}. Rinomina le intestazioni o salva una mappatura per la fonte',
+  duplicate_column: 'Due colonne si chiamano "{{header}}"; rinominane o eliminane una',
+  month_first_dates: 'Le date hanno il mese prima del giorno; scrivile come 31/01/2028 o 2028-01-31',
+  missing_pages:
+    'Il caricamento completo ha {{page_count}} pagine su {{total_page_count}} di una risposta del PVP. Aggiungi le altre o usa --confirm',
+  too_many_missing:
+    'Nel caricamento completo mancano {{missing_count}} aste in programma su {{upcoming_count}}. Se il file è integro, usa --confirm',
+  location_unreachable: 'Impossibile leggere la cartella o l’indirizzo della fonte ({{cause}})',
+  no_new_file: 'Non è arrivato nessun file nuovo',
+  nothing_loaded: 'I file non hanno righe utilizzabili',
+  unexpected_error: 'L’importazione si è fermata per un errore imprevisto ({{cause}})',
+
+  missing_value: 'Manca il valore',
+  invalid_value: 'Valore illeggibile {{value}}',
+  impossible_year: 'L’anno {{year}} è impossibile',
+  unknown_town: 'Nessun comune italiano ha questo nome',
+  town_outside_province: 'Il comune è {{towns}}, che non è nella provincia indicata',
+  ambiguous_town: 'Il nome corrisponde a più comuni: {{towns}}. Aggiungi la provincia',
+  malformed_quotes: 'Virgolette fuori posto o mai chiuse',
+  cell_count_mismatch:
+    'La riga ha {{cell_count}} celle e l’intestazione {{column_count}}; è incompleta, o un valore contiene il separatore senza virgolette',
+  not_an_object: 'Serve un oggetto JSON',
+  id_reused: 'La riga {{other_row}} ha lo stesso codice e un altro comune',
+
+  names_person: 'Il testo di questo lotto a {{town}} sembra nominare una persona',
+  base_below_minimum_offer: 'Il prezzo base {{base}} è meno della metà dell’offerta minima {{minimum_offer}}',
+  base_below_appraisal: 'Il prezzo base {{base}} è meno di un centesimo del valore di stima {{appraisal}}',
+
+  unknown_columns: 'Colonne ignorate: {{headers}}',
+  sheet_ignored: 'Il foglio è stato ignorato perché mancano queste colonne: {{fields}}',
+  already_imported: 'Il file era già stato caricato, quindi le sue righe non sovrascrivono nulla',
+  invalid_link: 'È stato scartato un link che non è un indirizzo http o https',
+  coordinates_swapped: 'Latitudine e longitudine erano invertite e sono state corrette',
+  coordinates_outside_town: 'Le coordinate sono lontane da {{town}}; il lotto è collocato al centro del comune',
+  minimum_offer_dropped: 'L’offerta minima {{minimum_offer}} supera il prezzo base {{base}} ed è stata scartata',
+  deadline_dropped: 'Il termine delle offerte è successivo alla vendita ed è stato scartato',
+  text_truncated: 'Il testo è stato accorciato a {{limit}} caratteri',
+  conflicting_deadlines:
+    'La riga {{other_row}} ha lo stesso codice e un altro termine delle offerte; vale il più vicino',
+  conflicting_values: 'La riga {{other_row}} ha lo stesso codice e un altro valore; vale quello di questa riga',
+  warnings_omitted: 'Altri {{count}} avvisi degli stessi tipi non sono elencati',
+};

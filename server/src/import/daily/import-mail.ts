@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { formatIssue, type ImportIssue } from '@aste/domain/import-issues';
+import { sendMail } from '../../mail/send-mail.ts';
+import { listStaffRecipients } from '../../mail/staff-recipients.ts';
+import type { Services } from '../../services.ts';
+
+const MAX_ATTEMPT_COUNT = 2;
+
+const TEXTS = {
+  it: { heading: 'Importazione da controllare', closing: 'I lotti già pubblicati restano come erano.' },
+  en: { heading: 'The import needs attention', closing: 'Lots that were already published stay as they were.' },
+};
+
+/** Sends staff one mail with the problems of each source, by source name. */
+export async function sendImportMail(
+  services: Pick<Services, 'mailer' | 'site' | 'logger'>,
+  problems: Map<string, ImportIssue[]>,
+): Promise<void> {
+  for (const recipient of listStaffRecipients(services)) {
+    const texts = TEXTS[recipient.language];
+    const content = {
+      ...texts,
+      subject: `${texts.heading}: ${[...problems.keys()].join(', ')}`,
+      paragraphs: [...problems].flatMap(([sourceName, issues]) =>
+        issues.map((issue) => `${sourceName} – ${formatIssue(issue, recipient.language)}.`),
+      ),
+    };
+    const mail = { id: randomUUID(), recipient, content };
+    // A failure is not rethrown: the retried job would find no new file, and report that instead.
+    for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
+      try {
+        await sendMail(services, mail);
+        break;
+      } catch (error) {
+        services.logger.error({ err: error, attempt }, 'Import mail failed');
+      }
+    }
+  }
+}

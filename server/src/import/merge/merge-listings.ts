@@ -1,0 +1,69 @@
+import { isDeepStrictEqual } from 'node:util';
+import { getRomeDay } from '@aste/domain/rome-time';
+import type { ImportContext } from '../import-context.ts';
+import type { LocatedListing } from '../listing.ts';
+import { applyListing, createLot } from './apply-listing.ts';
+import { combineRepeats } from './combine-repeats.ts';
+import { linkLots } from './link-lots.ts';
+import { findLatestRound, type Lot, type Round } from './lot.ts';
+import { loadRelatedLots, saveListedRounds, saveProperties } from './lot-store.ts';
+
+interface ListingBatch {
+  /** In the order of the load. All rows of one id, and of one case, belong in the same batch. */
+  rows: LocatedListing[];
+  listingHashes: Map<string, number>;
+  /** Auctions that this load already put back on sale. */
+  restoredAuctionIds: Set<string>;
+}
+
+function hasChanged({ facts, storedFacts }: Lot | Round): boolean {
+  return !isDeepStrictEqual(facts, storedFacts);
+}
+
+function countAuctions({ report }: ImportContext, lot: Lot, restoredAuctionIds: Set<string>): void {
+  const listedRounds = lot.rounds.filter((round) => round.isListed);
+  // A change to the lot itself counts once, for its latest listed round.
+  const roundOfLotChange = hasChanged(lot) ? findLatestRound(listedRounds) : undefined;
+  for (const round of listedRounds) {
+    if (lot.isDeleted) report.counts.skipped++;
+    else if (round.storedFacts === null) report.counts.created++;
+    else if (hasChanged(round) || round === roundOfLotChange || restoredAuctionIds.has(round.id))
+      report.counts.updated++;
+    else report.counts.unchanged++;
+  }
+}
+
+/** Merges listings into the catalogue, links new ids to their lots, and counts the result. */
+export async function mergeListings(
+  context: ImportContext,
+  { rows, listingHashes, restoredAuctionIds }: ListingBatch,
+): Promise<void> {
+  const { sourceId, now, report } = context;
+  const clock = { instant: now.toISOString(), day: getRomeDay(now) };
+  const repeatedRows = Map.groupBy(rows, (row) => `${row.fileIndex} ${row.listing.source_key}`);
+  const listings = [...repeatedRows.values()].flatMap((repeats) => combineRepeats(repeats, clock, report));
+
+  const lots = await loadRelatedLots(context, listings);
+  const lotsByKey = new Map(
+    lots.flatMap((lot) =>
+      lot.rounds.filter((round) => round.sourceId === sourceId).map((round) => [round.sourceKey, lot]),
+    ),
+  );
+  for (const listing of listings) {
+    const knownLot = lotsByKey.get(listing.source_key);
+    if (knownLot) {
+      applyListing(knownLot, listing, sourceId, clock);
+    } else {
+      const lot = createLot(listing, sourceId);
+      lotsByKey.set(listing.source_key, lot);
+      lots.push(lot);
+    }
+  }
+
+  const linkedLots = linkLots(lots, clock);
+  const changedLots = linkedLots.filter((lot) => hasChanged(lot) || lot.rounds.some(hasChanged));
+  await saveProperties(context, changedLots);
+  await saveListedRounds(context, linkedLots, listingHashes);
+  for (const lot of changedLots) context.changedPropertyIds.add(lot.id);
+  for (const lot of linkedLots) countAuctions(context, lot, restoredAuctionIds);
+}

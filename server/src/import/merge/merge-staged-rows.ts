@@ -1,0 +1,87 @@
+import { sql } from 'kysely';
+import type { ImportContext, LoadFile } from '../import-context.ts';
+import type { Listing } from '../listing.ts';
+import { mergeListings } from './merge-listings.ts';
+
+const KEYS_PER_BATCH = 2000;
+/** Keeps a sum of row hashes exact as a JavaScript number. */
+const HASH_MODULUS = 2 ** 52;
+
+interface StagedListing {
+  file_index: number;
+  sheet: string | null;
+  row_number: number;
+  source_key: string;
+  listing: string;
+  listing_hash: number;
+}
+
+/** Creates staged_key: one row for each accepted id, which says whether its rows differ from those last merged. */
+async function compareStagedKeys({ trx, sourceId }: ImportContext): Promise<void> {
+  await sql`
+    create temporary table staged_key on commit drop as
+    select staged.*,
+      staged.listing_hash is not null and not coalesce(staged.listing_hash = any(stored.hashes), false) as has_changed,
+      least(staged.day_count, stored.round_count) as auction_count, stored.is_deleted
+    from (
+      select source_key, array_agg(ordinal) filter (where listing_hash is not null) as ordinals,
+        (sum(listing_hash) % ${sql.lit(HASH_MODULUS)})::bigint as listing_hash,
+        count(distinct sale_day) as day_count, coalesce(min(case_key), source_key) as batch_key
+      from staged_row where outcome = 'accepted' group by source_key
+    ) staged
+    left join (
+      select source_key, count(*) as round_count, array_agg(listing_hash) as hashes,
+        bool_or(property_id in (select id from property where deleted_at is not null)) as is_deleted
+      from auction where source_id = ${sql.lit(sourceId)} group by source_key
+    ) stored using (source_key)`.execute(trx);
+}
+
+async function countUnchangedKeys({ trx, report }: ImportContext, restoredAuctionIds: Set<string>): Promise<void> {
+  const { rows } = await sql<{ outcome: 'skipped' | 'unchanged'; auction_count: number; restored_count: number }>`
+    select case when is_deleted then 'skipped' else 'unchanged' end as outcome, sum(auction_count) as auction_count,
+      count(*) filter (
+        where not is_deleted and source_key in (select source_key from auction where id = any(${[...restoredAuctionIds]}))
+      ) as restored_count
+    from staged_key where not has_changed group by outcome`.execute(trx);
+  for (const row of rows) {
+    report.counts[row.outcome] += row.auction_count - row.restored_count;
+    report.counts.updated += row.restored_count;
+  }
+}
+
+/** Merges the staged ids whose rows changed, in batches that bound memory and never split a case. */
+export async function mergeStagedRows(
+  context: ImportContext,
+  files: LoadFile[],
+  restoredAuctionIds: Set<string>,
+): Promise<void> {
+  const { trx } = context;
+  await compareStagedKeys(context);
+  await countUnchangedKeys(context, restoredAuctionIds);
+  const { rows: batches } = await sql<{ ordinals: string; hashes: string }>`
+    select array_agg(ordinal)::text as ordinals, array_agg(listing_hash)::text as hashes
+    from (
+      select ordinals, listing_hash, rank() over (order by batch_key collate "C") / ${KEYS_PER_BATCH} as batch_index
+      from staged_key where has_changed
+    ) changed, unnest(ordinals) ordinal
+    group by batch_index order by batch_index`.execute(trx);
+
+  let rowCount = 0;
+  for (const { ordinals, hashes } of batches) {
+    const { rows } = await sql<StagedListing>`
+      select file_index, sheet, row_number, source_key, listing, batch.listing_hash
+      from unnest(${ordinals}::integer[], ${hashes}::bigint[]) batch (ordinal, listing_hash)
+      join staged_row using (ordinal) order by ordinal`.execute(trx);
+    await mergeListings(context, {
+      rows: rows.map((row) => ({
+        listing: JSON.parse(row.listing) as Listing,
+        location: { file: files[row.file_index]?.name ?? '', sheet: row.sheet ?? undefined, row: row.row_number },
+        fileIndex: row.file_index,
+      })),
+      listingHashes: new Map(rows.map((row) => [row.source_key, row.listing_hash])),
+      restoredAuctionIds,
+    });
+    rowCount += rows.length;
+    context.onProgress?.({ stage: 'merging', rowCount });
+  }
+}

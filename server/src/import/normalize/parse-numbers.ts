@@ -1,0 +1,63 @@
+import { parseAmount } from '@aste/domain/numbers';
+import { removeFootnoteMark } from './cell-text.ts';
+
+/** Below the capacity of numeric(14, 2), and far above any real price or area. */
+const MAX_AMOUNT = 1e10;
+const MAX_ROOM_COUNT = 999;
+const SQUARE_METRES_PER_HECTARE = 10_000;
+
+const CURRENCY = /€\.?|(?<![a-z])euro?(?![a-z])\.?|[.,]?[-=]{1,2}$|^'/gi;
+/** More than two decimals, where the separator cannot be one of thousands: "46037.109999" or "34527,8325". */
+const LONG_DECIMAL = /^(\d+[.,]\d{4,}|(\d{4,}|0)[.,]\d{3})$/;
+const SQUARE_METRE_UNIT = /m\.?q\.?|m\^?2(?![\d.,])|m²|sq\.? ?m|metri quadr(at)?i/gi;
+const HECTARE_UNIT = /(?<![a-z])(ha|ettar[io]|hectares?)(?![a-z])\.?/i;
+const APPROXIMATION = /circa|about|approx\.?|c\.?a\b\.?|~/gi;
+/** The land registry's hectares, ares and centiares: "1.20.50" or "1 ha 20 a 50 ca". */
+const CADASTRAL_AREA = /^(\d+)(?:[. ]|\s*are\s*)\s*(\d{2})(?:[. ]|\s*(?:a|are|ca)\s*)(\d{2})(?:\s*ca)?$/i;
+
+function roundToCents(value: number | null): number | null {
+  return value !== null && value >= 0 && value < MAX_AMOUNT ? Math.round(Number((value * 100).toFixed(4))) / 100 : null;
+}
+
+/** A numeric cell is taken as it is, since its text, such as "82.125", would read as thousands. */
+function parseQuantity(text: string, cell: unknown): number | null {
+  if (typeof cell === 'number') return roundToCents(cell);
+  const digits = removeFootnoteMark(text.trim());
+  return roundToCents(LONG_DECIMAL.test(digits) ? parseDecimal(digits) : parseAmount(digits));
+}
+
+/** Parses a number that never has a thousands separator, such as a coordinate. */
+export function parseDecimal(text: string): number | null {
+  const digits = /^([-+]?\d+(?:[.,]\d+)?)\s?°?\s?[NE]?$/.exec(text)?.[1];
+  return digits === undefined ? null : Number(digits.replace(',', '.'));
+}
+
+export function parseCount(text: string): number | null {
+  const digits = /^(?:n\.? ?)?(\d{1,2})(?:[.,]0+|[°ºª^])?(?: (?:asta|esperimento|tentativo))?$/i.exec(text)?.[1];
+  return digits === undefined ? null : Number(digits);
+}
+
+export function parseMoney(text: string, cell?: unknown): number | null {
+  return parseQuantity(removeFootnoteMark(text).replace(CURRENCY, ''), cell);
+}
+
+/** Returns square metres. */
+export function parseHectares(text: string): number | null {
+  const digits = text.replace(HECTARE_UNIT, '').trim();
+  const [, hectares, ares, centiares] = CADASTRAL_AREA.exec(digits) ?? [];
+  if (hectares !== undefined) return roundToCents(Number(`${hectares}${ares}${centiares}`));
+  const value = parseDecimal(digits.replace(APPROXIMATION, '').trim());
+  return value === null ? null : roundToCents(value * SQUARE_METRES_PER_HECTARE);
+}
+
+/** Returns square metres, which is also the unit of a bare number. */
+export function parseArea(text: string, cell?: unknown): number | null {
+  const area = removeFootnoteMark(text);
+  if (HECTARE_UNIT.test(area)) return parseHectares(area);
+  return parseQuantity(area.replace(SQUARE_METRE_UNIT, '').replace(APPROXIMATION, ''), cell);
+}
+
+export function parseRooms(text: string): number | null {
+  const roomCount = parseDecimal(text.replace(/van[io]|local[ie]|rooms?/i, '').trim());
+  return roomCount !== null && roomCount >= 0 && roomCount <= MAX_ROOM_COUNT ? Math.round(roomCount * 10) / 10 : null;
+}

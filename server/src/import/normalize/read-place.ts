@@ -1,0 +1,86 @@
+import { getCircleBounds, isInsideBounds, ITALY_BOUNDS, type Point } from '@aste/domain/geometry';
+import type { Town } from '@aste/domain/places/place';
+import { findTownByCode } from '@aste/domain/places/place-list';
+import { findTowns } from '@aste/domain/places/resolve-place';
+import { memoize } from '../memoize.ts';
+import { getCellText, isNoValue, removeFootnoteMark } from './cell-text.ts';
+import { parseDecimal } from './parse-numbers.ts';
+import type { RowReader } from './row-reader.ts';
+
+/** The widest towns, such as Roma and Ravenna, reach about this far from their centre. */
+const MAX_TOWN_RADIUS_M = 27_000;
+const MAX_NAME_LENGTH = 200;
+
+const COUNTRY_SUFFIX = /(,| -) ?ital(ia|y)$/i;
+const PROVINCE_SUFFIX = /(?: ?\(([^()]+)\)|(?:, ?| - | )([A-Z]{2}))$/;
+const POSTCODE_SUFFIX = /,? \d{5}$/;
+const ADDRESS_SEPARATOR = /,| [-–] |\d(?:\/?[a-z]\b)?|\bsnc\b/i;
+
+const findTownsByKey = memoize((key) => {
+  const [name = '', province] = key.split('\0');
+  return findTowns({ name, province });
+});
+
+function findNamedTowns(name: string, province: string): Town[] {
+  return findTownsByKey(`${name}\0${province}`);
+}
+
+/** Returns "Monza (MB)" for "Via Roma 1, 20900 Monza MB, Italia". For "Via Roma" it returns "Via Roma", not a town. */
+function extractTownName(address: string): string {
+  const text = address.replace(/\s+/g, ' ').replace(COUNTRY_SUFFIX, '').replace(POSTCODE_SUFFIX, '');
+  const suffix = PROVINCE_SUFFIX.exec(text);
+  const name = text.slice(0, suffix?.index).replace(POSTCODE_SUFFIX, '').split(ADDRESS_SEPARATOR).at(-1) ?? '';
+  return suffix ? `${name.trim()} (${suffix[1] ?? suffix[2]})` : name.trim();
+}
+
+function formatTowns(towns: Town[]): string {
+  return towns.map((town) => `${town.name} (${town.province})`).join(', ');
+}
+
+export function readTown(reader: RowReader): Town | null {
+  // "None" is a town and "NA" is Napoli, so here they are not words for a missing value.
+  const readName = (field: 'city' | 'province', realName: string): string => {
+    const text = getCellText(reader.values[field]).slice(0, MAX_NAME_LENGTH);
+    return isNoValue(text) && text.toLowerCase() !== realName ? '' : removeFootnoteMark(text);
+  };
+  const city = readName('city', 'none');
+  const province = readName('province', 'na');
+  const name =
+    city && findNamedTowns(city, '').length > 0
+      ? city
+      : extractTownName(city || (reader.getText('address') ?? '').slice(-MAX_NAME_LENGTH));
+  const towns = findNamedTowns(name, province);
+  const namesakes = findNamedTowns(name, '');
+
+  const codedTown = reader.readOptional('town_code', (code) => findTownByCode(code) ?? null);
+  if (codedTown && (namesakes.length === 0 || namesakes.includes(codedTown))) return codedTown;
+  if (towns.length > 1) return reader.reject('city', 'ambiguous_town', { towns: formatTowns(towns) });
+  if (towns[0]) return towns[0];
+  if (namesakes.length > 0) return reader.reject('city', 'town_outside_province', { towns: formatTowns(namesakes) });
+  return reader.reject('city', city === '' ? 'missing_value' : 'unknown_town');
+}
+
+function parseCoordinatePair(text: string): Point | null {
+  const [lat, lng, extra] = text.match(/-?\d+(?:[.,]\d+)?/g)?.map(parseDecimal) ?? [];
+  return lat == null || lng == null || extra !== undefined ? null : [lng, lat];
+}
+
+/** Returns the exact position of the lot, or null if it has none that lies near its town. */
+export function readPosition(reader: RowReader, town: Town): Point | null {
+  if (reader.getText('position') === 'town') return null;
+  const [lng, lat] = reader.readOptional('coordinates', parseCoordinatePair) ?? [
+    reader.readOptional('lng', parseDecimal),
+    reader.readOptional('lat', parseDecimal),
+  ];
+  if (lng === null || lat === null) return null;
+  const isPlaceholder = Math.abs(lng) <= 1 && Math.abs(lat) <= 1;
+  if (isPlaceholder) return null;
+
+  const townBounds = getCircleBounds([town.lng, town.lat], MAX_TOWN_RADIUS_M);
+  const isNearTown = (point: Point): boolean =>
+    isInsideBounds(point, townBounds) && isInsideBounds(point, ITALY_BOUNDS);
+  if (isNearTown([lng, lat])) return [lng, lat];
+  if (!isNearTown([lat, lng])) return reader.warn('lat', 'coordinates_outside_town', { town: town.name });
+  reader.warn('lat', 'coordinates_swapped');
+  return [lat, lng];
+}

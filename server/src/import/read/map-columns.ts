@@ -1,0 +1,91 @@
+import { IMPORT_FIELDS, type ColumnMapping, type ImportColumn, type ImportField } from '@aste/domain/import-fields';
+import { normalizeText } from '@aste/domain/text';
+import { ImportError } from '../import-error.ts';
+import { memoize } from '../memoize.ts';
+import { HEADER_NAMES } from './header-names.ts';
+import type { RowValues } from './source-row.ts';
+
+const FILLER_WORDS = /\b(di|del|dell|della|delle|dei|il|la|e|ed|in|of|the|and)\b|\bd\b(?= )/g;
+const NUMBER_WORDS = /\b(numero|num|nr|no|nro|number)\b/g;
+const UNIT_SUFFIX = / (eur|euro|mq|m2|sqm|gg mm aa(aa)?( hh mm)?|dd mm yy(yy)?( hh mm)?|yyyy mm dd|hh mm|wgs84)$/;
+/** "Prezzo €/mq" and "Prezzo (mq)" are rates, not prices. */
+const PRICE_PER_AREA = /\b(prezzo|price|valore|base|stima)\b.* (mq|m2|sqm)$/;
+/** Fields that can take several columns, such as "Foto 1" and "Foto 2". */
+const LIST_FIELDS = new Set<ImportField | null>(['photos', 'documents']);
+
+/** Each requirement is met by any one of its fields. */
+const REQUIRED_COLUMNS: { label: string; fields: ImportField[] }[] = [
+  { label: 'id (Codice, or URL)', fields: ['id', 'official_url'] },
+  { label: 'city (Comune)', fields: ['city', 'town_code', 'address'] },
+  { label: 'starting_price_eur (Prezzo base)', fields: ['starting_price_eur'] },
+  { label: 'auction_at (Data asta)', fields: ['auction_at'] },
+];
+
+const getHeaderKey = memoize((header) => {
+  const words = normalizeText(
+    header
+      .replace(/\b(\p{L})\.(?=\p{L}\b)/gu, '$1')
+      .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
+      .replace(/\(\d\)|\[\d\]/g, ''),
+  );
+  const name = PRICE_PER_AREA.test(words) ? words : words.replace(UNIT_SUFFIX, '');
+  return name.replace(FILLER_WORDS, '').replace(NUMBER_WORDS, 'n').replaceAll(' ', '');
+});
+
+interface HeaderMatch {
+  field: ImportField | null;
+  /** The lowest rank wins among the columns that match one field. */
+  rank: number;
+}
+
+const MATCHES_BY_KEY = new Map<string, HeaderMatch>(
+  IMPORT_FIELDS.flatMap((field) =>
+    [field, ...HEADER_NAMES[field].split(',').filter(Boolean)].map(
+      (name, rank) => [getHeaderKey(name), { field, rank }] as const,
+    ),
+  ),
+);
+
+function matchHeader(header: string, columnMapping: ColumnMapping): HeaderMatch {
+  const override = Object.entries(columnMapping).find(([name]) => normalizeText(name) === normalizeText(header));
+  if (override) return { field: override[1], rank: -1 };
+  const key = getHeaderKey(header);
+  const numberedMatch = MATCHES_BY_KEY.get(key.replace(/\d+$/, ''));
+  if (numberedMatch && LIST_FIELDS.has(numberedMatch.field)) return numberedMatch;
+  return MATCHES_BY_KEY.get(key) ?? { field: null, rank: 0 };
+}
+
+/** Returns the meaning of each header, in order. */
+export function mapColumns(headers: string[], columnMapping: ColumnMapping): ImportColumn[] {
+  const matches = headers.map((header) => ({ header: header.trim(), ...matchHeader(header, columnMapping) }));
+  const rankedMatches = matches.filter((match) => match.field).sort((first, second) => first.rank - second.rank);
+  return matches.map((match) => {
+    const isUsed = LIST_FIELDS.has(match.field) || rankedMatches.find(({ field }) => field === match.field) === match;
+    return { header: match.header, field: isUsed ? match.field : null };
+  });
+}
+
+export function listMissingColumns(columns: ImportColumn[]): string[] {
+  return REQUIRED_COLUMNS.filter(({ fields }) => !columns.some(({ field }) => field && fields.includes(field))).map(
+    ({ label }) => label,
+  );
+}
+
+/** Refuses a file that lacks a required column, or whose price or date could come from either of two. */
+export function assertRequiredColumns(columns: ImportColumn[]): void {
+  const missingColumns = listMissingColumns(columns);
+  if (missingColumns.length > 0) throw new ImportError('missing_columns', { fields: missingColumns.join(', ') });
+  for (const { header, field } of columns) {
+    if (field !== 'starting_price_eur' && field !== 'auction_at') continue;
+    if (columns.filter((column) => column.header === header).length > 1)
+      throw new ImportError('duplicate_column', { header });
+  }
+}
+
+export function pickValues(columns: ImportColumn[], cells: unknown[]): RowValues {
+  const values: RowValues = {};
+  columns.forEach(({ field }, index) => {
+    if (field) values[field] = field in values ? [values[field], cells[index]].flat() : cells[index];
+  });
+  return values;
+}

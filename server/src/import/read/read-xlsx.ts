@@ -1,0 +1,62 @@
+import { readFile } from 'node:fs/promises';
+import { unzipSync } from 'fflate';
+import readXlsxFile, { type Sheet } from 'read-excel-file/node';
+import { ImportError } from '../import-error.ts';
+import { assertRequiredColumns, listMissingColumns, pickValues } from './map-columns.ts';
+import type { ReadContext, SourceRow } from './source-row.ts';
+import { compareHeaders, findHeader, isDataRow } from './table.ts';
+
+const MAX_UNCOMPRESSED_MB = 200;
+const MINUTE_MS = 60_000;
+
+function getUncompressedBytes(archive: Buffer): number {
+  let byteCount = 0;
+  unzipSync(archive, {
+    filter({ originalSize }) {
+      byteCount += originalSize;
+      return false;
+    },
+  });
+  return byteCount;
+}
+
+async function readSheets(filePath: string): Promise<Sheet[]> {
+  const archive = await readFile(filePath);
+  try {
+    if (getUncompressedBytes(archive) <= MAX_UNCOMPRESSED_MB * 1e6) return await readXlsxFile(archive);
+  } catch {
+    throw new ImportError('invalid_workbook');
+  }
+  throw new ImportError('file_too_large', { limit_mb: MAX_UNCOMPRESSED_MB });
+}
+
+/** A workbook has no time zones: its 10:30 arrives as 10:30 UTC, less a rounding error, and means 10:30 in Rome. */
+function formatWallTime(date: Date): string {
+  const text = new Date(Math.round(date.getTime() / MINUTE_MS) * MINUTE_MS).toISOString();
+  const isTimeOnly = date.getUTCFullYear() <= 1904;
+  return text.slice(isTimeOnly ? 11 : 0, 16);
+}
+
+/** Yields the rows of every sheet that has the required columns. */
+export async function* readXlsx(filePath: string, context: ReadContext): AsyncGenerator<SourceRow> {
+  const sheets = (await readSheets(filePath))
+    .filter(({ data }) => data.length > 0)
+    .map((sheet) => ({ ...sheet, header: findHeader(sheet.data, context.columnMapping) }));
+  const [bestHeader] = sheets.map((sheet) => sheet.header).sort(compareHeaders);
+  if (!bestHeader) throw new ImportError('empty_file');
+  assertRequiredColumns(bestHeader.columns);
+
+  for (const { sheet, data, header } of sheets) {
+    const missingColumns = listMissingColumns(header.columns);
+    if (missingColumns.length > 0) {
+      context.onIgnoredSheet(sheet, missingColumns);
+      continue;
+    }
+    context.onColumns(header.columns);
+    for (const [rowIndex, cells] of data.entries()) {
+      if (!isDataRow(cells, rowIndex, header)) continue;
+      const plainCells = cells.map((cell) => (cell instanceof Date ? formatWallTime(cell) : cell));
+      yield { row: rowIndex + 1, sheet, values: pickValues(header.columns, plainCells) };
+    }
+  }
+}

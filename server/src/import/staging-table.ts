@@ -1,0 +1,60 @@
+import { hash } from 'node:crypto';
+import { sql } from 'kysely';
+import type { Database } from '../db/database.ts';
+import type { RowLocation } from './listing.ts';
+import type { NormalizedRow } from './normalize/normalize-row.ts';
+
+const COPY_ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
+/** 52 bits, which a JavaScript number holds exactly. */
+const HASH_HEX_LENGTH = 13;
+
+interface StagedRow {
+  ordinal: number;
+  fileIndex: number;
+  location: RowLocation;
+  result: NormalizedRow;
+  isRepeatedFile: boolean;
+}
+
+export async function createStagingTable(trx: Database): Promise<void> {
+  await sql`
+    create temporary table staged_row (
+      ordinal integer primary key,
+      file_index integer not null,
+      sheet text,
+      row_number integer not null,
+      outcome text not null,
+      source_key text,
+      sale_day text,
+      case_key text,
+      -- Null, like listing, for a file that was loaded before: its rows only count as present.
+      listing_hash bigint,
+      listing text,
+      issue text
+    ) on commit drop`.execute(trx);
+}
+
+function formatCopyValue(value: string | number | null | undefined): string | number {
+  if (typeof value === 'string') return value.replace(/[\\\t\n\r]/g, (character) => COPY_ESCAPES[character] ?? '');
+  return value ?? '\\N';
+}
+
+/** Returns one row of staged_row as a line in the text format of COPY. */
+export function formatStagedRow({ ordinal, fileIndex, location, result, isRepeatedFile }: StagedRow): string {
+  const listing = result.outcome === 'rejected' ? null : result.listing;
+  const listingJson = listing && !isRepeatedFile ? JSON.stringify(listing) : null;
+  const values = [
+    ordinal,
+    fileIndex,
+    location.sheet,
+    location.row,
+    result.outcome,
+    result.outcome === 'rejected' ? result.sourceKey : result.listing.source_key,
+    listing?.sale_day,
+    listing?.lot.case_number && `${listing.lot.town_code} ${listing.lot.case_number}`,
+    listingJson && Number.parseInt(hash('sha1', listingJson).slice(0, HASH_HEX_LENGTH), 16),
+    listingJson,
+    result.outcome === 'held' ? JSON.stringify({ ...result.issue, ...location }) : null,
+  ];
+  return `${values.map(formatCopyValue).join('\t')}\n`;
+}
