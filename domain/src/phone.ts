@@ -8,7 +8,9 @@ export const phoneSchema = z
   .max(40)
   .transform((text, context) => {
     if (text === '') return null;
-    const phoneNumber = parsePhoneNumberFromString(text, { defaultCountry: 'IT', extract: false });
+    // The library refuses a parenthesis before the plus sign, as in "(+39) 333 123 4567".
+    const normalizedText = text.replace(/^\(\+/, '+(');
+    const phoneNumber = parsePhoneNumberFromString(normalizedText, { defaultCountry: 'IT', extract: false });
     // E.164 has no extension, and dropping one would store a different destination.
     if (phoneNumber?.isValid() && !phoneNumber.ext) return String(phoneNumber.number);
     context.addIssue({

@@ -9,16 +9,20 @@ interface ScheduledJob {
   run: () => Promise<unknown>;
 }
 
+/** Logs a failure, and rethrows it so that pg-boss retries the job. */
+export async function runJob(logger: Logger, name: string, run: () => Promise<unknown>): Promise<void> {
+  try {
+    await run();
+  } catch (error) {
+    logger.error({ err: error, job: name }, 'Job failed');
+    throw error;
+  }
+}
+
 /** Runs a job on one server copy at each occurrence. Occurrences missed while no copy ran are made up once. */
 export async function scheduleJob(queue: PgBoss, logger: Logger, { name, cron, run }: ScheduledJob): Promise<void> {
-  await queue.createQueue(name, { retryDelay: 60 });
+  // A job may run for hours. The heartbeat, not the expiry, detects a process that died.
+  await queue.createQueue(name, { retryDelay: 60, heartbeatSeconds: 120, expireInSeconds: 12 * 3600 });
   await queue.schedule(name, cron, null, { tz: ROME_TIME_ZONE, missed: 'once' });
-  await queue.work(name, async () => {
-    try {
-      await run();
-    } catch (error) {
-      logger.error({ err: error, job: name }, 'Job failed');
-      throw error;
-    }
-  });
+  await queue.work(name, () => runJob(logger, name, run));
 }

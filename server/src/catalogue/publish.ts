@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
+import { buildUpcomingCondition } from '../search/match-condition.ts';
 import type { Services } from '../services.ts';
 import { rebuildSearchEntries } from './search-entries.ts';
 
@@ -14,10 +15,12 @@ export async function publishCatalogueChanges(
   propertyIds: readonly string[],
   { now, shouldAlert }: { now: Date; shouldAlert: boolean },
 ): Promise<void> {
-  await rebuildSearchEntries(trx, propertyIds, now);
   await sql`
-    insert into catalogue_change (property_id, should_alert, changed_at)
-    select unnest(${propertyIds}::uuid[]), ${shouldAlert}, ${now}`.execute(trx);
+    insert into catalogue_change (property_id, should_alert, changed_at, previous_entry)
+    select changed_id, ${shouldAlert}, ${now}, entry
+    from unnest(${propertyIds}::uuid[]) changed_id
+    left join search_entry entry on entry.property_id = changed_id and ${buildUpcomingCondition(now)}`.execute(trx);
+  await rebuildSearchEntries(trx, propertyIds, now);
 }
 
 /** Archives the sales that have ended, and redacts the lots that left the market three months ago. */

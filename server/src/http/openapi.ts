@@ -9,11 +9,17 @@ const PROBLEM_RESPONSE = { description: 'Error', content: { 'application/problem
 /** Documents every tagged route that is registered after this call. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
-    openapi: { openapi: '3.1.0', info: { title: 'Aste API', version: '1' } },
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Aste API', version: '1' },
+      components: { securitySchemes: { user: { type: 'http', scheme: 'bearer' } } },
+    },
     hideUntagged: true,
     transform(route) {
       const response = { ...(route.schema?.response as object | undefined), default: PROBLEM_RESPONSE };
-      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+      const access = route.route.config?.access ?? 'public';
+      const security = access === 'public' ? [] : [{ [access]: [] }];
+      return jsonSchemaTransform({ ...route, schema: { ...route.schema, response, security } });
     },
   });
   await app.register(swaggerUi, { routePrefix: '/api/docs' });

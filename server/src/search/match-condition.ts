@@ -100,6 +100,25 @@ export function buildMatchCondition(criteria: Criteria): Sql {
   );
 }
 
+/** Builds a select list that converts a jsonb `Criteria` value into one operand column per criterion. */
+export function buildOperandColumns(criteria: Sql): Sql {
+  return sql.join(
+    Object.entries(OPERAND_CONVERTERS).map(([name, convert]) => {
+      const key = sql.lit(name);
+      const value =
+        convert === castToList
+          ? sql`case when ${criteria} ? ${key} then array(select jsonb_array_elements_text(${criteria} -> ${key})) end`
+          : sql`(${criteria} ->> ${key})`;
+      return sql`${convert(value)} as ${sql.id(name)}`;
+    }),
+  );
+}
+
+/** Builds the condition on `entry` for the rows of `table`, which has the columns of buildOperandColumns. */
+export function buildStoredMatchCondition(table: string): Sql {
+  return buildCondition((name) => sql.id(table, name));
+}
+
 /** Builds the condition that `entry` is scheduled and not yet past at `instant`. */
 export function buildUpcomingCondition(instant: Date): Sql {
   return sql`(entry.is_live and entry.ends_at > ${instant})`;

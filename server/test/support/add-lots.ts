@@ -22,11 +22,16 @@ const AUCTION_FIELDS = new Set([
   'official_url',
 ]);
 
-function buildRows({ city = 'Monza', province = null, lng = null, lat = null, earlier_auctions = [], ...fields }, now) {
-  const [town] = findTowns({ name: city, province });
+function splitFields(fields) {
   const { auction = [], property = [] } = Object.groupBy(Object.entries(fields), ([name]) =>
     AUCTION_FIELDS.has(name) ? 'auction' : 'property',
   );
+  return { auction: Object.fromEntries(auction), property: Object.fromEntries(property) };
+}
+
+function buildRows({ city = 'Monza', province = null, lng = null, lat = null, earlier_auctions = [], ...fields }, now) {
+  const [town] = findTowns({ name: city, province });
+  const { auction, property } = splitFields(fields);
   const propertyRow = {
     id: randomUUID(),
     title: `Appartamento a ${town.name}`,
@@ -43,9 +48,9 @@ function buildRows({ city = 'Monza', province = null, lng = null, lat = null, ea
     exact_lat: lat,
     created_at: now,
     updated_at: now,
-    ...Object.fromEntries(property),
+    ...property,
   };
-  const auctionRows = [...earlier_auctions, Object.fromEntries(auction)].map(({ documents = [], ...terms }) => ({
+  const auctionRows = [...earlier_auctions, auction].map(({ documents = [], ...terms }) => ({
     property_id: propertyRow.id,
     source_key: randomUUID(),
     status: 'scheduled',
@@ -64,7 +69,7 @@ function buildRows({ city = 'Monza', province = null, lng = null, lat = null, ea
  * Writes lots straight into the catalogue and returns them with their ids. A lot takes any column of `property` or
  * `auction`, plus `lng` and `lat` for an exact position and `earlier_auctions` for its previous rounds.
  */
-export function addLots({ db, now }, lots) {
+export function addLots({ db, now }, lots, { shouldAlert = true, beforeCommit } = {}) {
   return db.transaction().execute(async (trx) => {
     await lockCatalogue(trx);
     const source = await trx
@@ -86,7 +91,27 @@ export function addLots({ db, now }, lots) {
     }
 
     const propertyIds = rows.map((row) => row.propertyRow.id);
-    await publishCatalogueChanges(trx, propertyIds, { now: now(), shouldAlert: true });
+    await publishCatalogueChanges(trx, propertyIds, { now: now(), shouldAlert });
+    await beforeCommit?.();
     return lots.map((lot, index) => ({ ...lot, id: propertyIds[index] }));
+  });
+}
+
+/** Changes columns of a lot and of its auctions, and publishes the change. */
+export function updateLot({ db, now }, id, fields, { shouldAlert = true } = {}) {
+  const { auction, property } = splitFields(fields);
+  return db.transaction().execute(async (trx) => {
+    await lockCatalogue(trx);
+    await trx
+      .updateTable('property')
+      .set({ updated_at: now(), ...property })
+      .where('id', '=', id)
+      .execute();
+    await trx
+      .updateTable('auction')
+      .set({ property_id: id, ...auction })
+      .where('property_id', '=', id)
+      .execute();
+    await publishCatalogueChanges(trx, [id], { now: now(), shouldAlert });
   });
 }

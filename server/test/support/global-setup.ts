@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { createDatabase, createPool } from '../../src/db/database.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
+import { openJobQueue } from '../../src/jobs.ts';
 import { createLogger } from '../../src/logger.ts';
 import { createTestDatabase } from './test-database.ts';
 
@@ -13,6 +14,9 @@ export default async function createTemplateDatabase() {
   const db = createDatabase(createPool(template.url, createLogger('silent')));
   try {
     await migrateDatabase(db);
+    // Opening the queue installs its schema.
+    const queue = await openJobQueue(template.url, createLogger('silent'));
+    await queue.stop();
   } catch (error) {
     await template.drop();
     throw error;

@@ -1,0 +1,52 @@
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { consumeRateLimit } from '../http/rate-limit.ts';
+import type { Services } from '../services.ts';
+import { signValue } from './tokens.ts';
+
+const WINDOW_SECONDS = 15 * 60;
+
+interface RateLimit {
+  /** Counts one attempt, and throws RateLimitError when `key` is over the limit. */
+  consume: (key: string) => Promise<void>;
+  /** Takes back an attempt that succeeded. Counting it first keeps concurrent attempts within the limit. */
+  refund: (key: string) => Promise<unknown>;
+  reset: (key: string) => Promise<unknown>;
+}
+
+export type AuthRateLimits = Record<
+  'mailsPerIp' | 'resetMailsPerEmail' | 'verificationMailsPerUser' | 'failuresPerIp' | 'failuresPerEmail',
+  RateLimit
+>;
+
+/** Creates the limits that all server copies share through the database. */
+export function createAuthRateLimits(
+  { pool, appSecret }: Pick<Services, 'pool' | 'appSecret'>,
+  publicRateLimit: number,
+): AuthRateLimits {
+  function createLimit(name: string, attemptsPerWindow: number): RateLimit {
+    const limiter = new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'rate_limit',
+      tableCreated: true,
+      keyPrefix: name,
+      points: attemptsPerWindow,
+      duration: WINDOW_SECONDS,
+    });
+    return {
+      consume: (key) => consumeRateLimit(limiter, signValue(appSecret, name, key)),
+      refund: (key) => limiter.reward(signValue(appSecret, name, key)),
+      reset: (key) => limiter.delete(signValue(appSecret, name, key)),
+    };
+  }
+
+  // An operator raises publicRateLimit when many users share an IP address, and these limits follow it.
+  const attemptsPerIp = Math.max(20, Math.ceil(publicRateLimit / 40));
+  return {
+    mailsPerIp: createLimit('mails_per_ip', attemptsPerIp),
+    resetMailsPerEmail: createLimit('reset_mails_per_email', 3),
+    verificationMailsPerUser: createLimit('verification_mails_per_user', 3),
+    failuresPerIp: createLimit('failures_per_ip', attemptsPerIp),
+    failuresPerEmail: createLimit('failures_per_email', 10),
+  };
+}

@@ -1,0 +1,56 @@
+import type { Account } from '@aste/domain/api/account';
+import { fromKysely, type PgBoss } from 'pg-boss';
+import { findAccount } from '../accounts/account-queries.ts';
+import type { Database } from '../db/database.ts';
+import { runJob } from '../schedule-job.ts';
+import type { Services } from '../services.ts';
+import type { MailContent } from './render-mail.ts';
+import { sendMail } from './send-mail.ts';
+
+const QUEUE_NAME = 'send-mail';
+
+/** A payload outlives its job, so it holds only ids. The worker reads the address and composes the mail. */
+interface MailJob {
+  kind: 'verify_email' | 'reset_password';
+  user_id: string;
+}
+
+export type ComposeMail = (services: Services, account: Account) => Promise<MailContent>;
+
+export async function createMailQueue(queue: PgBoss): Promise<void> {
+  await queue.createQueue(QUEUE_NAME, {
+    notify: true,
+    expireInSeconds: 300,
+    retryLimit: 8,
+    retryDelay: 5,
+    retryBackoff: true,
+  });
+}
+
+/** Queues a mail to a user. It is sent if and only if `trx` commits. */
+export async function enqueueMail(queue: PgBoss, trx: Database, job: MailJob): Promise<void> {
+  await queue.send(QUEUE_NAME, job, { db: fromKysely(trx) });
+}
+
+export async function deleteMailJobs(queue: PgBoss, trx: Database, userId: string): Promise<void> {
+  const db = fromKysely(trx);
+  const jobs = await queue.findJobs(QUEUE_NAME, { data: { user_id: userId }, db });
+  const jobIds = jobs.map((job) => job.id);
+  if (jobIds.length > 0) await queue.deleteJob(QUEUE_NAME, jobIds, { db });
+}
+
+export async function workMailQueue(
+  services: Services,
+  composers: Record<MailJob['kind'], ComposeMail>,
+): Promise<void> {
+  async function sendQueuedMail(id: string, { kind, user_id }: MailJob): Promise<void> {
+    const account = await findAccount(services.db, user_id);
+    if (!account) return;
+    await sendMail(services, { id, recipient: account, content: await composers[kind](services, account) });
+  }
+
+  const options = { localConcurrency: 2, burstWhenBatchFull: true };
+  await services.queue.work<MailJob>(QUEUE_NAME, options, async (jobs) => {
+    for (const job of jobs) await runJob(services.logger, QUEUE_NAME, () => sendQueuedMail(job.id, job.data));
+  });
+}

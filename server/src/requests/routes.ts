@@ -1,0 +1,61 @@
+import { listContactRequests, MAX_REQUESTS_PER_HOUR, sendContactRequest } from '@aste/domain/api/contact-requests';
+import { runWithAccountLock } from '../accounts/account-queries.ts';
+import type { Database } from '../db/database.ts';
+import { assertPropertyExists } from '../favourites/assert-property-exists.ts';
+import type { Api } from '../http/api.ts';
+import { ProblemError, RateLimitError } from '../http/problem.ts';
+import type { Services } from '../services.ts';
+import { findContactRequests } from './find-contact-requests.ts';
+
+const HOUR_MS = 3_600_000;
+
+async function assertBelowHourlyLimit(trx: Database, userId: string, now: Date): Promise<void> {
+  const oldestCountedRequest = await trx
+    .selectFrom('contact_request')
+    .select('created_at')
+    .where('user_id', '=', userId)
+    .orderBy('created_at', 'desc')
+    .offset(MAX_REQUESTS_PER_HOUR - 1)
+    .limit(1)
+    .executeTakeFirst();
+  if (!oldestCountedRequest) return;
+  const retryAfterMs = Date.parse(oldestCountedRequest.created_at) + HOUR_MS - now.getTime();
+  if (retryAfterMs > 0) throw new RateLimitError(retryAfterMs);
+}
+
+export function registerRequestRoutes(api: Api, { db, now }: Pick<Services, 'db' | 'now'>): void {
+  api.route({
+    ...listContactRequests,
+    handler: async ({ user }) => ({ items: await findContactRequests(db, { user_id: user.id }) }),
+  });
+
+  api.route({
+    ...sendContactRequest,
+    handler({ user, params, body }) {
+      const key = { id: params.id, user_id: user.id };
+
+      return runWithAccountLock(db, user.id, async (trx) => {
+        const [existingRequest] = await findContactRequests(trx, key);
+        if (existingRequest) {
+          const isRetry = existingRequest.message === body.message && existingRequest.phone === (body.phone ?? null);
+          if (isRetry) return existingRequest;
+          // Reporting success would silently discard the new content.
+          throw new ProblemError(409, 'request_already_sent', `Request ${params.id} was sent with other content`);
+        }
+
+        if (body.property_id) await assertPropertyExists(trx, body.property_id);
+        await assertBelowHourlyLimit(trx, user.id, now());
+        await trx
+          .insertInto('contact_request')
+          .values({ ...body, ...key, created_at: now() })
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
+
+        // Nothing was inserted if the id belongs to another user.
+        const [request] = await findContactRequests(trx, key);
+        if (!request) throw new ProblemError(404, 'not_found', `No contact request has id ${params.id}`);
+        return request;
+      });
+    },
+  });
+}

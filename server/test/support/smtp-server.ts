@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { onTestFinished } from 'vitest';
+import { createSmtpMailer } from '../../src/mail/smtp-mailer.ts';
+
+/** Starts an SMTP server on loopback for the current test. It rejects the first `rejectionCount` mails that it receives. */
+export async function startSmtpServer() {
+  const smtp = { acceptedMails: [], rejectedMails: [], rejectionCount: 0 };
+  const server = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    closeTimeout: 100,
+    async onData(stream, { envelope }, callback) {
+      const mail = { ...(await simpleParser(stream)), recipients: envelope.rcptTo.map(({ address }) => address) };
+      const isRejected = smtp.rejectedMails.length < smtp.rejectionCount;
+      (isRejected ? smtp.rejectedMails : smtp.acceptedMails).push(mail);
+      callback(isRejected ? new Error(`Mailbox <${mail.recipients[0]}> is unavailable`) : null);
+    },
+  });
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+
+  const url = `smtp://127.0.0.1:${listener.address().port}`;
+  const mailer = createSmtpMailer(url, 'Aste <avvisi@example.test>');
+  onTestFinished(() => {
+    mailer[Symbol.dispose]();
+    server.close();
+  });
+  return Object.assign(smtp, { url, mailer });
+}
