@@ -9,7 +9,11 @@ function LazyMapView(props: MapViewProps): ReactElement | null {
   const { onTileStatusChange } = props;
 
   useEffect(() => {
-    import('./maplibre-view.tsx').then(setMapLibre, () => onTileStatusChange('failed'));
+    // react-map-gl also imports maplibre-gl dynamically. A static import would move it into Metro's eager common chunk.
+    Promise.all([import('./maplibre-view.tsx'), import('maplibre-gl')]).then(
+      ([view]) => setMapLibre(view),
+      () => onTileStatusChange('failed'),
+    );
   }, [onTileStatusChange]);
 
   return mapLibre ? <mapLibre.MapLibreView {...props} /> : null;

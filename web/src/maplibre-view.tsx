@@ -8,7 +8,6 @@ import {
   type MapShape,
   type MapViewProps,
 } from '@aste/mobile/src/features/map/map-adapter.ts';
-import * as mapLibre from 'maplibre-gl';
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { Layer, Map, Source, type MapRef } from 'react-map-gl/maplibre';
 import { MapLibreMarker } from './maplibre-marker.tsx';
@@ -57,7 +56,6 @@ export function MapLibreView({
   return (
     <Map
       ref={mapRef}
-      mapLib={mapLibre}
       workerUrl={WORKER_URL}
       mapStyle={styleUrl}
       style={{ position: 'absolute' }}

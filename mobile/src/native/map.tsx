@@ -128,6 +128,8 @@ function GoogleMapView({
       zoomTapEnabled={!isDrawing}
       onPress={handlePress}
       onRegionChangeComplete={reportCamera}
+      // The SDK drops any camera movement that is requested before it is ready.
+      onMapReady={() => mapRef.current?.setCamera(toGoogleCamera(initialCamera))}
       onMapLoaded={() => setHasLoadedTiles(true)}
     >
       <GoogleShape {...shape} />

@@ -46,6 +46,7 @@ export type TileStatus = 'loaded' | 'failed';
 export interface MapViewProps {
   ref: Ref<MapHandle>;
   label: string;
+  /** The current camera, which the map reads only when it starts. */
   initialCamera: Camera;
   colorScheme: 'light' | 'dark';
   markers: MapMarker[];

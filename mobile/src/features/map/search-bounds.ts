@@ -14,7 +14,7 @@ export async function loadSearchBounds({ filters, polygon }: Search): Promise<Bo
   if (polygon) return getBounds(polygon);
   if (!places?.length && !near) return ITALY_BOUNDS;
 
-  const { findPlaceByCode, getPlaceBounds } = await import('@aste/domain/places/place-list');
+  const { findPlaceByCode, getPlaceBounds } = await import('../search/place-chunk.ts');
   const boundsList = (places ?? []).flatMap(({ level, code }) => {
     const place = findPlaceByCode(level, code ?? '');
     return place ? [getPlaceBounds(place)] : [];
