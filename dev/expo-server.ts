@@ -13,9 +13,10 @@ export interface ExpoServer {
   port: number;
   /** The origin on loopback. */
   url: string;
-  /** Resolves when the process ends, with an error that holds its last output. */
-  exited: Promise<Error>;
+  /** Resolves if the process ends without `stop`, with an error that holds its last output. */
+  failure: Promise<Error>;
   waitUntilListening(): Promise<void>;
+  stop(): Promise<void>;
 }
 
 /** Starts Expo's dev server for a workspace, as a child process that ends with this one. */
@@ -39,16 +40,26 @@ export async function startExpoServer(
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', (chunk: string) => (output = (output + chunk).slice(-MAX_OUTPUT_LENGTH)));
   }
-  const exited = once(child, 'exit').then(() => new Error(`Expo's server for ${workspace}/ stopped:\n${output}`));
+  const exited = once(child, 'exit');
+  const failure = new Promise<Error>((resolve) => {
+    child.once('exit', () => {
+      if (!child.killed) resolve(new Error(`Expo's server for ${workspace}/ stopped:\n${output}`));
+    });
+  });
 
   async function waitUntilListening(): Promise<void> {
     while (!(await fetch(`${url}/status`).catch(() => null))) {
-      const error = await Promise.race([exited, setTimeout(POLL_INTERVAL_MS)]);
+      const error = await Promise.race([failure, setTimeout(POLL_INTERVAL_MS)]);
       if (error) throw error;
     }
   }
 
-  return { port, url, exited, waitUntilListening };
+  async function stop(): Promise<void> {
+    child.kill();
+    await exited;
+  }
+
+  return { port, url, failure, waitUntilListening, stop };
 }
 
 /** Requests the page's script, so that the browser's first load is quick. Returns false if it does not build. */

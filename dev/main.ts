@@ -5,7 +5,7 @@ import { runEntryPoint } from '@aste/server/run-entry-point';
 import open from 'open';
 import { startApiServer } from './api-server.ts';
 import { DEMO_USER } from './demo-user.ts';
-import { buildWebBundle, startExpoServer } from './expo-server.ts';
+import { buildWebBundle, startExpoServer, type ExpoServer } from './expo-server.ts';
 import { MAILBOX_PATH } from './mailbox/mailbox-routes.ts';
 import { findFreePort, getLocalNetworkAddress, LOOPBACK_HOST } from './network.ts';
 import { prepareDatabase } from './prepare-database.ts';
@@ -13,8 +13,14 @@ import { parseDevelopmentSettings } from './settings.ts';
 
 const COPY_MAP_WORKER_SCRIPT = path.join(import.meta.dirname, '../web/scripts/copy-map-worker.mts');
 
-// Exiting ends the Expo processes, and PostgreSQL rolls back any open transaction.
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+const expoServers: ExpoServer[] = [];
+
+/** Does not wait for requests or an import: PostgreSQL rolls back their open transactions. */
+async function shutDown(): Promise<void> {
+  await Promise.all(expoServers.map((server) => server.stop()));
+  process.exit();
+}
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => void shutDown());
 
 await runEntryPoint(async () => {
   const { phone: isForPhone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
@@ -22,29 +28,32 @@ await runEntryPoint(async () => {
   const host = isForPhone ? '0.0.0.0' : LOOPBACK_HOST;
   const port = await findFreePort(host, settings.PORT);
   const publicUrl = `http://localhost:${port}`;
-  const phoneHost = isForPhone ? getLocalNetworkAddress() : null;
+  const phoneHost = isForPhone ? (process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? getLocalNetworkAddress()) : null;
   await prepareDatabase(settings.DATABASE_URL);
 
   console.log('Starting. The first run loads the demo catalogue and builds the app, which takes a minute or two.');
   execFileSync(process.execPath, [COPY_MAP_WORKER_SCRIPT]);
   const web = await startExpoServer('web', ['--localhost'], process.env);
-  const mobile = isForPhone
-    ? await startExpoServer('mobile', ['--dev-client'], {
-        ...process.env,
-        EXPO_PUBLIC_API_URL: `http://${phoneHost}:${port}`,
-      })
-    : null;
+  expoServers.push(web);
+  let phoneHint = 'run "npm run dev -- --phone" to reach it from a development build on this network';
+  if (phoneHost) {
+    const environment = {
+      ...process.env,
+      REACT_NATIVE_PACKAGER_HOSTNAME: phoneHost,
+      EXPO_PUBLIC_API_URL: `http://${phoneHost}:${port}`,
+    };
+    const mobile = await startExpoServer('mobile', ['--dev-client'], environment);
+    expoServers.push(mobile);
+    await mobile.waitUntilListening();
+    phoneHint = `open http://${phoneHost}:${mobile.port} in the development build`;
+  }
   const [{ isDemo }, isBundleBuilt] = await Promise.all([
     startApiServer({ settings, host, port, publicUrl, webUrl: web.url }),
     web.waitUntilListening().then(() => buildWebBundle(web)),
-    mobile?.waitUntilListening(),
   ]);
 
   if (!isDemo) console.log('This database holds imported lots, so the demo catalogue is not loaded.');
   if (!isBundleBuilt) console.log('The app does not build. Open it to see the error.');
-  const phoneHint = mobile
-    ? `open http://${phoneHost}:${mobile.port} in the development build`
-    : 'run "npm run dev -- --phone" to reach it from a development build on this network';
   console.log(`
   App       ${publicUrl}
   API docs  ${publicUrl}/api/docs
@@ -55,5 +64,5 @@ await runEntryPoint(async () => {
 Press Ctrl-C to stop.`);
   if (process.stdout.isTTY && process.env.BROWSER !== 'none') await open(publicUrl);
 
-  throw await Promise.race(mobile ? [web.exited, mobile.exited] : [web.exited]);
+  throw await Promise.race(expoServers.map((server) => server.failure));
 });

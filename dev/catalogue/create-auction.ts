@@ -54,7 +54,8 @@ export function pickSaleRules(random: Random): SaleRules {
       ['in_person', 12],
       [null, 4],
     ]),
-    saleTime: random.nextBoolean(0.97) ? random.pickItem(SALE_TIMES) : null,
+    // Sales with no time sort first in their day, so more of them would fill the list's first screen.
+    saleTime: random.nextBoolean(0.997) ? random.pickItem(SALE_TIMES) : null,
     hasDeadline: random.nextBoolean(0.9),
     deadlineDaysBefore: random.nextBoolean(0.9) ? 1 : 7,
     deadlineTime: random.pickWeighted([
