@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'it.aste.app';
+const CALENDAR_PERMISSION = 'Aste aggiunge al tuo calendario le date delle aste che scegli.';
 
 const config: ExpoConfig = {
   name: 'Aste',
@@ -22,7 +23,8 @@ const config: ExpoConfig = {
       'expo-calendar',
       {
         writeOnlyAccess: true,
-        writeOnlyCalendarPermission: 'Aste aggiunge al tuo calendario le date delle aste che scegli.',
+        calendarPermission: CALENDAR_PERMISSION,
+        writeOnlyCalendarPermission: CALENDAR_PERMISSION,
         remindersPermission: false,
       },
     ],

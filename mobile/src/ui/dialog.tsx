@@ -81,6 +81,7 @@ const useStyles = createStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACE.xs,
     padding: SPACE.xs,
     paddingRight: SPACE.lg,
     borderBottomWidth: 1,

@@ -2,6 +2,9 @@ import { Link } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+/** Opens a new tab in a browser. Phones ignore it, and pass the URL to the system. */
+const EXTERNAL_LINK_PROPS = { hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } };
+
 export interface ActionProps {
   /** The accessible name. */
   label: string;
@@ -29,10 +32,17 @@ export function Touchable({ label, href, style, onPress, ...props }: TouchablePr
   if (href === undefined) {
     return <DimmingPressable role="button" aria-label={label} baseStyle={style} onPress={onPress} {...props} />;
   }
-  const externalLinkProps = href.startsWith('/') ? {} : ({ target: '_blank', rel: 'noopener noreferrer' } as const);
+  // `onPress` belongs on the child. On Link it would replace the router's handler, and the browser would reload the page.
   return (
-    <Link asChild href={href} onPress={onPress} {...externalLinkProps}>
-      <DimmingPressable role="link" aria-label={label} baseStyle={style} {...props} />
+    <Link asChild href={href}>
+      <DimmingPressable
+        role="link"
+        aria-label={label}
+        baseStyle={style}
+        onPress={onPress}
+        {...(!href.startsWith('/') && EXTERNAL_LINK_PROPS)}
+        {...props}
+      />
     </Link>
   );
 }

@@ -1,7 +1,7 @@
 import { CATEGORY_LABELS } from '@aste/domain/labels';
 import { CATEGORIES } from '@aste/domain/property';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { layoutStyles } from '../../ui/layout.ts';
@@ -22,12 +22,10 @@ export function CategorySection({ draft, onChange }: FilterSectionProps): ReactN
             icon={CATEGORY_ICONS[category]}
             isSelected={draft.categories?.includes(category) ?? false}
             onPress={() => onChange({ categories: toggleValue(draft.categories, category) })}
-            style={styles.chip}
+            style={layoutStyles.gridCell}
           />
         ))}
       </View>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ chip: { flexGrow: 1, minWidth: '48%' } });

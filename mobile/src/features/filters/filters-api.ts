@@ -11,7 +11,7 @@ export const { useCourtsQuery, usePlaceSuggestionsQuery } = api.injectEndpoints(
     placeSuggestions: build.query<PlaceSuggestion[], string>({
       async queryFn(text) {
         // The search is local. In the browser the place list is a separate chunk, and its download can fail.
-        const placeSearch = await import('@aste/domain/places/search-places').catch(() => null);
+        const placeSearch = await import('../search/place-chunk.ts').catch(() => null);
         if (!placeSearch) return { error: { status: null, problem: null } };
         return { data: placeSearch.searchPlaces(text, MAX_SUGGESTIONS) };
       },

@@ -75,7 +75,7 @@ export function FiltersScreen(): ReactNode {
           label={joinFacts([t('apply'), countText])}
           disabled={!validSearch}
           onPress={() => applySearch(goBack)}
-          style={layoutStyles.fill}
+          style={styles.applyButton}
         />
       </View>
       {state === 'confirmingDiscard' && (
@@ -88,5 +88,6 @@ export function FiltersScreen(): ReactNode {
 const useStyles = createStyles((colors) => ({
   content: { gap: SPACE.lg, padding: SPACE.lg },
   footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderTopWidth: 1, borderColor: colors.hairline },
-  resetButton: { minWidth: '30%' },
+  resetButton: { minWidth: '28%' },
+  applyButton: { flex: 1, paddingHorizontal: SPACE.xs },
 }));

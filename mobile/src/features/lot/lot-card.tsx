@@ -50,8 +50,8 @@ export function LotCard({ lot }: { lot: PropertySummary }): ReactNode {
       <View style={styles.dates}>
         <LabelledValue
           variant="label"
-          label={t('offersBy')}
-          value={areOffersClosed || !isScheduled ? t('offersClosed') : deadline}
+          label={t(areOffersClosed ? 'offerDeadline' : 'offersBy')}
+          value={areOffersClosed ? t('offersClosed') : deadline}
           color={areOffersClosed && isScheduled && !isPast ? 'danger' : 'ink'}
         />
         <LabelledValue

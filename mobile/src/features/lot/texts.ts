@@ -3,7 +3,7 @@ import { defineTexts } from '../../i18n/texts.ts';
 export const lotTexts = defineTexts('lot', {
   startingPrice: { it: 'Prezzo base', en: 'Starting price' },
   belowAppraisal: { it: '−{{percent}}% sulla stima', en: '−{{percent}}% on appraisal' },
-  minimumOffer: { it: 'offerta minima\u00a0{{amount}}', en: 'minimum offer\u00a0{{amount}}' },
+  minimumOffer: { it: 'offerta\u00a0minima\u00a0{{amount}}', en: 'minimum\u00a0offer\u00a0{{amount}}' },
   unknown: { it: 'n.d.', en: 'n/a' },
   unknownArea: { it: 'm² n.d.', en: 'm² n/a' },
   noPhoto: { it: 'Nessuna foto', en: 'No photo' },
@@ -13,6 +13,7 @@ export const lotTexts = defineTexts('lot', {
   heldDate: { it: 'Asta svolta · ora italiana', en: 'Auction held · Rome time' },
   auctionHeld: { it: 'Asta svolta', en: 'Auction held' },
   today: { it: 'Oggi, vedi l’avviso', en: 'Today, see the notice' },
+  offerDeadline: { it: 'Termine offerte', en: 'Offer deadline' },
   offersBy: { it: 'Offerte entro', en: 'Offers by' },
   offersByDate: { it: 'offerte entro {{date}}', en: 'offers by {{date}}' },
   offersClosed: { it: 'Offerte chiuse', en: 'Offers closed' },

@@ -6,7 +6,7 @@ import { Badge } from '../../ui/badge.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { layoutStyles } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
-import { createStyles, SPACE } from '../../ui/theme.ts';
+import { createStyles, SPACE, type ColorName } from '../../ui/theme.ts';
 import { useCountdownPhase, useRemainingTime } from '../lot/use-countdown.ts';
 import { propertyTexts } from './texts.ts';
 
@@ -15,20 +15,23 @@ interface DateRowProps {
   label: string;
   value: string;
   /** Marks the next date that the buyer must meet. */
-  isHighlighted: boolean;
-  children: ReactNode;
+  isHighlighted?: boolean;
+  color?: ColorName;
+  children?: ReactNode;
 }
 
-export function DateRow({ icon, label, value, isHighlighted, children }: DateRowProps): ReactNode {
+export function DateRow({ icon, label, value, isHighlighted, color, children }: DateRowProps): ReactNode {
   const styles = useStyles();
   return (
     <View accessible style={[styles.row, isHighlighted && styles.highlighted]}>
-      <Icon source={icon} color={isHighlighted ? 'brand' : 'ink'} />
+      <Icon source={icon} color={isHighlighted ? 'brand' : color} />
       <View style={layoutStyles.fill}>
         <Text variant="caption" color={isHighlighted ? 'brand' : 'muted'}>
           {label}
         </Text>
-        <Text weight="semibold">{value}</Text>
+        <Text weight="semibold" color={color}>
+          {value}
+        </Text>
       </View>
       <View style={styles.trailing}>{children}</View>
     </View>

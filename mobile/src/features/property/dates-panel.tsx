@@ -28,8 +28,7 @@ export function DatesPanel({ lot }: { lot: PropertySummary }): ReactNode {
   const areOffersClosed = useAreOffersClosed(lot);
   const isPast = useCountdownPhase(lot.auction_at, lot.auction_has_time) === 'past';
   const isUpcoming = lot.status === 'scheduled' && !isPast;
-  const { offer_deadline_at: deadlineAt, offer_deadline_has_time: deadlineHasTime } = lot;
-  const isDeadlineNext = isUpcoming && deadlineAt !== null && !areOffersClosed;
+  const isDeadlineNext = isUpcoming && lot.offer_deadline_at !== null && !areOffersClosed;
 
   return (
     <Section
@@ -41,17 +40,7 @@ export function DatesPanel({ lot }: { lot: PropertySummary }): ReactNode {
       }
     >
       <View style={styles.panel}>
-        <DateRow
-          icon={HourglassIcon}
-          label={t('offerDeadline')}
-          value={deadlineAt ? capitalizeText(formatDate(deadlineAt, deadlineHasTime)) : t('deadlineUnknown')}
-          isHighlighted={isDeadlineNext}
-        >
-          {isDeadlineNext && <Countdown eventAt={deadlineAt} hasTime={deadlineHasTime} />}
-          {areOffersClosed && (
-            <Badge label={t('offersClosed')} icon={LockIcon} tone={isUpcoming ? 'danger' : 'neutral'} />
-          )}
-        </DateRow>
+        <DeadlineRow lot={lot} isSaleUpcoming={isUpcoming} />
         <View style={styles.divider} />
         <DateRow
           icon={CalendarIcon}
@@ -68,6 +57,38 @@ export function DatesPanel({ lot }: { lot: PropertySummary }): ReactNode {
         {isUpcoming && <CalendarButton lot={lot} />}
       </View>
     </Section>
+  );
+}
+
+function DeadlineRow({ lot, isSaleUpcoming }: { lot: PropertySummary; isSaleUpcoming: boolean }) {
+  const { t } = useTexts(propertyTexts);
+  const formatDate = useDateFormatter('long');
+  const areOffersClosed = useAreOffersClosed(lot);
+  const { offer_deadline_at: deadlineAt, offer_deadline_has_time: hasTime } = lot;
+
+  if (deadlineAt === null)
+    return <DateRow icon={HourglassIcon} label={t('offerDeadline')} value={t('deadlineUnknown')} />;
+
+  const date = formatDate(deadlineAt, hasTime);
+  if (areOffersClosed) {
+    return (
+      <DateRow
+        icon={LockIcon}
+        label={joinFacts([t('offerDeadline'), date])}
+        value={t('offersClosed')}
+        color={isSaleUpcoming ? 'danger' : 'ink'}
+      />
+    );
+  }
+  return (
+    <DateRow
+      icon={HourglassIcon}
+      label={t('offerDeadline')}
+      value={capitalizeText(date)}
+      isHighlighted={isSaleUpcoming}
+    >
+      {isSaleUpcoming && <Countdown eventAt={deadlineAt} hasTime={hasTime} />}
+    </DateRow>
   );
 }
 

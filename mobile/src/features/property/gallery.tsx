@@ -24,6 +24,7 @@ export function Gallery({ lot }: { lot: PropertySummary }): ReactNode {
   const total = lot.photos.length;
 
   function renderPhoto(index: number) {
+    const hasCounter = total > 1 && (!isWide || index === 0);
     const counter = <Badge label={`${index + 1}/${total}`} icon={ImagesIcon} tone="scrim" style={styles.counter} />;
     return (
       <Touchable
@@ -32,7 +33,7 @@ export function Gallery({ lot }: { lot: PropertySummary }): ReactNode {
         onPress={() => setViewerIndex(index)}
         style={layoutStyles.fill}
       >
-        <LotPhoto lot={lot} index={index} size="full" overlay={total > 1 && counter} style={layoutStyles.fill} />
+        <LotPhoto lot={lot} index={index} size="full" overlay={hasCounter && counter} style={layoutStyles.fill} />
       </Touchable>
     );
   }

@@ -7,18 +7,22 @@ import { useTexts } from '../../i18n/texts.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { LabelledValue } from '../../ui/labelled-value.tsx';
+import { layoutStyles } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { StartingPrice } from '../lot/starting-price.tsx';
 import { propertyTexts } from './texts.ts';
 
+/** A longer amount gets a smaller font, so that it does not wrap in the middle of its digits. */
+const MAX_LARGE_VALUE_LENGTH = 12;
+
 export function Prices({ lot }: { lot: PropertySummary }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.prices}>
       <StartingPrice lot={lot} variant="display" />
-      <View style={styles.tiles}>
+      <View style={layoutStyles.grid}>
         <PriceTile term="minimumOffer" amount={lot.minimum_offer_eur} />
         <PriceTile term="appraisedValue" amount={lot.appraised_value_eur} />
       </View>
@@ -37,9 +41,13 @@ function PriceTile({ term, amount }: { term: 'minimumOffer' | 'appraisedValue'; 
       <Touchable
         label={t('explain', { term: t(term), value })}
         onPress={() => setIsExplanationOpen(true)}
-        style={styles.tile}
+        style={[layoutStyles.gridCell, styles.tile]}
       >
-        <LabelledValue label={t(term)} value={value} variant="section" />
+        <LabelledValue
+          label={t(term)}
+          value={value}
+          variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'body' : 'section'}
+        />
         <View style={styles.infoIcon}>
           <Icon source={InfoIcon} size={16} color="muted" />
         </View>
@@ -55,10 +63,7 @@ function PriceTile({ term, amount }: { term: 'minimumOffer' | 'appraisedValue'; 
 
 const useStyles = createStyles((colors) => ({
   prices: { gap: SPACE.md },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: {
-    flexGrow: 1,
-    flexBasis: 140,
     flexDirection: 'row',
     padding: SPACE.md,
     borderRadius: RADIUS.control,

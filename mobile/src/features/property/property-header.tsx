@@ -8,7 +8,8 @@ import { useTexts } from '../../i18n/texts.ts';
 import { useGoBack } from '../../navigation/use-go-back.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { joinFacts } from '../../ui/join-facts.ts';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
+import { Logo } from '../../ui/logo.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, SPACE } from '../../ui/theme.ts';
 import { formatTown } from '../lot/lot-format.ts';
@@ -19,6 +20,7 @@ export function PropertyHeader({ lot, isOverPhoto }: { lot?: PropertySummary; is
   const { t, language } = useTexts(propertyTexts);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isDesktop } = useBreakpoints();
   const goBack = useGoBack();
   const buttonVariant = isOverPhoto ? 'disc' : 'plain';
 
@@ -28,7 +30,8 @@ export function PropertyHeader({ lot, isOverPhoto }: { lot?: PropertySummary; is
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <View style={[layoutStyles.page, styles.bar]}>
         <IconButton label={t('back')} icon={ChevronLeftIcon} variant={buttonVariant} onPress={goBack} />
-        {lot && !isOverPhoto && (
+        {isDesktop && <Logo />}
+        {lot && !isOverPhoto && !isDesktop && (
           <View style={layoutStyles.fill}>
             <Text weight="semibold" numberOfLines={1}>
               {lot.title}

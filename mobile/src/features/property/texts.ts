@@ -1,13 +1,14 @@
 import { defineTexts } from '../../i18n/texts.ts';
 import { lotTexts } from '../lot/texts.ts';
 
-const { unknown, startingPrice, auctionOn, auctionHeld, offersClosed, today } = lotTexts.entries;
+const { unknown, startingPrice, auctionOn, auctionHeld, offerDeadline, offersClosed, today } = lotTexts.entries;
 
 export const propertyTexts = defineTexts('property', {
   unknown,
   startingPrice,
   auctionOn,
   auctionHeld,
+  offerDeadline,
   offersClosed,
   today,
   back: { it: 'Indietro', en: 'Back' },
@@ -40,7 +41,6 @@ export const propertyTexts = defineTexts('property', {
 
   dates: { it: 'Date da ricordare', en: 'Key dates' },
   romeTime: { it: 'Ora italiana', en: 'Rome time' },
-  offerDeadline: { it: 'Termine offerte', en: 'Offer deadline' },
   deadlineUnknown: { it: 'n.d., vedi l’avviso', en: 'n/a, see the notice' },
   auction: { it: 'Asta', en: 'Auction' },
   remaining: { it: 'mancano', en: 'time left' },

@@ -44,7 +44,6 @@ export function ResultList(): ReactNode {
       ListHeaderComponent={<ResultsHeader results={results} />}
       ListEmptyComponent={<EmptyResults results={results} />}
       ListFooterComponent={<ResultsFooter results={results} />}
-      testID="result-list"
     />
   );
 }

@@ -1,18 +1,18 @@
 import { defineTexts } from '../../i18n/texts.ts';
 
 export const searchTexts = defineTexts('search', {
-  placePrompt: { it: 'Dove cerchi?', en: 'Where are you looking?' },
+  placePrompt: { it: 'Dove cerchi?', en: 'Search a location' },
   changePlace: { it: 'Cambia zona: {{place}}', en: 'Change location: {{place}}' },
   filters: { it: 'Filtri', en: 'Filters' },
   activeFilters_one: { it: 'Filtri, 1 attivo', en: 'Filters, 1 active' },
   activeFilters_other: { it: 'Filtri, {{count}} attivi', en: 'Filters, {{count}} active' },
   map: { it: 'Mappa', en: 'Map' },
   demoData: { it: 'Dati dimostrativi', en: 'Demo data' },
-  refreshedAt: { it: 'Aggiornamento: {{date}}', en: 'Updated {{date}}' },
+  refreshedAt: { it: 'Ultimo aggiornamento {{date}}', en: 'Updated {{date}}' },
 
   sortTitle: { it: 'Ordina per', en: 'Sort by' },
   sortedBy: { it: 'Ordina per: {{sort}}', en: 'Sort by: {{sort}}' },
-  auction_date: { it: 'Data più vicina', en: 'Soonest auction' },
+  auction_date: { it: 'Data più vicina', en: 'Soonest first' },
   price_asc: { it: 'Prezzo più basso', en: 'Lowest price' },
   price_desc: { it: 'Prezzo più alto', en: 'Highest price' },
   newest: { it: 'Più recenti', en: 'Newest' },
@@ -22,7 +22,7 @@ export const searchTexts = defineTexts('search', {
   reset: { it: 'Azzera', en: 'Reset' },
 
   drawnArea: { it: 'Area disegnata', en: 'Drawn area' },
-  province: { it: 'Provincia di {{name}}', en: '{{name}} province' },
+  province: { it: '{{name}} (provincia)', en: '{{name}} (province)' },
   near: { it: '{{name}} + {{radius}} km', en: '{{name}} + {{radius}} km' },
   min: { it: 'Min {{value}}', en: 'Min {{value}}' },
   max: { it: 'Max {{value}}', en: 'Max {{value}}' },
