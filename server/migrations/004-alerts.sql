@@ -20,10 +20,11 @@ create table saved_search (
 );
 create index on saved_search (user_id);
 
--- The round and price at which a lot was announced to a search, or is waiting to be. The alert job removes the rows
--- of lots that no longer exist: foreign keys to the catalogue would slow its bulk insert.
+-- The round and price at which a lot was announced to a search, or is waiting to be.
+-- It has no foreign keys, because their per-row checks would double the time of the alert job's bulk insert. The job
+-- locks the searches that it matches, the trigger below cascades their deletion, and pruning removes missing lots.
 create table alert_match (
-  saved_search_id uuid not null references saved_search on delete cascade,
+  saved_search_id uuid not null,
   property_id uuid not null,
   auction_id uuid not null,
   starting_price_eur double precision not null,
@@ -31,6 +32,14 @@ create table alert_match (
   primary key (saved_search_id, property_id)
 );
 create index on alert_match (saved_search_id) where is_pending;
+
+create function delete_alert_matches() returns trigger language plpgsql as $$
+begin
+  delete from alert_match where saved_search_id = old.id;
+  return null;
+end $$;
+create trigger delete_alert_matches after delete on saved_search
+  for each row execute function delete_alert_matches();
 
 create table alert_log (
   id uuid primary key,

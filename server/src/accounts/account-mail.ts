@@ -7,10 +7,10 @@ type MailTexts = Record<Language, { subject: string; body: string; action: strin
 
 const VERIFY_EMAIL_TEXTS: MailTexts = {
   it: {
-    subject: 'Conferma il tuo indirizzo e-mail',
+    subject: 'Conferma la tua e-mail',
     body: 'Conferma questo indirizzo per ricevere gli avvisi delle tue ricerche salvate. Il link vale 7 giorni.',
     action: 'Conferma l’indirizzo',
-    footnote: 'Non hai creato tu un account su Aste? Ignora questa e-mail: non riceverai avvisi.',
+    footnote: 'Non hai creato tu un account su Aste? Ignora il messaggio: non riceverai avvisi.',
   },
   en: {
     subject: 'Confirm your e-mail address',
@@ -25,7 +25,7 @@ const RESET_PASSWORD_TEXTS: MailTexts = {
     subject: 'Reimposta la tua password',
     body: 'Scegli una nuova password per il tuo account Aste. Il link vale un’ora e funziona una sola volta.',
     action: 'Scegli una nuova password',
-    footnote: 'Non l’hai chiesto tu? Ignora questa e-mail: la tua password resta la stessa.',
+    footnote: 'Non l’hai chiesto tu? Ignora il messaggio: la tua password resta la stessa.',
   },
   en: {
     subject: 'Reset your password',

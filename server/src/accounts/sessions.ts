@@ -1,6 +1,6 @@
 import type { Session } from '@aste/domain/api/auth';
 import type { Database } from '../db/database.ts';
-import { readAccount, runWithAccountLock } from './account-queries.ts';
+import { readAccount } from './account-queries.ts';
 import { generateToken, hashToken } from './tokens.ts';
 
 export const TOKEN_LIFETIME_SECONDS = { access: 15 * 60, refresh: 90 * 24 * 3600 };
@@ -34,23 +34,26 @@ export async function createSession(trx: Database, userId: string, now: Date): P
 }
 
 /** Exchanges a refresh token for new tokens, or returns undefined if it is not valid. */
-export async function rotateRefreshToken(
+export function rotateRefreshToken(
   db: Database,
   refreshToken: string,
   now: Date,
 ): Promise<Required<Session> | undefined> {
   const tokenHash = hashToken(refreshToken);
-  const session = await db
-    .selectFrom('session_token')
-    .innerJoin('session', 'session.id', 'session_id')
-    .select(['session.id', 'user_id'])
-    .where('token_hash', '=', tokenHash)
-    .where('kind', '=', 'refresh')
-    .where('expires_at', '>', now.toISOString())
-    .executeTakeFirst();
-  if (!session) return undefined;
 
-  return runWithAccountLock(db, session.user_id, async (trx) => {
+  return db.transaction().execute(async (trx) => {
+    const session = await trx
+      .selectFrom('session_token')
+      .innerJoin('session', 'session.id', 'session_id')
+      .select(['session.id', 'user_id'])
+      .where('token_hash', '=', tokenHash)
+      .where('kind', '=', 'refresh')
+      .where('expires_at', '>', now.toISOString())
+      // Ending a session locks it before its tokens. The same order here prevents a deadlock.
+      .forUpdate('session')
+      .executeTakeFirst();
+    if (!session) return undefined;
+
     const token = await trx
       .updateTable('session_token')
       .set((query) => ({ rotated_at: query.fn.coalesce('rotated_at', query.val(now)) }))

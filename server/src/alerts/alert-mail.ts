@@ -79,7 +79,7 @@ export function composeAlertMail(
     paragraphs: [texts.introduction(search.name)],
     cards: listedLots.map((lot) => buildLotCard(lot, language, publicUrl)),
     closing: unlistedCount > 0 ? texts.remainder(unlistedCount) : undefined,
-    action: { label: texts.action, url: `${publicUrl}/saved-searches` },
+    action: { label: texts.action, url: `${publicUrl}/personal` },
     footnote: texts.footnote,
     unsubscribe: { label: texts.unsubscribe, ...buildUnsubscribeUrls(services, search.id) },
   };

@@ -55,6 +55,16 @@ async function loadActiveSearches(trx: Database): Promise<void> {
     end) area_key`.execute(trx);
 }
 
+/** A match that an earlier run left pending is mailed with today's round and price, so its record must hold those. */
+async function refreshPendingMatches(trx: Database): Promise<void> {
+  await sql`
+    update alert_match known
+    set auction_id = entry.auction_id, starting_price_eur = entry.starting_price_eur
+    from search_entry entry
+    where is_pending and entry.is_live and entry.property_id = known.property_id
+      and (known.auction_id, known.starting_price_eur) <> (entry.auction_id, entry.starting_price_eur)`.execute(trx);
+}
+
 /**
  * Turns the catalogue changes since the last run into pending alert_match rows, in one transaction.
  * Area keys only select the pairs to test; the match condition decides.
@@ -64,6 +74,7 @@ export async function matchCatalogueChanges(db: Database, now: Date): Promise<vo
 
   await db.transaction().execute(async (trx) => {
     await sql`set local work_mem = '128MB'`.execute(trx);
+    await refreshPendingMatches(trx);
     await claimChanges(trx, now);
     await loadActiveSearches(trx);
     await sql`analyze claimed_change (area_key), active_search (area_key)`.execute(trx);

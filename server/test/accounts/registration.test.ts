@@ -74,7 +74,7 @@ test('without a language, the mail follows Accept-Language', async () => {
   await call(registerAccount, { body: CREDENTIALS, headers: { 'accept-language': 'it-IT,it;q=0.9' } });
   await waitForLinkToken(CREDENTIALS.email, '/verify-email');
 
-  expect(mailbox.mails.map((mail) => mail.subject)).toEqual(['Conferma il tuo indirizzo e-mail']);
+  expect(mailbox.mails.map((mail) => mail.subject)).toEqual(['Conferma la tua e-mail']);
 });
 
 test('registration is limited per IP address', async () => {

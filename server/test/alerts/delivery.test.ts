@@ -115,6 +115,27 @@ test.each([
   expect(await runJob()).toEqual({ sent: 0, failed: 0, awaitingConfirmation: 0 });
 });
 
+test('a price cut is measured from the price that the mail stated', async () => {
+  const { user, lot, runJob, updateLot, collectAnnouncedIds } = await createMatchingLot({ isVerified: false });
+  await runJob();
+  await updateLot(lot.id, { starting_price_eur: 190_000 });
+  await user.confirmEmail();
+  await runJob();
+
+  await updateLot(lot.id, { starting_price_eur: 150_000 });
+
+  expect(await collectAnnouncedIds()).toEqual([lot.id]);
+});
+
+test('the worker of the scheduled job sends the alerts', async () => {
+  const { lot, mailbox, services } = await createMatchingLot();
+  await startJobs(services.queue, services);
+
+  await services.queue.send('send-alerts');
+
+  await expect.poll(() => mailbox.mails.flatMap(extractLotIds), { timeout: 60_000 }).toEqual([lot.id]);
+});
+
 test('deleting the account during delivery leaves no alert record', async () => {
   const { user, runJob, listAlertLogs } = await createMatchingLot();
 
