@@ -2,6 +2,7 @@ import { getBounds, isInsideBounds } from '@aste/domain/geometry';
 import * as fc from 'fast-check';
 import { fitCamera, getViewport, projectToPixel } from '../src/features/map/camera.ts';
 import { getGroupKey, getGroupKind, groupLots } from '../src/features/map/group-lots.ts';
+import { findCrowdedGroups } from '../src/features/map/marker-appearance.ts';
 
 function createPoint([lng, lat], count = 1) {
   const id = count === 1 ? `${lng},${lat}` : null;
@@ -65,6 +66,15 @@ test.each([2, 300])('%i lots on one spot form a stack at its exact coordinates',
 
   expect(groups.map(getGroupKind)).toEqual(['stack']);
   expect(groups[0]).toMatchObject({ count: length, bounds: [9.274, 45.584, 9.274, 45.584] });
+});
+
+test('of two overlapping pills, the one with fewer lots becomes a dot', () => {
+  const groups = groupLots([createPoint([9.274, 45.585]), createPoint([9.274, 45.584], 90)], 12).sort(
+    (a, b) => a.count - b.count,
+  );
+  const markers = groups.map((group) => ({ group, appearance: { shape: 'pill', size: { width: 80, height: 28 } } }));
+
+  expect([...findCrowdedGroups(markers, 12)].map((group) => group.count)).toEqual([1]);
 });
 
 test('a fitted camera shows every point of its bounds', async () => {

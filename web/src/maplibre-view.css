@@ -10,6 +10,11 @@
     sans-serif;
 }
 
+.maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
+  border-top-left-radius: 8px;
+  background-color: rgb(255 255 255 / 90%);
+}
+
 .map-marker {
   display: flex;
   padding: 0;
@@ -22,7 +27,7 @@
 @media (prefers-color-scheme: dark) {
   .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib,
   .maplibregl-map .maplibregl-ctrl-attrib a {
-    background-color: rgb(0 0 0 / 50%);
+    background-color: rgb(0 0 0 / 80%);
     color: white;
   }
 }

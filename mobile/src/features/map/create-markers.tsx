@@ -13,7 +13,7 @@ interface LotMarkerOptions {
   translator: Translator<typeof mapTexts>;
   selectedGroup: LotGroup | undefined;
   highlightedLotId: string | undefined;
-  /** Without it the markers are dimmed, and let presses through to the map. */
+  /** Without it the markers let presses through to the map. */
   onPress: ((group: LotGroup) => void) | undefined;
 }
 
@@ -21,13 +21,16 @@ export function createLotMarkers(
   { groups, zoom }: VisibleLots,
   { translator, selectedGroup, highlightedLotId, onPress }: LotMarkerOptions,
 ): MapMarker[] {
-  const markers = groups.map((group) => ({ group, appearance: getAppearance(group, translator) }));
+  const selectedKey = selectedGroup && getGroupKey(selectedGroup);
+  // The marker of an open preview stays visible when a reload merges its lots into a cluster.
+  const isSelectionMerged = selectedGroup && !groups.some((group) => getGroupKey(group) === selectedKey);
+  const visibleGroups = isSelectionMerged ? [...groups, selectedGroup] : groups;
+  const markers = visibleGroups.map((group) => ({ group, appearance: getAppearance(group, translator) }));
   const crowdedGroups = findCrowdedGroups(markers, zoom);
-  const isDimmed = !onPress;
 
   return markers.map(({ group, appearance: fullAppearance }) => {
     const key = getGroupKey(group);
-    const isSelected = selectedGroup !== undefined && key === getGroupKey(selectedGroup);
+    const isSelected = key === selectedKey;
     const isHighlighted = isSelected || group.lotIds.some((id) => id === highlightedLotId);
     const shape = crowdedGroups.has(group) && !isHighlighted ? 'dot' : fullAppearance.shape;
     const appearance = { ...fullAppearance, shape };
@@ -37,8 +40,8 @@ export function createLotMarkers(
       point: group.point,
       size: getMarkerSize(appearance, isHighlighted),
       zIndex: Z_INDEXES[isHighlighted ? 'highlighted' : layer],
-      content: <LotMarker appearance={appearance} isHighlighted={isHighlighted} isDimmed={isDimmed} />,
-      appearanceKey: [shape, appearance.text, appearance.suffix, isHighlighted, isDimmed].join(),
+      content: <LotMarker appearance={appearance} isHighlighted={isHighlighted} />,
+      appearanceKey: [shape, appearance.text, appearance.suffix, isHighlighted].join(),
       button: onPress && { label: getMarkerLabel(group, translator), isSelected, onPress: () => onPress(group) },
     };
   });

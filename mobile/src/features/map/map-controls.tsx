@@ -7,7 +7,7 @@ import PlusIcon from 'lucide-react-native/icons/plus';
 import UndoIcon from 'lucide-react-native/icons/undo-2';
 import XIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Button } from '../../ui/button.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -18,25 +18,36 @@ import type { Drawing } from './use-drawing.ts';
 import type { UserLocation } from './use-user-location.ts';
 
 const FLOATING_BUTTON = { variant: 'floating', isCompact: true } as const;
+/** On a narrower screen the row would wrap, and the tab bar also leads to the list. */
+const MIN_WIDTH_FOR_LIST_BUTTON = 360;
 
 export function MapActions({ drawing, listHref }: { drawing: Drawing | null; listHref?: string }): ReactNode {
   const { t } = useTexts(mapTexts);
   const styles = useStyles();
   const { search, setPolygon, setIsDrawing } = useSearch();
+  const { width } = useWindowDimensions();
 
   if (drawing) {
     return (
       <View style={styles.actions}>
         <Button {...FLOATING_BUTTON} label={t('cancelDrawing')} icon={XIcon} onPress={drawing.cancel} />
         {drawing.points.length > 0 && (
-          <Button {...FLOATING_BUTTON} label={t('undoPoint')} icon={UndoIcon} onPress={drawing.undoPoint} />
+          <Button
+            {...FLOATING_BUTTON}
+            label={t('undo')}
+            spokenLabel={t('undoPoint')}
+            icon={UndoIcon}
+            onPress={drawing.undoPoint}
+          />
         )}
       </View>
     );
   }
   return (
     <View style={styles.actions}>
-      {listHref && <Button {...FLOATING_BUTTON} label={t('list')} icon={ListIcon} href={listHref} />}
+      {listHref && width >= MIN_WIDTH_FOR_LIST_BUTTON && (
+        <Button {...FLOATING_BUTTON} label={t('list')} icon={ListIcon} href={listHref} />
+      )}
       {search.polygon ? (
         <Button {...FLOATING_BUTTON} label={t('removeArea')} icon={XIcon} onPress={() => setPolygon(null)} />
       ) : (

@@ -85,15 +85,17 @@ function doMarkersOverlap(first: PlacedMarker, second: PlacedMarker, zoom: numbe
   const [secondX, secondY] = projectToPixel(second.group.point, zoom);
   return (
     2 * Math.abs(firstX - secondX) < first.appearance.size.width + second.appearance.size.width &&
-    2 * Math.abs(firstY - secondY) < first.appearance.size.height + second.appearance.size.height
+    // The touch target of a pill is taller than the pill, and must not cover another marker.
+    2 * Math.abs(firstY - secondY) < TOUCH_TARGET + second.appearance.size.height
   );
 }
 
-/** Returns the groups whose pill would overlap a disc or an earlier pill. They are drawn as dots. */
+/** Returns the groups whose pill would overlap a disc or a pill with at least as many lots. They become dots. */
 export function findCrowdedGroups(markers: PlacedMarker[], zoom: number): Set<LotGroup> {
   const placedMarkers = markers.filter(({ appearance }) => appearance.shape === 'disc');
   const crowdedGroups = new Set<LotGroup>();
-  for (const pill of markers.filter(({ appearance }) => appearance.shape === 'pill')) {
+  const pills = markers.filter(({ appearance }) => appearance.shape === 'pill');
+  for (const pill of pills.sort((a, b) => b.group.count - a.group.count)) {
     if (placedMarkers.some((marker) => doMarkersOverlap(pill, marker, zoom))) crowdedGroups.add(pill.group);
     else placedMarkers.push(pill);
   }

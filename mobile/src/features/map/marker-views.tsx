@@ -56,11 +56,11 @@ function Dot() {
 
 const SHAPE_VIEWS = { disc: Disc, pill: Pill, dot: Dot };
 
-export function LotMarker({ isDimmed, ...props }: LotMarkerProps & { isDimmed: boolean }): ReactNode {
+export function LotMarker(props: LotMarkerProps): ReactNode {
   const styles = useStyles();
   const ShapeView = SHAPE_VIEWS[props.appearance.shape];
   return (
-    <View style={[styles.frame, isDimmed && styles.dimmed]}>
+    <View style={styles.frame}>
       <ShapeView {...props} />
     </View>
   );
@@ -81,7 +81,6 @@ export function PositionMarker(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  dimmed: { opacity: 0.6 },
   text: { fontSize: 13, lineHeight: 18 },
   smallText: { fontSize: 11 },
   disc: {
@@ -128,8 +127,8 @@ const useStyles = createStyles((colors) => ({
     width: 18,
     height: 12,
     borderRadius: RADIUS.pill,
-    borderWidth: 1.5,
-    borderColor: colors.brand,
+    borderWidth: 1,
+    borderColor: colors.muted,
     backgroundColor: colors.surface,
   },
   vertex: { flex: 1, borderRadius: RADIUS.pill, borderWidth: 2, backgroundColor: colors.surface },

@@ -32,6 +32,7 @@ export const mapTexts = defineTexts('map', {
   drawArea: { it: 'Disegna area', en: 'Draw area' },
   removeArea: { it: 'Togli area', en: 'Remove area' },
   cancelDrawing: { it: 'Esci', en: 'Cancel' },
+  undo: { it: 'Annulla', en: 'Undo' },
   undoPoint: { it: 'Annulla punto', en: 'Undo point' },
   drawingHint: { it: 'Tocca la mappa intorno alla zona', en: 'Tap the map around the area' },
   pointCount_one: { it: '1 punto', en: '1 point' },
