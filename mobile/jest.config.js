@@ -17,6 +17,9 @@ process.env.TZ = 'America/Los_Angeles';
 
 function createProject(platform) {
   const { transform, transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
+  // Jest runs the app as CommonJS, where import() is unavailable.
+  const babelTransform = [babelJest, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -29,7 +32,7 @@ function createProject(platform) {
       '<rootDir>/test/support/native-stubs.ts',
       '<rootDir>/../test/fast-check-setup.ts',
     ],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
     ),

@@ -3,7 +3,7 @@ export const MONZA = { longitude: 9.274, latitude: 45.584 };
 /** Browser options that open the map on Monza, where a pixel is about 27 metres. */
 export const IN_MONZA = { geolocation: MONZA, permissions: ['geolocation'] };
 
-export function getMap(page) {
+function getMap(page) {
   return page.getByRole('region', { name: 'Map of auctions' });
 }
 
