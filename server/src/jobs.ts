@@ -8,6 +8,7 @@ import { refreshStaleSearchEntries } from './catalogue/publish.ts';
 import { importSources } from './import/daily/import-sources.ts';
 import { createMailQueue, workMailQueue } from './mail/mail-queue.ts';
 import { fetchPhotos } from './photos/fetch-photos.ts';
+import { composeReplyMail, composeRequestMail } from './requests/request-mail.ts';
 import { scheduleJob } from './schedule-job.ts';
 import type { Services } from './services.ts';
 
@@ -20,7 +21,12 @@ export async function openJobQueue(databaseUrl: string, logger: Logger): Promise
 }
 
 export function startMailWorker(services: Services): Promise<void> {
-  return workMailQueue(services, { verify_email: composeVerificationMail, reset_password: composeResetMail });
+  return workMailQueue(services, {
+    verify_email: composeVerificationMail,
+    reset_password: composeResetMail,
+    request_reply: composeReplyMail,
+    request_waiting: composeRequestMail,
+  });
 }
 
 /** Registers every schedule, and makes this process a worker for every job. */

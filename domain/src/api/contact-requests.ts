@@ -5,10 +5,21 @@ import { createTextSchema } from '../text-schema.ts';
 import type { Contract } from './contract.ts';
 
 export const MAX_REQUESTS_PER_HOUR = 5;
+export const MAX_REPLIES_PER_HOUR = 20;
+export const MAX_REPLIES_PER_REQUEST = 200;
 export const MIN_MESSAGE_LENGTH = 10;
 export const MAX_MESSAGE_LENGTH = 1000;
 
 export const messageSchema = createTextSchema(MAX_MESSAGE_LENGTH).min(MIN_MESSAGE_LENGTH);
+export const replyMessageSchema = createTextSchema(MAX_MESSAGE_LENGTH).min(1);
+
+export const contactReplySchema = z.object({
+  id: z.guid(),
+  author: z.enum(['user', 'staff']),
+  message: z.string(),
+  created_at: z.iso.datetime(),
+});
+export type ContactReply = z.infer<typeof contactReplySchema>;
 
 export const contactRequestSchema = z.object({
   id: z.guid(),
@@ -21,6 +32,7 @@ export const contactRequestSchema = z.object({
   phone: z.string().nullable().describe('In E.164 format.'),
   status: z.enum(['sent', 'in_progress', 'answered']),
   created_at: z.iso.datetime(),
+  replies: z.array(contactReplySchema).describe('The conversation after the first message, oldest first.'),
 });
 export type ContactRequest = z.infer<typeof contactRequestSchema>;
 
@@ -44,6 +56,22 @@ export const sendContactRequest = {
     tags: ['Contact requests'],
     params: z.object({ id: z.guid().describe('A UUID that the client generates, and reuses for a retry.') }),
     body: z.object({ property_id: z.guid().nullish(), message: messageSchema, phone: phoneSchema.nullish() }),
+    response: { 200: contactRequestSchema },
+  },
+} as const satisfies Contract;
+
+export const sendContactReply = {
+  method: 'PUT',
+  url: '/contact_requests/:id/replies/:reply_id',
+  config: { access: 'user' },
+  schema: {
+    summary: 'Reply within a request and reopen it, at most 20 an hour (409 reply_already_sent, reply_limit_reached)',
+    tags: ['Contact requests'],
+    params: z.object({
+      id: z.guid(),
+      reply_id: z.guid().describe('A UUID that the client generates, and reuses for a retry.'),
+    }),
+    body: z.object({ message: replyMessageSchema }),
     response: { 200: contactRequestSchema },
   },
 } as const satisfies Contract;

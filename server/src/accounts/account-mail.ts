@@ -1,11 +1,9 @@
-import type { Language } from '@aste/domain/language';
+import { buildLinkMail, type LinkMailTexts } from '../mail/link-mail.ts';
 import type { ComposeMail } from '../mail/mail-queue.ts';
 import { createLinkToken } from './link-tokens.ts';
 import type { LinkPurpose } from './tables.ts';
 
-type MailTexts = Record<Language, { subject: string; body: string; action: string; footnote: string }>;
-
-const VERIFY_EMAIL_TEXTS: MailTexts = {
+const VERIFY_EMAIL_TEXTS: LinkMailTexts = {
   it: {
     subject: 'Conferma la tua e-mail',
     body: 'Conferma questo indirizzo per ricevere gli avvisi delle tue ricerche salvate. Il link vale 7 giorni.',
@@ -20,7 +18,7 @@ const VERIFY_EMAIL_TEXTS: MailTexts = {
   },
 };
 
-const RESET_PASSWORD_TEXTS: MailTexts = {
+const RESET_PASSWORD_TEXTS: LinkMailTexts = {
   it: {
     subject: 'Reimposta la tua password',
     body: 'Scegli una nuova password per il tuo account Aste. Il link vale un’ora e funziona una sola volta.',
@@ -35,14 +33,13 @@ const RESET_PASSWORD_TEXTS: MailTexts = {
   },
 };
 
-function createLinkMailComposer(purpose: LinkPurpose, appPath: string, texts: MailTexts): ComposeMail {
+function createLinkMailComposer(purpose: LinkPurpose, appPath: string, texts: LinkMailTexts): ComposeMail {
   return async ({ db, now, site }, account) => {
-    const { subject, body, action, footnote } = texts[account.language];
     // The token is created at sending, so the job payload never holds it.
     const token = await createLinkToken(db, purpose, account.id, now());
     // A browser does not send the fragment, which keeps the token out of proxy logs.
     const url = `${site.public_url}${appPath}#token=${token}`;
-    return { subject, heading: subject, paragraphs: [body], action: { label: action, url }, footnote };
+    return buildLinkMail(texts[account.language], url);
   };
 }
 

@@ -26,6 +26,8 @@ export async function exportPersonalData(
 
 export async function erasePersonalData({ db, queue }: Pick<Services, 'db' | 'queue'>, userId: string): Promise<void> {
   await runWithAccountLock(db, userId, async (trx) => {
+    const requestIds = trx.selectFrom('contact_request').select('id').where('user_id', '=', userId);
+    await trx.deleteFrom('contact_reply').where('request_id', 'in', requestIds).execute();
     await trx
       .updateTable('contact_request')
       .set({ user_id: null, message: null, phone: null })

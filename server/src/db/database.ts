@@ -8,6 +8,7 @@ import type { FavouriteTables } from '../favourites/tables.ts';
 import type { ImportTables } from '../import/tables.ts';
 import type { RequestTables } from '../requests/tables.ts';
 import type { SavedSearchTables } from '../saved-searches/tables.ts';
+import type { StaffTables } from '../staff/tables.ts';
 
 export type Tables = CatalogueTables &
   ImportTables &
@@ -15,7 +16,8 @@ export type Tables = CatalogueTables &
   FavouriteTables &
   SavedSearchTables &
   AlertTables &
-  RequestTables;
+  RequestTables &
+  StaffTables;
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;

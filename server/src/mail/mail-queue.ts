@@ -1,21 +1,23 @@
-import type { Account } from '@aste/domain/api/account';
 import { fromKysely, type PgBoss } from 'pg-boss';
-import { findAccount } from '../accounts/account-queries.ts';
 import type { Database } from '../db/database.ts';
 import { runJob } from '../schedule-job.ts';
 import type { Services } from '../services.ts';
 import type { MailContent } from './render-mail.ts';
-import { sendMail } from './send-mail.ts';
+import { sendMail, type Recipient } from './send-mail.ts';
 
 const QUEUE_NAME = 'send-mail';
 
 /** A payload outlives its job, so it holds only ids. The worker reads the address and composes the mail. */
-interface MailJob {
-  kind: 'verify_email' | 'reset_password';
-  user_id: string;
-}
+type MailJob = { request_id?: string } & (
+  | { kind: 'verify_email' | 'reset_password' | 'request_reply'; user_id: string }
+  | { kind: 'request_waiting'; staff_id: string }
+);
 
-export type ComposeMail = (services: Services, account: Account) => Promise<MailContent>;
+export type ComposeMail = (
+  services: Services,
+  recipient: Recipient & { id: string },
+  job: MailJob,
+) => MailContent | Promise<MailContent>;
 
 export async function createMailQueue(queue: PgBoss): Promise<void> {
   await queue.createQueue(QUEUE_NAME, {
@@ -43,10 +45,14 @@ export async function workMailQueue(
   services: Services,
   composers: Record<MailJob['kind'], ComposeMail>,
 ): Promise<void> {
-  async function sendQueuedMail(id: string, { kind, user_id }: MailJob): Promise<void> {
-    const account = await findAccount(services.db, user_id);
-    if (!account) return;
-    await sendMail(services, { id, recipient: account, content: await composers[kind](services, account) });
+  async function sendQueuedMail(id: string, job: MailJob): Promise<void> {
+    const recipient = await services.db
+      .selectFrom('user_id' in job ? 'account' : 'staff_member')
+      .select(['id', 'email', 'language'])
+      .where('id', '=', 'user_id' in job ? job.user_id : job.staff_id)
+      .executeTakeFirst();
+    if (!recipient) return;
+    await sendMail(services, { id, recipient, content: await composers[job.kind](services, recipient, job) });
   }
 
   const options = { localConcurrency: 2, burstWhenBatchFull: true };

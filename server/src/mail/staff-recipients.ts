@@ -1,5 +1,16 @@
+import type { Database } from '../db/database.ts';
 import type { Services } from '../services.ts';
 import type { Recipient } from './send-mail.ts';
+
+/** Returns the members who can sign in. */
+export function listActiveStaff(db: Database): Promise<(Recipient & { id: string })[]> {
+  return db
+    .selectFrom('staff_member')
+    .select(['id', 'email', 'language'])
+    .where('password_hash', 'is not', null)
+    .where('is_disabled', '=', false)
+    .execute();
+}
 
 /** Returns who receives operational mail, such as the report of a failed import. */
 export function listStaffRecipients({ site }: Pick<Services, 'site'>): Recipient[] {

@@ -3,11 +3,12 @@ import { runWithAccountLock } from '../accounts/account-queries.ts';
 import type { Database } from '../db/database.ts';
 import { assertPropertyExists } from '../favourites/assert-property-exists.ts';
 import type { Api } from '../http/api.ts';
-import { ProblemError, RateLimitError } from '../http/problem.ts';
+import { ProblemError } from '../http/problem.ts';
 import type { Services } from '../services.ts';
-import { findContactRequests } from './find-contact-requests.ts';
-
-const HOUR_MS = 3_600_000;
+import { findContactRequests, readContactRequest } from './find-contact-requests.ts';
+import { assertHourElapsed } from './hourly-limit.ts';
+import { registerReplyRoute } from './reply-route.ts';
+import { notifyStaff } from './request-mail.ts';
 
 async function assertBelowHourlyLimit(trx: Database, userId: string, now: Date): Promise<void> {
   const oldestCountedRequest = await trx
@@ -18,12 +19,12 @@ async function assertBelowHourlyLimit(trx: Database, userId: string, now: Date):
     .offset(MAX_REQUESTS_PER_HOUR - 1)
     .limit(1)
     .executeTakeFirst();
-  if (!oldestCountedRequest) return;
-  const retryAfterMs = Date.parse(oldestCountedRequest.created_at) + HOUR_MS - now.getTime();
-  if (retryAfterMs > 0) throw new RateLimitError(retryAfterMs);
+  if (oldestCountedRequest) assertHourElapsed(oldestCountedRequest.created_at, now);
 }
 
-export function registerRequestRoutes(api: Api, { db, now }: Pick<Services, 'db' | 'now'>): void {
+export function registerRequestRoutes(api: Api, { db, queue, now }: Pick<Services, 'db' | 'queue' | 'now'>): void {
+  registerReplyRoute(api, { db, queue, now });
+
   api.route({
     ...listContactRequests,
     handler: async ({ user }) => ({ items: await findContactRequests(db, { user_id: user.id }) }),
@@ -52,8 +53,8 @@ export function registerRequestRoutes(api: Api, { db, now }: Pick<Services, 'db'
           .execute();
 
         // Nothing was inserted if the id belongs to another user.
-        const [request] = await findContactRequests(trx, key);
-        if (!request) throw new ProblemError(404, 'not_found', `No contact request has id ${params.id}`);
+        const request = await readContactRequest(trx, key);
+        await notifyStaff(queue, trx, request.id);
         return request;
       });
     },

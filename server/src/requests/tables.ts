@@ -9,9 +9,20 @@ interface ContactRequestTable {
   message: string | null;
   phone: string | null;
   status: Generated<ContactRequest['status']>;
+  assignee_id: string | null;
+  created_at: Timestamp;
+}
+
+interface ContactReplyTable {
+  id: string;
+  request_id: string;
+  ordinal: Generated<number>;
+  staff_id: string | null;
+  message: string;
   created_at: Timestamp;
 }
 
 export interface RequestTables {
   contact_request: ContactRequestTable;
+  contact_reply: ContactReplyTable;
 }
