@@ -7,13 +7,14 @@ import { downloadCalendarFile } from './calendar.ts';
 import { BrowserDateInput } from './date-input.tsx';
 import { browserLocation } from './location.ts';
 import { browserMap } from './map.tsx';
+import { browserPreferences } from './preferences.ts';
 import { shareBrowserLink } from './share.ts';
 
 export const browserDevice: Device = {
   apiUrl: window.location.origin,
   fetch: window.fetch.bind(window),
   fonts: { InterRegular: regularFont, InterMedium: mediumFont, InterSemiBold: semiboldFont, InterBold: boldFont },
-  preferences: window.localStorage,
+  preferences: browserPreferences,
   map: browserMap,
   location: browserLocation,
   DateInput: BrowserDateInput,

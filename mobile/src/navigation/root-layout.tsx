@@ -2,12 +2,17 @@ import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useClientConfigSubscription } from '../api/client-config.ts';
 import { useFocusEvents } from '../api/use-focus-events.ts';
 import { useDevice } from '../device/use-device.ts';
 import { useBreakpoints } from '../ui/layout.ts';
 import { useColors, useThemeName } from '../ui/theme.ts';
 import { ToastProvider } from '../ui/toast.tsx';
+import { renderScene } from './scene.tsx';
+
+const OVERLAY_OPTIONS = { presentation: 'transparentModal', animation: 'none' } as const;
+const SHEET_OPTIONS = { presentation: 'modal' } as const;
 
 export function RootLayout(): ReactNode {
   const colors = useColors();
@@ -19,16 +24,17 @@ export function RootLayout(): ReactNode {
 
   if (!areFontsLoaded && !fontError) return null;
 
+  const isBrowser = Platform.OS === 'web';
+  // A browser hides a covered screen with display: none, which makes a list lose its scroll position.
+  const screenOptions = { headerShown: false, ...(isBrowser && OVERLAY_OPTIONS) };
   // On wide screens a modal route draws its own centred dialog.
-  const modalOptions = isWide
-    ? ({ presentation: 'transparentModal', animation: 'none' } as const)
-    : ({ presentation: 'modal' } as const);
+  const modalOptions = isBrowser || isWide ? OVERLAY_OPTIONS : SHEET_OPTIONS;
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.canvas } }}>
       <StatusBar style="auto" />
       <ToastProvider>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={screenOptions} screenLayout={renderScene}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="filters" options={modalOptions} />
         </Stack>

@@ -1,21 +1,10 @@
-import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { layoutStyles, useBreakpoints } from '../ui/layout.ts';
+import { useBreakpoints } from '../ui/layout.ts';
 import { BottomBar } from './bottom-bar.tsx';
+import { renderScene } from './scene.tsx';
 import { TABS } from './tabs.ts';
 import { TopBar } from './top-bar.tsx';
-
-/** In a browser an inactive tab stays in the page behind the active one, so it must leave the focus order. */
-function TabScene({ children }: { children: ReactNode }) {
-  const inactiveProps = useIsFocused() ? {} : { inert: true, 'aria-hidden': true };
-  return (
-    <View {...inactiveProps} style={layoutStyles.fill}>
-      {children}
-    </View>
-  );
-}
 
 export function TabsLayout(): ReactNode {
   const { isDesktop } = useBreakpoints();
@@ -24,7 +13,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false, tabBarPosition: isDesktop ? 'top' : 'bottom' }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={renderScene}
       tabBar={({ state, emitter }) => (
         <TabBar
           activeTabName={state.routes[state.index]?.name}

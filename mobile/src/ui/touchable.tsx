@@ -1,6 +1,6 @@
 import { Link } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 /** Opens a new tab in a browser. Phones ignore it, and pass the URL to the system. */
 const EXTERNAL_LINK_PROPS = { hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } };
@@ -30,7 +30,23 @@ function DimmingPressable({ baseStyle, ...props }: PressableProps & { baseStyle:
 /** The base of every control: it has an accessible name and shows that it is pressed. */
 export function Touchable({ label, href, style, onPress, ...props }: TouchableProps): ReactNode {
   if (href === undefined) {
-    return <DimmingPressable role="button" aria-label={label} baseStyle={style} onPress={onPress} {...props} />;
+    // React Native Web presses on Space only for buttons; checkboxes, radios and switches need it too.
+    const needsSpaceKey = Platform.OS === 'web' && props['aria-checked'] !== undefined;
+    const pressOnSpace: PressableProps['onKeyDown'] = (event) => {
+      if (event.nativeEvent.key !== ' ') return;
+      event.preventDefault();
+      onPress?.();
+    };
+    return (
+      <DimmingPressable
+        role="button"
+        aria-label={label}
+        baseStyle={style}
+        onPress={onPress}
+        onKeyDown={needsSpaceKey && !props.disabled ? pressOnSpace : undefined}
+        {...props}
+      />
+    );
   }
   // `onPress` belongs on the child. On Link it would replace the router's handler, and the browser would reload the page.
   return (

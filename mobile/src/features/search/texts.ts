@@ -18,7 +18,7 @@ export const searchTexts = defineTexts('search', {
   newest: { it: 'Più recenti', en: 'Newest' },
 
   noResults: { it: 'Nessuna asta trovata: allarga i filtri', en: 'No auctions match; widen filters' },
-  noResultsHint: { it: 'Prova con una zona più ampia o con meno limiti.', en: 'Try a larger area or fewer limits.' },
+  noResultsHint: { it: 'Allarga la zona o togli qualche limite.', en: 'Try a larger area or fewer limits.' },
   reset: { it: 'Azzera', en: 'Reset' },
 
   drawnArea: { it: 'Area disegnata', en: 'Drawn area' },

@@ -1,0 +1,102 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getCalendars, getDefaultCalendarSync, requestCalendarPermissions } from 'expo-calendar';
+import { Linking, Platform, Share } from 'react-native';
+import { renderApp, startServer } from './support/render-app.tsx';
+
+jest.mock('expo-calendar', () => ({
+  getCalendars: jest.fn(),
+  getDefaultCalendarSync: jest.fn(),
+  requestCalendarPermissions: jest.fn(),
+}));
+
+const addEventWithForm = jest.fn();
+
+beforeEach(() => {
+  addEventWithForm.mockReset().mockResolvedValue({ action: 'saved' });
+  requestCalendarPermissions.mockReset().mockResolvedValue({ granted: true });
+  if (Platform.OS === 'ios') getDefaultCalendarSync.mockReturnValue({ addEventWithForm });
+  else
+    getCalendars.mockResolvedValue([{ allowsModifications: false }, { allowsModifications: true, addEventWithForm }]);
+});
+
+async function openSheet(fields = {}) {
+  const server = await startServer({ now: () => new Date('2027-02-15T08:00:00Z') });
+  const lot = await server.addLot({ auction_at: '2027-03-18T09:30:00Z', ...fields });
+  await renderApp(server, { location: `/property/${lot.id}` });
+  await screen.findByText(/^Auction in 3[01]d/);
+  return `${server.url}/property/${lot.id}`;
+}
+
+async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('a cold link shows the lot in Rome time and leads back to the list', async () => {
+  await openSheet();
+  expect(screen.getByText('Thursday 18 March, 10:30')).toBeOnTheScreen();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('1 auction')).toBeOnTheScreen();
+});
+
+test('the calendar permission is requested only on "Add to calendar"', async () => {
+  await openSheet();
+  expect(requestCalendarPermissions).not.toHaveBeenCalled();
+
+  await pressButton('Add to calendar');
+
+  expect(requestCalendarPermissions).toHaveBeenCalledTimes(1);
+});
+
+test('with the permission granted, the event form opens for the deadline and for the sale', async () => {
+  await openSheet({ offer_deadline_at: '2027-03-16T12:00:00Z' });
+
+  await pressButton('Add to calendar');
+
+  await waitFor(() => expect(addEventWithForm).toHaveBeenCalledTimes(2));
+  expect(addEventWithForm.mock.calls.flat()).toMatchObject([
+    { title: 'Offer deadline: Apartment · Monza (MB)', startDate: new Date('2027-03-16T12:00:00Z') },
+    { title: 'Auction: Apartment · Monza (MB)', startDate: new Date('2027-03-18T09:30:00Z') },
+  ]);
+});
+
+test('a sale with no time keeps its Rome day in the zone of the device', async () => {
+  await openSheet({ auction_at: '2027-03-17T23:00:00Z', auction_has_time: false });
+
+  await pressButton('Add to calendar');
+
+  await waitFor(() => expect(addEventWithForm).toHaveBeenCalled());
+  const [{ allDay, startDate }] = addEventWithForm.mock.lastCall;
+  expect([allDay, startDate.getDate()]).toEqual([true, 18]);
+});
+
+test('with the permission denied, a message leads to the settings', async () => {
+  requestCalendarPermissions.mockResolvedValue({ granted: false });
+  await openSheet();
+
+  await pressButton('Add to calendar');
+  await pressButton('Open settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(addEventWithForm).not.toHaveBeenCalled();
+});
+
+test('a failing calendar is reported', async () => {
+  addEventWithForm.mockRejectedValue(new Error('No calendar app'));
+  await openSheet();
+
+  await pressButton('Add to calendar');
+
+  expect(await screen.findByText("Couldn't open the calendar, try again")).toBeOnTheScreen();
+});
+
+test('Share passes the public link to the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const lotUrl = await openSheet();
+
+  await pressButton('Share');
+
+  const [{ url, message }] = share.mock.lastCall;
+  expect(Platform.OS === 'ios' ? url : message).toContain(lotUrl);
+});
