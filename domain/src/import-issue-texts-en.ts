@@ -10,13 +10,17 @@ export const ENGLISH_ISSUE_TEXTS = {
   invalid_encoding:
     'The file is not valid {{encoding}} text. Set the encoding (--encoding, or the source\'s setting): Excel usually saves CSV as windows-1252, and "Unicode text" as utf-16le',
   invalid_workbook: 'The file is not a readable XLSX workbook; it may be truncated or protected by a password',
-  invalid_json: 'Invalid JSON; the text may be truncated',
+  invalid_json: 'Invalid JSON syntax, such as a trailing comma, a comment, NaN, or truncated text',
   no_listings: 'The JSON has no list of listings: expected a list of objects, alone or under one key',
   empty_file: 'The file has no rows',
   missing_columns:
     'Required columns are missing: {{fields}}. Rename the headers, or save a column mapping for the source',
   duplicate_column: 'Two columns are named "{{header}}"; rename or remove one',
   month_first_dates: 'The dates are written month first; write them day first (31/01/2028) or as 2028-01-31',
+  three_decimal_prices:
+    'The separator may mark thousands or, as in row {{other_row}}, decimals; write prices with at most two decimals',
+  truncated_file:
+    'The last row is malformed, so the complete load seems truncated. If the file is whole, pass --confirm',
   missing_pages:
     'The complete load has {{page_count}} of the {{total_page_count}} pages of a PVP reply. Add the others, or pass --confirm',
   too_many_missing:
@@ -37,7 +41,7 @@ export const ENGLISH_ISSUE_TEXTS = {
   cell_count_mismatch:
     'The row has {{cell_count}} cells and the header has {{column_count}}; it is truncated, or a value has an unquoted separator',
   not_an_object: 'Expected a JSON object',
-  id_reused: 'Row {{other_row}} has the same id and another town',
+  id_reused: 'Row {{other_row}} has the same id and another town or lot number',
 
   // The row is held for staff.
   names_person: 'The text of this lot in {{town}} seems to name a person',
@@ -52,6 +56,7 @@ export const ENGLISH_ISSUE_TEXTS = {
   coordinates_swapped: 'Latitude and longitude were swapped, and have been swapped back',
   coordinates_outside_town: 'The coordinates are far from {{town}}; the lot is placed at the town centre',
   minimum_offer_dropped: 'The minimum offer {{minimum_offer}} is above the base price {{base}}, and was dropped',
+  implausible_area: 'An apartment of {{area}} m² is implausible, so the area was dropped',
   deadline_dropped: 'The offer deadline is after the sale, and was dropped',
   text_truncated: 'The text was cut to {{limit}} characters',
   conflicting_deadlines: 'Row {{other_row}} has the same id and another offer deadline; the earlier one is used',

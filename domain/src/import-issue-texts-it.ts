@@ -10,13 +10,17 @@ export const ITALIAN_ISSUE_TEXTS: typeof ENGLISH_ISSUE_TEXTS = {
   invalid_encoding:
     'Il file non è un testo {{encoding}} valido. Imposta la codifica (--encoding, o nella fonte): Excel di solito salva i CSV in windows-1252 e il "Testo Unicode" in utf-16le',
   invalid_workbook: 'Il file non è una cartella XLSX leggibile; può essere incompleto o protetto da password',
-  invalid_json: 'JSON non valido; il testo può essere incompleto',
+  invalid_json: 'Sintassi JSON non valida, come una virgola finale, un commento, NaN o un testo incompleto',
   no_listings: 'Il JSON non contiene un elenco di annunci: serve un elenco di oggetti, da solo o sotto una sola chiave',
   empty_file: 'Il file non ha righe',
   missing_columns:
     'Mancano colonne obbligatorie: {{fields}}. Rinomina le intestazioni o salva una mappatura per la fonte',
   duplicate_column: 'Due colonne si chiamano "{{header}}"; rinominane o eliminane una',
   month_first_dates: 'Le date hanno il mese prima del giorno; scrivile come 31/01/2028 o 2028-01-31',
+  three_decimal_prices:
+    'Il separatore può indicare le migliaia o, come nella riga {{other_row}}, i decimali; scrivi i prezzi con due decimali al massimo',
+  truncated_file:
+    'L’ultima riga è malformata, quindi il caricamento completo sembra interrotto. Se il file è integro, usa --confirm',
   missing_pages:
     'Il caricamento completo ha {{page_count}} pagine su {{total_page_count}} di una risposta del PVP. Aggiungi le altre o usa --confirm',
   too_many_missing:
@@ -36,7 +40,7 @@ export const ITALIAN_ISSUE_TEXTS: typeof ENGLISH_ISSUE_TEXTS = {
   cell_count_mismatch:
     'La riga ha {{cell_count}} celle e l’intestazione {{column_count}}; è incompleta, o un valore contiene il separatore senza virgolette',
   not_an_object: 'Serve un oggetto JSON',
-  id_reused: 'La riga {{other_row}} ha lo stesso codice e un altro comune',
+  id_reused: 'La riga {{other_row}} ha lo stesso codice e un altro comune o numero di lotto',
 
   names_person: 'Il testo di questo lotto a {{town}} sembra nominare una persona',
   base_below_minimum_offer: 'Il prezzo base {{base}} è meno della metà dell’offerta minima {{minimum_offer}}',
@@ -49,6 +53,7 @@ export const ITALIAN_ISSUE_TEXTS: typeof ENGLISH_ISSUE_TEXTS = {
   coordinates_swapped: 'Latitudine e longitudine erano invertite e sono state corrette',
   coordinates_outside_town: 'Le coordinate sono lontane da {{town}}; il lotto è collocato al centro del comune',
   minimum_offer_dropped: 'L’offerta minima {{minimum_offer}} supera il prezzo base {{base}} ed è stata scartata',
+  implausible_area: 'Un appartamento di {{area}} m² è inverosimile, quindi la superficie è stata scartata',
   deadline_dropped: 'Il termine delle offerte è successivo alla vendita ed è stato scartato',
   text_truncated: 'Il testo è stato accorciato a {{limit}} caratteri',
   conflicting_deadlines:

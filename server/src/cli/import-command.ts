@@ -49,6 +49,10 @@ export function formatCounts(report: ImportReport): string {
 }
 
 function printSummary(report: ImportReport, isDryRun = false): void {
+  for (const { name, columns } of isDryRun ? report.files : []) {
+    const meanings = columns.filter(({ field }) => field).map(({ header, field }) => `${header}=${field}`);
+    if (meanings.length > 0) console.log(`Columns of ${name}: ${meanings.join(', ')}`);
+  }
   printIssues('Warnings', report.warnings);
   printIssues('Held for staff', report.holds);
   printIssues('Rejected', report.rejected);

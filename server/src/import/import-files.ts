@@ -46,7 +46,14 @@ async function runStages(
   options: ImportOptions,
   getTime: Services['now'],
 ): Promise<ImportReport> {
-  const { shouldAlert = true, isConfirmed = false, photoHosts = [], onProgress, onListing } = options;
+  const {
+    shouldAlert = true,
+    isComplete = false,
+    isConfirmed = false,
+    photoHosts = [],
+    onProgress,
+    onListing,
+  } = options;
   await lockCatalogue(trx);
   await sql`set local work_mem = '64MB'`.execute(trx);
   const now = getTime();
@@ -76,12 +83,16 @@ async function runStages(
   };
   const files = await registerFiles(context, listingFiles, readOptions);
   const pages: ReplyPage[] = [];
-  await stageFiles(context, client, files, { ...readOptions, onListing, onPage: (page) => pages.push(page) });
+  const requireWholeFiles = isComplete && !isConfirmed;
+  await stageFiles(context, client, files, {
+    ...readOptions,
+    requireWholeFiles,
+    onListing,
+    onPage: (page) => pages.push(page),
+  });
+  if (requireWholeFiles) assertAllPages(pages);
 
-  if (options.isComplete) {
-    if (!isConfirmed) assertAllPages(pages);
-    await withdrawMissingAuctions(context, files, isConfirmed);
-  }
+  if (isComplete) await withdrawMissingAuctions(context, files, isConfirmed);
   const restoredAuctionIds = await restorePresentAuctions(context);
   await mergeStagedRows(context, files, restoredAuctionIds);
   await storeHeldRows(context);

@@ -7,9 +7,8 @@ import { from as copyFrom } from 'pg-copy-streams';
 import type { ImportContext, LoadFile } from './import-context.ts';
 import { attachFileName, ImportError } from './import-error.ts';
 import type { Listing, RowLocation } from './listing.ts';
-import { getCellText } from './normalize/cell-text.ts';
 import { normalizeRow, type NormalizedRow } from './normalize/normalize-row.ts';
-import { detectDateOrder } from './normalize/parse-date.ts';
+import { NotationCheck } from './normalize/notation-check.ts';
 import type { ReadOptions, ReplyPage, SourceRow } from './read/source-row.ts';
 import type { ReportBuilder } from './report-builder.ts';
 import { createStagingTable, formatStagedRow } from './staging-table.ts';
@@ -18,6 +17,7 @@ const MAX_ROW_COUNT = 1_000_000;
 const ROWS_PER_WRITE = 200;
 
 interface StageOptions extends ReadOptions {
+  requireWholeFiles: boolean;
   onPage: (page: ReplyPage) => void;
   onListing?: (listing: Listing, location: RowLocation) => void;
 }
@@ -25,7 +25,8 @@ interface StageOptions extends ReadOptions {
 /** Yields the rows of one file, and reports how its columns were understood. */
 async function* readFileRows(file: LoadFile, options: StageOptions, report: ReportBuilder): AsyncGenerator<SourceRow> {
   let columns: ImportColumn[] = [];
-  const rowsByDateOrder = new Map<ReturnType<typeof detectDateOrder>, number>();
+  const notationCheck = new NotationCheck();
+  let lastRow: SourceRow | undefined;
   const rows = file.readRows({
     ...options,
     onColumns: (sheetColumns) => {
@@ -38,13 +39,12 @@ async function* readFileRows(file: LoadFile, options: StageOptions, report: Repo
   });
   try {
     for await (const row of rows) {
-      rowsByDateOrder.set(detectDateOrder(getCellText(row.values.auction_at)), row.row);
+      notationCheck.addRow(row);
+      lastRow = row;
       yield row;
     }
-    // Rejecting only 06/15/2028 would let 06/07/2028 in the same file load as 6 July.
-    if (rowsByDateOrder.has('monthFirst') && rowsByDateOrder.has('either') && !rowsByDateOrder.has('dayFirst')) {
-      throw new ImportError('month_first_dates', {}, { row: rowsByDateOrder.get('monthFirst'), field: 'auction_at' });
-    }
+    notationCheck.assertUnambiguous();
+    if (options.requireWholeFiles && lastRow?.fault) throw new ImportError('truncated_file', {}, { row: lastRow.row });
   } catch (error) {
     throw attachFileName(error, file.name);
   }
@@ -97,6 +97,7 @@ async function* generateCopyText(
       }
     }
   }
+  if (rowCount === 0) throw new ImportError('empty_file', {}, { file: files[0]?.name ?? null });
   context.onProgress?.({ stage: 'reading', rowCount });
   yield text;
 }

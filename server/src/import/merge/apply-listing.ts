@@ -68,8 +68,9 @@ export function applyListing(lot: Lot, listing: Listing, sourceId: number, clock
 
   // A sale that is still ahead moves, though never into the past: such a row describes an earlier round.
   const latestRound = findLatestRound(ownRounds);
-  if (latestRound && !isSalePast(latestRound.facts, latestRound.day, clock) && (!isPast || saleDay > latestRound.day)) {
-    round ??= latestRound;
+  if (!round && latestRound && !isSalePast(latestRound.facts, latestRound.day, clock)) {
+    const isRescheduledByStaff = latestRound.correctedFields.includes('auction_at');
+    if (!isPast || saleDay > latestRound.day || isRescheduledByStaff) round = latestRound;
   }
 
   if (round) {

@@ -5,14 +5,8 @@ import type { ReportBuilder } from '../report-builder.ts';
 import { isSalePast, type MergeClock } from './lot.ts';
 import { haveSameDeadlineDay, mergeLotFacts, mergeSaleFacts } from './merge-facts.ts';
 
-const COMPARED_LOT_FIELDS = [
-  'area_m2',
-  'appraised_value_eur',
-  'occupancy',
-  'right_sold',
-  'subtype',
-  'lot_number',
-] as const;
+const COMPARED_LOT_FIELDS = ['area_m2', 'appraised_value_eur', 'occupancy', 'right_sold', 'subtype'] as const;
+const IDENTIFYING_FIELDS = ['town_code', 'lot_number'] as const;
 const COMPARED_SALE_FIELDS = ['starting_price_eur', 'minimum_offer_eur'] as const;
 
 function listConflicts<Facts, Field extends keyof Facts>(
@@ -67,7 +61,7 @@ export function combineRepeats(rows: LocatedListing[], clock: MergeClock, report
   const rowsByRound = new Map<string, LocatedListing>();
   for (const row of rows) {
     const { lot, sale, sale_day: saleDay } = row.listing;
-    if (firstRow && lot.town_code !== firstRow.listing.lot.town_code) {
+    if (firstRow && listConflicts(firstRow.listing.lot, lot, IDENTIFYING_FIELDS).length > 0) {
       report.rejected.push(
         createIssue('id_reused', { other_row: firstRow.location.row }, { ...row.location, field: 'id' }),
       );

@@ -16,6 +16,7 @@ function overlayKnownValues<Facts extends object>(older: Facts, newer: Facts): F
 
 /** Returns `merged` with the values that staff corrected in `current`. */
 export function keepCorrections<Facts extends object>(merged: Facts, current: Facts, correctedFields: string[]): Facts {
+  if (correctedFields.length === 0) return merged;
   return {
     ...merged,
     ...Object.fromEntries(Object.entries(current).filter(([field]) => correctedFields.includes(field))),
@@ -29,9 +30,16 @@ function isExcerpt(text: string | null, fullText: string | null): boolean {
   return fullText.startsWith(text) && !text.endsWith('.');
 }
 
+/** Search results carry only the cover photo, whose query may name another version or size. */
+function isCoverOf([coverUrl, otherUrl]: string[], galleryUrls: string[]): boolean {
+  if (coverUrl === undefined || otherUrl !== undefined || galleryUrls.length < 2) return false;
+  return galleryUrls.some((url) => url.split('?')[0] === coverUrl.split('?')[0]);
+}
+
 export function mergeLotFacts(older: LotFacts, newer: LotFacts): LotFacts {
   const merged = overlayKnownValues(older, newer);
   if (isExcerpt(newer.description, older.description)) merged.description = older.description;
+  if (isCoverOf(newer.source_photos, older.source_photos)) merged.source_photos = older.source_photos;
   if (newer.town_code !== older.town_code) {
     Object.assign(merged, { exact_lat: newer.exact_lat, exact_lng: newer.exact_lng, address: newer.address });
   }

@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
 
-const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|\p{Cf}/gu;
+const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]|(?!\u200d)\p{Cf}/gu;
 const UNUSUAL_CHARACTER = /[^\n -~\u00a0-\u00ac\u00b0-\u00ff’“”€]/;
 const NO_VALUE =
   /^([-–—_.?/*\s]*|n[./ ]?\s?[dacp]\.?|null|nil|none|nan|nat|undefined|unknown|missing|tbd|\\n|#n\/[ad]|nessun[oa]?|sconosciut[oa]|assente|vuoto|da (definire|verificare|stabilire)|not (available|stated|specified|found)|(\p{L}+ ){0,4}non[ _](disponibil|specificat|indicat|trovat|present|definit|pervenut|rilevat|comunicat|not)[aeio])$/iu;

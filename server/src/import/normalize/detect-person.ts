@@ -2,10 +2,13 @@ import { normalizeText } from '@aste/domain/text';
 
 /** Digits in a tax code may be replaced by the letters L to V, to tell apart two people with the same code. */
 const TAX_CODE = /\b[a-z]{3} ?[a-z]{3} ?\d[\dlmnp-v][abcdehlmprst][\dlmnp-v]{2} ?[a-z][\dlmnp-v]{3} ?[a-z]\b/i;
-const BIRTH = /\bnat[oa] (?:(?:ad?|in) (?!seguito|uso|origine|destinazione|servizio|scopo)\p{L}|il \d)/iu;
-/** A word that introduces a party, then the next two words. */
+const BIRTH = /\bnat[oa] (?:(?:ad?|in) (?!seguito|uso|origine|destinazione|servizio|scopo)[a-z]|il \d)/i;
+/** A word that introduces a party, then the next two words after any initial. */
 const PARTY =
-  /\b(?:esecutat[oaie]|debit(?:or[ei]|ric[ei])|fallit[oa]|sig(?:\.r[ai]|\.na|g?\.|g\.ri|ra|nor[ai]?)?|coniugi|eredi(?: di)?|defunt[oa]|de cuius|intestat[oaie] a|propriet(?:ari[oa]|(?<=(?:di|in) propriet)(?:à|a') di))(?:(?<=\.)|[:,]?[ (]|:)(?=[ ("“]*([\p{L}'’]+)(?: ([\p{L}'’]+))?)/giu;
+  /\b(?:(?<!(?:ben[ei]|immobil[ei]|compendio|unità|fabbricato|terreno) )esecutat[oaie]|debit(?:or[ei]|ric[ei])|fallit[oa]|(?<!piazza dei )sig(?:\.r[ai]|\.na|g?\.|g\.ri|ra|nor[ai]?)?|coniugi|eredi(?: di)?|defunt[oa]|de cuius|intestat[oaie] a|propriet(?:ari[oa]|(?<=(?<!diritt[oi] |quot[ae] )(?:di|in) propriet)(?:à|a') di))(?:(?<=\.)|[:,]?[ (]|:)(?=[ ("“]*(?:\p{L}\. ?)?([\p{L}'’]+)(?: ([\p{L}'’]+))?)/giu;
+
+/** A quick test that spares most texts the slower pattern above. */
+const PARTY_HINT = /esecutat|debit|fallit|\bsig|coniugi|eredi|defunt|cuius|intestat|proprietari|(?:di|in) propriet/i;
 
 const SURNAME_PARTICLES = new Set(['de', 'di', 'del', 'della', 'dal', 'dalla', 'da', 'la', 'lo']);
 const COMMON_FIRST_NAMES = new Set(
@@ -44,5 +47,8 @@ function isName(firstWord: string, secondWord: string): boolean {
 /** True if `text` seems to name a person. It errs towards true, since staff review what is held. */
 export function namesPerson(text: string): boolean {
   if (TAX_CODE.test(text) || BIRTH.test(text)) return true;
-  return text.matchAll(PARTY).some(([, firstWord = '', secondWord = '']) => isName(firstWord, secondWord));
+  return (
+    PARTY_HINT.test(text) &&
+    text.matchAll(PARTY).some(([, firstWord = '', secondWord = '']) => isName(firstWord, secondWord))
+  );
 }

@@ -2,12 +2,12 @@ import type { RightSold } from '@aste/domain/property';
 import { createTermParser } from './parse-terms.ts';
 
 const OWNERSHIP = "propriet[àa]['’]?";
-const FRACTION = String.raw`(?<![\d/])\d{1,6} ?/ ?\d{1,6}(?![\d/])|\d{1,3}(?:,\d+)? ?%|(?:un|due|tre) (?:mezzo|terz[oi]|quart[oi]|quint[oi]|sest[oi]|ottav[oi])|met[àa](?![a-z])`;
+const FRACTION = String.raw`(?<![\d/])\d{1,6}(?:[.,]\d{1,3})? ?/ ?\d{1,6}(?:\.\d{3})?(?![\d/])|\d{1,3}(?:,\d+)? ?%|(?:un|due|tre) (?:mezzo|terz[oi]|quart[oi]|quint[oi]|sest[oi]|ottav[oi])|met[àa](?![a-z])`;
 /** A fraction is a share only beside words of ownership: "Via Verdi 1/3" is an address. */
 const SHARE = new RegExp(
   String.raw`(?:\bquot[ae]|${OWNERSHIP}|usufrutto|diritti|in ragione|\bper(?= \d+/))[ ,:(]+(?:(?:indivis[ae]|ideale|complessiva|pari|a|ad|al|alla|di|del|della|per|la|il|i) ){0,4}(${FRACTION})` +
-    String.raw`|(${FRACTION}) (?:indivis[oai]|(?=(?:di|della|del diritto di|dell['’]) ?(?:(?:piena|nuda|intera) )?propriet))` +
-    String.raw`|^(${FRACTION}) (?=di |del)|\bquot[ae] indivis[ae]|\bquota (?=di (?:com|piena |nuda )?propriet[àa]['’]? (?:di|su|del)[a-z]* \D)`,
+    String.raw`|(${FRACTION}) (?:indivis[oai]|(?=(?:(?:di|della|del diritto di|dell['’]) ?)?(?:(?:piena|nuda|intera) )?propriet))` +
+    String.raw`|(?:^|\bquot[ae] [^.;\d]{0,40}?)(${FRACTION})|\bquot[ae] indivis[ae]|\bquota (?=di (?:com|piena |nuda )?propriet[àa]['’]? (?:di|su|del)[a-z]* \D)`,
   'g',
 );
 const RIGHT_PATTERNS: [RightSold, RegExp][] = [
@@ -25,7 +25,8 @@ const ANY_RIGHT = /propriet|quot[ae]|usufrutto|diritt|indivis|\d ?\/ ?\d+ d/;
 const ACCESSORY_BEFORE =
   /\b(?:oltre|nonch[eé]|unitamente|compres[aoe]|con|annessa|relativa|proporzionale)['’]? (?:(?:a|al|alla|la|il|una|della|quota|di|diritto) ){0,4}$/;
 const ACCESSORY_AFTER =
-  /^[^.;,]{0,25}?(?:millesim|(?:su|sul|sull[ae'’]|sugli|del|dell[ae'’]|degli|di) ?(?:parti comuni|enti comuni|corte|cortile|strada|stradell|area (?:comune|urbana)|vano scal|passaggio|bene comune))/;
+  /^[ )]*(?:(?:su|sul|sull[ae]?|sugli|del|dell[ae]?|degli|di|una?|piena|indivis[ao]|(?:com)?propriet[àa])['’ ]+){0,6}(?:millesim|parti comuni|enti comuni|corte|cortile|strad|area (?:comune|urbana)|vano scal|passaggio|bene comune)/;
+const COMMON_PARTS = /comuni|condomin|millesim|corte|cortile|strad/;
 const ENCUMBRANCE = /gravat[oaie] da(?:l diritto di)? usufrutto|riserva di usufrutto/;
 const OTHER_LIMITED_RIGHT = /enfiteu|livellari|diritto di abitazione/;
 /** A fraction further than this from "piena proprietà" may be of another asset. */
@@ -39,7 +40,8 @@ interface Mention {
 
 /** Returns the value of "1/6" or "50%", or null for other text. */
 function parseFraction(text: string): number | null {
-  const [, numerator, denominator = '100'] = /^(\d+(?:,\d+)?) ?(?:\/ ?(\d+)|%)$/.exec(text) ?? [];
+  const [, numerator, denominator = '100'] =
+    /^(\d+(?:[.,]\d+)?) ?(?:\/ ?(\d+)|%)$/.exec(text.replace(/\.(?=\d{3})/g, '')) ?? [];
   return numerator === undefined ? null : Number(numerator.replace(',', '.')) / Number(denominator);
 }
 
@@ -47,6 +49,7 @@ function listMentions(text: string): Mention[] {
   return [...RIGHT_PATTERNS, ['share', SHARE] as const].flatMap(([right, pattern]) =>
     [...text.matchAll(pattern)]
       .filter((match) => !ACCESSORY_BEFORE.test(text.slice(Math.max(0, match.index - 50), match.index)))
+      .filter((match) => !COMMON_PARTS.test(match[0]))
       .filter((match) => !ACCESSORY_AFTER.test(text.slice(match.index + match[0].length)))
       .map((match) => ({ right, index: match.index, fraction: parseFraction(match[1] ?? match[2] ?? match[3] ?? '') })),
   );
@@ -54,7 +57,7 @@ function listMentions(text: string): Mention[] {
 
 /** Returns the right that a description says is sold. Where it names several that disagree, it returns null. */
 export function extractRight(description: string): RightSold | null {
-  const text = description.toLowerCase();
+  const text = description.toLowerCase().replace(/[¼-¾⅐-⅞]/g, (glyph) => glyph.normalize('NFKC').replace('⁄', '/'));
   if (!ANY_RIGHT.test(text)) return null;
   const mentions = listMentions(text);
   const findMention = (right: RightSold): Mention | undefined => mentions.find((mention) => mention.right === right);
@@ -66,7 +69,10 @@ export function extractRight(description: string): RightSold | null {
     // Two debtors who own half each sell the whole.
     const mayAddUp =
       /ciascun|cadaun/.test(text) || shares.reduce((sum, { fraction }) => sum + (fraction ?? 0), 0) > 0.999;
-    const qualifiesLot = !whole || shares.some(({ index }) => Math.abs(index - whole.index) <= MAX_QUALIFIER_DISTANCE);
+    const qualifiesLot = shares.some(({ index }) => {
+      const isOfAnotherAsset = / ed? (?:la |una )?$/.test(text.slice(0, index));
+      return !isOfAnotherAsset && (!whole || Math.abs(index - whole.index) <= MAX_QUALIFIER_DISTANCE);
+    });
     return qualifiesLot && !mayAddUp && !fullShare ? 'share' : null;
   }
   const isEncumbered = ENCUMBRANCE.test(text);

@@ -36,7 +36,7 @@ const DATE_PATTERNS = [
   /^(?<year>20\d{2})(?<month>\d{2})(?<day>\d{2})(?!\d)/,
 ];
 const TIME_PATTERN =
-  /^[-–,t( ]*(?:(?:alle|dalle|entro le|at) )?(?:(?:ore|h)[.:]? ?)?(?<hour>\d{1,2})(?:[:.,h](?<minute>\d{2})(?:[:.](?<second>\d{2})(?<fraction>\.\d+)?)?)? ?(?<meridiem>[ap]\.?m\.?)? ?(?:(?<offset>z|utc|gmt|\+\d{2}(?::?\d{2})?|(?<=:\d\d:[\d.]+)-\d{2}:?\d{2})|ces?t)?\)?$/;
+  /^[-–,t( ]*(?:(?:alle|dalle|entro le|at) )?(?:(?:ore|h)[.:]? ?)?(?<hour>\d{1,2})(?:[:.,h](?<minute>\d{2})(?:[:.](?<second>\d{2})(?<fraction>\.\d+)?)?)? ?(?<meridiem>[ap]\.?m\.?)? ?(?:(?<offset>z|utc|gmt|\+\d{2}(?::?\d{2})?|(?<=:\d\d:[\d.]+)-\d{2}:?\d{2})|ces?t|(?:- |alle (?:ore )?)\d{1,2}[:.]\d{2})?\)?$/;
 const SERIAL_DATE = /^[3-6]\d{4}([.,]\d+)?$/;
 const SERIAL_EPOCH = Temporal.PlainDateTime.from('1899-12-30');
 const MINUTES_PER_DAY = 1440;
@@ -97,12 +97,4 @@ export function addTime(date: RomeDate, timeText: string): RomeDate | null {
   // An unformatted spreadsheet time is a fraction of a day.
   const minutes = Math.round(Number(timeText.replace(',', '.')) * MINUTES_PER_DAY);
   return parseDate(`${date.day} ${SERIAL_EPOCH.add({ minutes }).toPlainTime().toString()}`);
-}
-
-/** Tells which order of day and month a date in figures allows. Null for other spellings. */
-export function detectDateOrder(text: string): 'dayFirst' | 'monthFirst' | 'either' | null {
-  const [, first, second] = /^(\d{1,2})[-/.](\d{1,2})[-/.]\d/.exec(text) ?? [];
-  if (first === undefined) return null;
-  if (Number(first) > 12) return 'dayFirst';
-  return Number(second) > 12 ? 'monthFirst' : 'either';
 }

@@ -7,7 +7,7 @@ const MAX_URL_LENGTH = 2000;
 const MAX_LINK_COUNT = 60;
 /** A URL can hold a comma, semicolon or space, so those separate links only where another link starts. */
 const LINK_SEPARATOR = /[|\n]|[;,](?= ?(?:[\p{L}_ ]{1,30}: ?)?(?:https?:)?\/)|(?<!:) (?=https?:\/\/)/iu;
-const LABELLED_LINK = /^(?!https?:)([\p{L}_ ]{1,30}): ?((?:https?:)?\/.*)$/iu;
+const LABELLED_LINK = /^(?!https?:)([\p{L}_ ]{2,30}): ?((?:https?:)?\/.*)$/iu;
 /** Browsers read "//host" and "/\host" as another origin. */
 const ROOT_RELATIVE_PATH = /^\/(?!\/)[^\\\s]+$/;
 

@@ -9,6 +9,7 @@ const SQUARE_METRES_PER_HECTARE = 10_000;
 const CURRENCY = /€\.?|(?<![a-z])euro?(?![a-z])\.?|[.,]?[-=]{1,2}$|^'/gi;
 /** More than two decimals, where the separator cannot be one of thousands: "46037.109999" or "34527,8325". */
 const LONG_DECIMAL = /^(\d+[.,]\d{4,}|(\d{4,}|0)[.,]\d{3})$/;
+const SCIENTIFIC_NOTATION = /^\d[.,](\d+)e\+?(\d+)$/i;
 const SQUARE_METRE_UNIT = /m\.?q\.?|m\^?2(?![\d.,])|m²|sq\.? ?m|metri quadr(at)?i/gi;
 const HECTARE_UNIT = /(?<![a-z])(ha|ettar[io]|hectares?)(?![a-z])\.?/i;
 const APPROXIMATION = /circa|about|approx\.?|c\.?a\b\.?|~/gi;
@@ -23,6 +24,9 @@ function roundToCents(value: number | null): number | null {
 function parseQuantity(text: string, cell: unknown): number | null {
   if (typeof cell === 'number') return roundToCents(cell);
   const digits = removeFootnoteMark(text.trim());
+  const [, fraction, exponent] = SCIENTIFIC_NOTATION.exec(digits) ?? [];
+  // A spreadsheet's "1,25E+06" is rounded for display, so only a mantissa with every digit is read.
+  if (fraction && fraction.length >= Number(exponent)) return roundToCents(Number(digits.replace(',', '.')));
   return roundToCents(LONG_DECIMAL.test(digits) ? parseDecimal(digits) : parseAmount(digits));
 }
 

@@ -68,7 +68,7 @@ export const parseSaleMode = createTermParser<SaleMode>([
 
 export const parseDocumentKind = createTermParser<AuctionDocument['kind']>([
   ['notice', /^avend$|avviso|notice/],
-  ['appraisal', /^periz|stima|appraisal/],
-  ['order', /^(ordin|provv)|order/],
-  ['floor_plan', /^plani|floor plan/],
+  ['appraisal', /\bperiz|stima|appraisal/],
+  ['order', /\b(ordin|provv)|order/],
+  ['floor_plan', /\bplani|floor plan/],
 ]);

@@ -1,8 +1,8 @@
 import type { Town } from '@aste/domain/places/place';
-import type { RightSold } from '@aste/domain/property';
+import type { RightSold, Subtype } from '@aste/domain/property';
 import type { LotFacts } from '../listing.ts';
 import { toPlainText } from './cell-text.ts';
-import { parseRight, parseShare } from './extract-right.ts';
+import { extractRight, parseRight, parseShare } from './extract-right.ts';
 import { parseArea, parseHectares, parseRooms } from './parse-numbers.ts';
 import { parseMainSubtype, parseSubtype } from './parse-subtype.ts';
 import { parseCategory, parseOccupancy } from './parse-terms.ts';
@@ -11,6 +11,7 @@ import { readPosition } from './read-place.ts';
 import { readLinks, readOptionalMoney } from './read-sale.ts';
 import type { RowReader } from './row-reader.ts';
 
+const MAX_STATED_APARTMENT_AREA_M2 = 20_000;
 const MAX_TEXT_LENGTHS = { title: 300, description: 20_000, address: 300 };
 
 function readFreeText(reader: RowReader, field: keyof typeof MAX_TEXT_LENGTHS): string | null {
@@ -34,10 +35,25 @@ function readAssetType(reader: RowReader): Pick<LotFacts, 'category' | 'subtype'
 
 function readRight(reader: RowReader): RightSold | null {
   const right = reader.readOptional('right_sold', parseRight);
-  return reader.readOptional('ownership_share', parseShare) === 'share' ? 'share' : right;
+  const share = reader.readOptional('ownership_share', parseShare);
+  if (share === 'share') return 'share';
+  if (right !== 'whole' || share === 'whole' || reader.values.right_sold === 'whole') return right;
+  // "Piena proprietà" names the kind of right, not how much of it is sold.
+  if (reader.getText('ownership_share') !== null) return null;
+  return extractRight(reader.getText('description')?.slice(0, MAX_TEXT_LENGTHS.description) ?? '') === 'share'
+    ? 'share'
+    : 'whole';
+}
+
+function readArea(reader: RowReader, subtype: Subtype | null): number | null {
+  // Zero is a placeholder for an unknown area.
+  const area = reader.readOptional('area_m2', parseArea) || reader.readOptional('area_ha', parseHectares) || null;
+  if (area === null || subtype !== 'apartment' || area <= MAX_STATED_APARTMENT_AREA_M2) return area;
+  return reader.warn('area_m2', 'implausible_area', { area });
 }
 
 export function readLot(reader: RowReader, town: Town): LotFacts {
+  const assetType = readAssetType(reader);
   const position = readPosition(reader, town);
   return {
     title: readFreeText(reader, 'title'),
@@ -52,14 +68,13 @@ export function readLot(reader: RowReader, town: Town): LotFacts {
     town_lat: town.lat,
     exact_lng: position?.[0] ?? null,
     exact_lat: position?.[1] ?? null,
-    // Zero is a placeholder for an unknown area or room count.
-    area_m2: reader.readOptional('area_m2', parseArea) || reader.readOptional('area_ha', parseHectares) || null,
+    area_m2: readArea(reader, assetType.subtype),
     rooms: reader.readOptional('rooms', parseRooms) || null,
     occupancy: reader.readOptional('occupancy', parseOccupancy),
     right_sold: readRight(reader),
     appraised_value_eur: readOptionalMoney(reader, 'appraised_value_eur'),
     source_photos: readLinks(reader, 'photos').map((link) => link.url),
-    ...readAssetType(reader),
+    ...assetType,
     ...readCase(reader),
   };
 }

@@ -14,7 +14,8 @@ const MAX_NAME_LENGTH = 200;
 const COUNTRY_SUFFIX = /(,| -) ?ital(ia|y)$/i;
 const PROVINCE_SUFFIX = /(?: ?\(([^()]+)\)|(?:, ?| - | )([A-Z]{2}))$/;
 const POSTCODE_SUFFIX = /,? \d{5}$/;
-const ADDRESS_SEPARATOR = /,| [-–] |\d(?:\/?[a-z]\b)?|\bsnc\b/i;
+const HAMLET_SEPARATOR = /,| [-–] | \(?(?:fraz|frazione|loc|localit[àa])[. ]/i;
+const ADDRESS_SEPARATOR = /,|\d(?:\/?[a-z]\b)?|\bsnc\b/i;
 
 const findTownsByKey = memoize((key) => {
   const [name = '', province] = key.split('\0');
@@ -29,7 +30,9 @@ function findNamedTowns(name: string, province: string): Town[] {
 function extractTownName(address: string): string {
   const text = address.replace(/\s+/g, ' ').replace(COUNTRY_SUFFIX, '').replace(POSTCODE_SUFFIX, '');
   const suffix = PROVINCE_SUFFIX.exec(text);
-  const name = text.slice(0, suffix?.index).replace(POSTCODE_SUFFIX, '').split(ADDRESS_SEPARATOR).at(-1) ?? '';
+  const tail = text.slice(0, suffix?.index).replace(POSTCODE_SUFFIX, '').split(ADDRESS_SEPARATOR).at(-1) ?? '';
+  // A dash usually ends the street, but can be part of a town's name.
+  const name = findNamedTowns(tail, '').length > 0 ? tail : tail.replace(/^.* [-–] /, '');
   return suffix ? `${name.trim()} (${suffix[1] ?? suffix[2]})` : name.trim();
 }
 
@@ -37,20 +40,27 @@ function formatTowns(towns: Town[]): string {
   return towns.map((town) => `${town.name} (${town.province})`).join(', ');
 }
 
+function readPlaceName(reader: RowReader, field: 'city' | 'province'): string {
+  const text = getCellText(reader.values[field]).slice(0, MAX_NAME_LENGTH);
+  // "NA" is Napoli, and "None" is a town unless the row also writes it for a missing province.
+  const isRealName =
+    field === 'province' ? /^na$/i.test(text) : /^none$/i.test(text) && reader.values.province !== text;
+  return isNoValue(text) && !isRealName ? '' : removeFootnoteMark(text);
+}
+
+/** A town cell may add a hamlet or a street on either side: "Monza - San Rocco", "Via Roma 1, Monza". */
+function listCandidateNames(city: string, address: string): string[] {
+  if (city === '') return [extractTownName(address.slice(-MAX_NAME_LENGTH))];
+  if (findNamedTowns(city, '').length > 0) return [city];
+  return [city.split(HAMLET_SEPARATOR)[0] ?? '', extractTownName(city)];
+}
+
 export function readTown(reader: RowReader): Town | null {
-  // "None" is a town and "NA" is Napoli, so here they are not words for a missing value.
-  const readName = (field: 'city' | 'province', realName: string): string => {
-    const text = getCellText(reader.values[field]).slice(0, MAX_NAME_LENGTH);
-    return isNoValue(text) && text.toLowerCase() !== realName ? '' : removeFootnoteMark(text);
-  };
-  const city = readName('city', 'none');
-  const province = readName('province', 'na');
-  const name =
-    city && findNamedTowns(city, '').length > 0
-      ? city
-      : extractTownName(city || (reader.getText('address') ?? '').slice(-MAX_NAME_LENGTH));
-  const towns = findNamedTowns(name, province);
-  const namesakes = findNamedTowns(name, '');
+  const city = readPlaceName(reader, 'city');
+  const province = readPlaceName(reader, 'province');
+  const names = listCandidateNames(city, reader.getText('address') ?? '');
+  const towns = [...new Set(names.flatMap((name) => findNamedTowns(name, province)))];
+  const namesakes = [...new Set(names.flatMap((name) => findNamedTowns(name.replace(/ ?\(.*/, ''), '')))];
 
   const codedTown = reader.readOptional('town_code', (code) => findTownByCode(code) ?? null);
   if (codedTown && (namesakes.length === 0 || namesakes.includes(codedTown))) return codedTown;

@@ -2,6 +2,7 @@ import { IMPORT_FIELDS, type ColumnMapping, type ImportColumn, type ImportField 
 import { normalizeText } from '@aste/domain/text';
 import { ImportError } from '../import-error.ts';
 import { memoize } from '../memoize.ts';
+import { parseDocumentKind } from '../normalize/parse-terms.ts';
 import { HEADER_NAMES } from './header-names.ts';
 import type { RowValues } from './source-row.ts';
 
@@ -58,9 +59,12 @@ function matchHeader(header: string, columnMapping: ColumnMapping): HeaderMatch 
 /** Returns the meaning of each header, in order. */
 export function mapColumns(headers: string[], columnMapping: ColumnMapping): ImportColumn[] {
   const matches = headers.map((header) => ({ header: header.trim(), ...matchHeader(header, columnMapping) }));
-  const rankedMatches = matches.filter((match) => match.field).sort((first, second) => first.rank - second.rank);
+  const bestMatches = new Map<ImportField | null, HeaderMatch>();
+  for (const match of matches) {
+    if (match.rank < (bestMatches.get(match.field)?.rank ?? Infinity)) bestMatches.set(match.field, match);
+  }
   return matches.map((match) => {
-    const isUsed = LIST_FIELDS.has(match.field) || rankedMatches.find(({ field }) => field === match.field) === match;
+    const isUsed = LIST_FIELDS.has(match.field) || bestMatches.get(match.field) === match;
     return { header: match.header, field: isUsed ? match.field : null };
   });
 }
@@ -84,8 +88,13 @@ export function assertRequiredColumns(columns: ImportColumn[]): void {
 
 export function pickValues(columns: ImportColumn[], cells: unknown[]): RowValues {
   const values: RowValues = {};
-  columns.forEach(({ field }, index) => {
-    if (field) values[field] = field in values ? [values[field], cells[index]].flat() : cells[index];
-  });
+  for (const [index, { header, field }] of columns.entries()) {
+    if (!field) continue;
+    let cell = cells[index];
+    // A header such as "Link perizia" gives the kind of an unlabelled document.
+    if (field === 'documents' && typeof cell === 'string' && cell.startsWith('http'))
+      cell = `${parseDocumentKind(header) ?? 'other'}: ${cell}`;
+    values[field] = values[field] === undefined ? cell : [values[field], cell].flat();
+  }
   return values;
 }

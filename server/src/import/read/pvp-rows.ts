@@ -43,6 +43,7 @@ function readSearchRow(sale: JsonObject): PvpRow {
       court: sale.tribunale,
       case_code: sale.procedura,
       lot_number: sale.numeroLotto,
+      photos: getResourceUrl(sale.immagineCover ?? sale.immagine),
       status: sale.esito ?? 'scheduled',
       auction_at: sale.dataOraVendita ?? sale.dataVendita,
       auction_time: sale.orarioVendita,
