@@ -7,11 +7,24 @@ const AUTHORIZATION_ERROR_CLASS = '28';
 /** PostgreSQL 15 reports a missing extension with the first code, and earlier versions with the second. */
 const MISSING_EXTENSION_CODES = ['0A000', '58P01'];
 
+type ConnectionTarget = Pick<pg.Client, 'host' | 'port' | 'user' | 'database'>;
+
+function parseDatabaseUrl(databaseUrl: string): ConnectionTarget {
+  try {
+    // This client never connects. It only resolves the URL and its defaults.
+    return new pg.Client(databaseUrl);
+  } catch (error) {
+    throw new Error('DATABASE_URL is invalid. Expected a URL such as postgresql://user:password@host/aste_dev', {
+      cause: error,
+    });
+  }
+}
+
 async function enablePostgis(databaseUrl: string): Promise<void> {
   await runStatement(databaseUrl, 'create extension if not exists postgis');
 }
 
-function describeFailure(error: unknown, { host, port, user }: pg.Client): string {
+function describeFailure(error: unknown, { host, port, user }: ConnectionTarget): string {
   const { code = '', message } = error as NodeJS.ErrnoException;
   if (MISSING_EXTENSION_CODES.includes(code)) {
     return 'The PostgreSQL server has no PostGIS. Install it (on Debian 12: postgresql-15-postgis-3) and start again.';
@@ -29,8 +42,7 @@ function describeFailure(error: unknown, { host, port, user }: pg.Client): strin
 
 /** Creates the database if it is missing, and enables PostGIS. A failure's message says what to do. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
-  // This client never connects. It only resolves the URL and its defaults.
-  const target = new pg.Client(databaseUrl);
+  const target = parseDatabaseUrl(databaseUrl);
   try {
     await enablePostgis(databaseUrl).catch(async (error: unknown) => {
       if (!(error instanceof pg.DatabaseError && error.code === UNKNOWN_DATABASE)) throw error;

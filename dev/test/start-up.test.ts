@@ -38,6 +38,10 @@ test('a missing server is reported with its address and without the password', a
   );
 });
 
+test('a malformed URL is reported with the name of its setting', async () => {
+  await expect(prepareDatabase('postgresql://[broken/aste')).rejects.toThrow('DATABASE_URL is invalid');
+});
+
 test('a busy port is reported with the setting that changes it', async () => {
   await using server = createServer().listen(0, LOOPBACK_HOST);
   await once(server, 'listening');
