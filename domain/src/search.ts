@@ -4,7 +4,15 @@ import { polygonSchema } from './polygon.ts';
 import { CATEGORIES, OCCUPANCIES, SUBTYPES } from './property.ts';
 import { createTextSchema } from './text-schema.ts';
 
-export const SORTS = ['auction_date', 'price_asc', 'price_desc', 'newest'] as const;
+/** The discount is that of the starting price on the appraised value. Lots that lack a sort's figure come last. */
+export const SORTS = [
+  'auction_date',
+  'price_asc',
+  'price_desc',
+  'newest',
+  'discount_desc',
+  'price_per_m2_asc',
+] as const;
 export type Sort = (typeof SORTS)[number];
 
 export const MAX_FILTER_LIST_LENGTH = 50;

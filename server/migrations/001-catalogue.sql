@@ -94,6 +94,9 @@ create table search_entry (
   lat double precision not null,
   starting_price_eur double precision not null,
   lowest_offer_eur double precision not null,
+  -- Sort keys: the starting price over the appraised value, and over the area. Infinity, which sorts last, if unknown.
+  appraisal_ratio double precision not null,
+  price_per_m2 double precision not null,
   property_id uuid not null,
   auction_id uuid not null,
   -- True for every upcoming sale, and for a day after it.
@@ -124,6 +127,8 @@ create unique index on search_entry (property_id, is_live);
 create index on search_entry (auction_at, property_id) include (ends_at, is_live);
 create index on search_entry (starting_price_eur, property_id);
 create index on search_entry (created_at, property_id);
+create index on search_entry (appraisal_ratio, property_id);
+create index on search_entry (price_per_m2, property_id);
 create index on search_entry (region_code);
 create index on search_entry (province);
 create index on search_entry (town_code);

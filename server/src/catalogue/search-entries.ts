@@ -8,12 +8,13 @@ export async function rebuildSearchEntries(trx: Database, propertyIds: readonly 
   await sql`
     insert into search_entry (
       property_id, auction_id, auction_at, ends_at, created_at, starting_price_eur, lowest_offer_eur,
-      is_live, is_redacted, stale_at, has_exact_position, lng, lat, location, mercator,
+      appraisal_ratio, price_per_m2, is_live, is_redacted, stale_at, has_exact_position, lng, lat, location, mercator,
       region_code, province, town_code, category, subtype, occupancy, court, area_m2, is_whole_ownership, words
     )
     select
       property.id, auction.id, auction_at, ends_at, property.created_at,
       starting_price_eur, coalesce(minimum_offer_eur, starting_price_eur),
+      coalesce(starting_price_eur / appraised_value_eur, 'Infinity'), coalesce(starting_price_eur / area_m2, 'Infinity'),
       is_live, is_redacted, case when is_live then archive_at when not is_redacted then redact_at end,
       has_exact_position, lng, lat, ST_Point(lng, lat, 4326)::geography, ST_Transform(ST_Point(lng, lat, 4326), 3857),
       region_code, province, town_code, category, subtype, occupancy, court, area_m2,

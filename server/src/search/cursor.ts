@@ -2,16 +2,16 @@ import { SORTS, type Sort } from '@aste/domain/search';
 import { z } from 'zod';
 import { InvalidRequestError } from '../http/problem.ts';
 
-// Above every price and every epoch time in milliseconds, and inside the range of timestamptz.
-const boundedNumberSchema = z.number().min(0).max(1e13);
+// Above every price per m² and every epoch time in milliseconds, and inside the range of timestamptz.
+const boundedNumberSchema = z.number().min(0).max(1e14);
 
 const cursorSchema = z.object({
   sort: z.enum(SORTS),
   /** When the first page was read, in epoch milliseconds. */
   startedAt: boundedNumberSchema,
   segment: z.enum(['upcoming', 'past']),
-  /** Sort key and id of the last item returned. */
-  key: boundedNumberSchema,
+  /** Sort key and id of the last item returned. JSON writes Infinity as null. */
+  key: boundedNumberSchema.nullable().transform((key) => key ?? Infinity),
   id: z.guid(),
 });
 export type Cursor = z.infer<typeof cursorSchema>;

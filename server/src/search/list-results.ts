@@ -12,15 +12,18 @@ import { buildUpcomingCondition } from './match-condition.ts';
 type Segment = Cursor['segment'];
 
 interface Ordering {
-  column: 'auction_at' | 'created_at' | 'starting_price_eur';
+  column: string;
+  isTimestamp?: true;
   direction: Record<Segment, 'asc' | 'desc'>;
 }
 
 const ORDERINGS: Record<Sort, Ordering> = {
-  auction_date: { column: 'auction_at', direction: { upcoming: 'asc', past: 'desc' } },
+  auction_date: { column: 'auction_at', isTimestamp: true, direction: { upcoming: 'asc', past: 'desc' } },
   price_asc: { column: 'starting_price_eur', direction: { upcoming: 'asc', past: 'asc' } },
   price_desc: { column: 'starting_price_eur', direction: { upcoming: 'desc', past: 'desc' } },
-  newest: { column: 'created_at', direction: { upcoming: 'desc', past: 'desc' } },
+  newest: { column: 'created_at', isTimestamp: true, direction: { upcoming: 'desc', past: 'desc' } },
+  discount_desc: { column: 'appraisal_ratio', direction: { upcoming: 'asc', past: 'asc' } },
+  price_per_m2_asc: { column: 'price_per_m2', direction: { upcoming: 'asc', past: 'asc' } },
 };
 
 interface ListQuery {
@@ -33,7 +36,7 @@ interface ListQuery {
   offset: number;
 }
 
-type ResultRow = PropertySummary & { segment: Segment };
+type ResultRow = PropertySummary & { segment: Segment; sort_key: number | string };
 
 async function countResults(db: Database, query: ListQuery): Promise<{ total: number; upcoming: number }> {
   const isUpcoming = buildUpcomingCondition(query.asOf);
@@ -46,14 +49,14 @@ async function countResults(db: Database, query: ListQuery): Promise<{ total: nu
 
 /** Reads one row more than a page, which tells whether another page follows. */
 async function readSegment(db: Database, query: ListQuery, segment: Segment, offset: number): Promise<ResultRow[]> {
-  const { column, direction } = ORDERINGS[query.sort];
+  const { column, isTimestamp, direction } = ORDERINGS[query.sort];
   const sortKey = sql.ref(`entry.${column}`);
   const order = sql`${sortKey} ${sql.raw(direction[segment])}, entry.property_id ${sql.raw(direction[segment])}`;
 
   const isUpcoming = buildUpcomingCondition(query.asOf);
   const conditions = [query.matchCondition, segment === 'upcoming' ? isUpcoming : sql`not ${isUpcoming}`];
   if (query.cursor?.segment === segment) {
-    const lastKey = column === 'starting_price_eur' ? query.cursor.key : new Date(query.cursor.key);
+    const lastKey = isTimestamp ? new Date(query.cursor.key) : query.cursor.key;
     const operator = sql.raw(direction[segment] === 'asc' ? '>' : '<');
     conditions.push(sql`(${sortKey}, entry.property_id) ${operator} (${lastKey}, ${query.cursor.id})`);
   }
@@ -61,14 +64,13 @@ async function readSegment(db: Database, query: ListQuery, segment: Segment, off
   const entries = sql`
     select * from search_entry entry where ${sql.join(conditions, sql` and `)}
     order by ${order} limit ${PAGE_SIZE + 1} offset ${offset}`;
-  const summaries = selectPropertySummaries(entries, sql`${sql.lit(segment)} as segment`);
+  const summaries = selectPropertySummaries(entries, sql`${sql.lit(segment)} as segment`, sql`${sortKey} as sort_key`);
   const { rows } = await sql<ResultRow>`${summaries} order by ${order}`.execute(db);
   return rows;
 }
 
 function createCursorAfter(row: ResultRow, { sort, asOf }: ListQuery): string {
-  const sortValue = row[ORDERINGS[sort].column];
-  const key = typeof sortValue === 'number' ? sortValue : Date.parse(sortValue);
+  const key = typeof row.sort_key === 'number' ? row.sort_key : Date.parse(row.sort_key);
   return encodeCursor({ sort, startedAt: asOf.getTime(), segment: row.segment, key, id: row.id });
 }
 

@@ -40,6 +40,7 @@ export const lotArbitrary = fc
     right_sold: fc.constantFrom(null, 'whole', 'share'),
     starting_price_eur: price,
     minimum_offer_eur: fc.option(price),
+    appraised_value_eur: fc.option(fc.constantFrom(50_000, 180_000, 2_000_000)),
     area_m2: fc.option(area),
     description: fc.array(word, { maxLength: 3 }).map((words) => words.join(' ')),
     created_at: fc.constantFrom('2027-03-01T06:00:00.001Z', '2027-03-01T06:00:00.002Z', '2027-03-20T06:00:00Z'),

@@ -80,6 +80,9 @@ export function sortRecords(records, sort) {
     price_asc: (record) => record.starting_price_eur,
     price_desc: (record) => -record.starting_price_eur,
     newest: (record) => -Date.parse(record.created_at),
+    // Division by null gives Infinity, which sorts last.
+    discount_desc: (record) => record.starting_price_eur / record.appraised_value_eur,
+    price_per_m2_asc: (record) => record.starting_price_eur / record.area_m2,
   }[sort];
   // Ties are ordered by id, in the direction of the sort key.
   const compareIds = (a, b) => (a.id < b.id ? -1 : 1) * Math.sign(getSortKey(a));
