@@ -2,8 +2,8 @@ import type { z } from 'zod';
 
 export const API_PREFIX = '/api/v1';
 
-/** Who may call an endpoint: anyone, or the bearer of a user's access token. */
-export type Access = 'public' | 'user';
+/** Who may call an endpoint: anyone, the bearer of a user's access token, any staff member, or an admin. */
+export type Access = 'public' | 'user' | 'staff' | 'admin';
 
 /** One endpoint. The server spreads it into a route; clients derive the request and response types from it. */
 export interface Contract {
@@ -16,16 +16,21 @@ export interface Contract {
     summary: string;
     tags: readonly string[];
     params?: z.ZodType;
+    querystring?: z.ZodType;
+    /** The content type of a body that is not JSON. */
+    consumes?: readonly string[];
     body?: z.ZodType;
     /** The success response, by status code. */
     response: Record<number, z.ZodType>;
   };
 }
 
-type RequestPart<C extends Contract, Part extends 'params' | 'body'> =
+type RequestPart<C extends Contract, Part extends 'params' | 'querystring' | 'body'> =
   C['schema'] extends Record<Part, infer Schema> ? Record<Part, z.input<Schema>> : Partial<Record<Part, undefined>>;
 
-export type RequestOf<C extends Contract> = RequestPart<C, 'params'> & RequestPart<C, 'body'>;
+export type RequestOf<C extends Contract> = RequestPart<C, 'params'> &
+  RequestPart<C, 'querystring'> &
+  RequestPart<C, 'body'>;
 export type ResponseOf<C extends Contract> = z.output<C['schema']['response'][keyof C['schema']['response']]>;
 
 export function buildPath(contract: Contract, params: unknown): string {

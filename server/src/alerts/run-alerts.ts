@@ -71,10 +71,9 @@ export function runAlerts(services: AlertServices, retryDelayMs = DEFAULT_RETRY_
     if (retries.length > 0) await sleep(retryDelayMs);
     const retryPass = await sendAlerts(services, retries);
 
-    return {
-      sent: firstPass.sentCount + retryPass.sentCount,
-      failed: retryPass.failures.length,
-      awaitingConfirmation: pendingSearches.length - attempts.length,
-    };
+    const sent = firstPass.sentCount + retryPass.sentCount;
+    const failed = retryPass.failures.length;
+    await db.insertInto('alert_run').values({ finished_at: now(), sent_count: sent, failed_count: failed }).execute();
+    return { sent, failed, awaitingConfirmation: pendingSearches.length - attempts.length };
   });
 }

@@ -25,7 +25,8 @@ export async function rebuildSearchEntries(trx: Database, propertyIds: readonly 
       )))) || array_to_tsvector(array_remove(array[case_number || '/' || case_year], null))
     from property
     cross join lateral (
-      select * from auction where property_id = property.id order by auction_at desc, round_index desc limit 1
+      select * from auction where property_id = property.id and not is_duplicate
+      order by auction_at desc, round_index desc limit 1
     ) auction
     cross join lateral (
       select
