@@ -10,7 +10,7 @@ test('check 5: a marker opens a preview card, which opens the property sheet', a
   });
   await page.goto('/map');
 
-  await getButton(page, 'Auction from €135,000 · Approximate position').click();
+  await getButton(page, 'Auction from €135,000 · nearby · Approximate position').click();
   await page.getByRole('link', { name: /Apartment · Monza/ }).click();
 
   await expect(page).toHaveURL(`/property/${lot.id}`);

@@ -15,7 +15,7 @@ export function useOverlayPadding(hasHeader: boolean): Padding {
   return {
     top: (hasHeader ? insets.top + ROW_HEIGHT : 0) + ROW_HEIGHT + SPACE.xl,
     bottom: ATTRIBUTION_HEIGHT + TOUCH_TARGET + SPACE.xl,
-    horizontal: SPACE.lg,
+    horizontal: SPACE.xl,
   };
 }
 

@@ -36,7 +36,9 @@ function formatMarkerPrice(price: number, { t, language }: MapTranslator): strin
 function estimateTextWidth(text: string): number {
   const wideCount = text.match(/[\d€M]/g)?.length ?? 0;
   const narrowCount = text.match(/[\s.,·il]/g)?.length ?? 0;
-  return Math.ceil(8.6 * wideCount + 3.8 * narrowCount + 7.2 * (text.length - wideCount - narrowCount));
+  const width = 8.6 * wideCount + 3.8 * narrowCount + 7.2 * (text.length - wideCount - narrowCount);
+  // A centred marker with an odd width falls between pixels, which blurs its text.
+  return 2 * Math.ceil(width / 2);
 }
 
 function getDiscDiameter(count: number): number {
@@ -60,10 +62,13 @@ export function getAppearance(group: LotGroup, translator: MapTranslator): Marke
   return { shape: 'pill', text, suffix, hasStackIcon: isStack, size: { width, height: PILL_HEIGHT } };
 }
 
-export function getMarkerLabel(group: LotGroup, { t, language }: MapTranslator): string {
+/** The spoken name contains the visible text, so that voice control can address the marker. */
+export function getMarkerLabel(group: LotGroup, translator: MapTranslator): string {
+  const { t } = translator;
   const kind = getGroupKind(group);
-  const label = t(`${kind}Marker`, { count: group.count, price: formatEuro(group.lowestPrice, language) });
-  return joinFacts([label, kind !== 'cluster' && group.isApproximate && t('approximatePosition')]);
+  const values = { count: group.count, price: formatMarkerPrice(group.lowestPrice, translator) };
+  if (kind === 'cluster' || !group.isApproximate) return t(`${kind}Marker`, values);
+  return joinFacts([t(kind === 'lot' ? 'lotMarker' : 'lotCount', values), t('approximate'), t('approximatePosition')]);
 }
 
 /** Returns the size of the whole marker, which is also its touch target. */

@@ -3,7 +3,7 @@ import type { Search } from '@aste/domain/search';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { clampZoom, fitCamera, panToReveal, type Padding } from './camera.ts';
 import type { Camera, MapHandle, Size } from './map-adapter.ts';
-import { getAreaKey, loadSearchBounds } from './search-bounds.ts';
+import { getAreaKey, useSearchBoundsLoader } from './search-bounds.ts';
 
 const NEIGHBOURHOOD_ZOOM = 12;
 
@@ -32,6 +32,7 @@ export function useCamera(
 ): CameraControls {
   const areaKey = getAreaKey(search);
   const [camera, setCamera] = useState(areaKey ? undefined : fitCamera(ITALY_BOUNDS, size, padding));
+  const loadSearchBounds = useSearchBoundsLoader();
   const fittedAreaKey = useRef<string>(null);
 
   function moveCamera(target: Camera) {
