@@ -10,7 +10,7 @@ const config: ExpoConfig = {
   version: '1.0.0',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, infoPlist: { CFBundleDevelopmentRegion: 'it' } },
   android: { package: APPLICATION_ID },
   locales: { en: './locales/en.json' },
   plugins: [

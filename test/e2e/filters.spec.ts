@@ -32,7 +32,7 @@ test('a date preset counts from the current day in Rome', async ({ page }) => {
 
   await page.getByRole('checkbox', { name: 'Next 7 days' }).click();
 
-  await expect(page.getByLabel('To date')).toHaveValue('2027-02-22');
+  await expect(page.getByText('22/02/2027')).toBeVisible();
 });
 
 test('a radius extends a town to its neighbours', async ({ page, server }) => {

@@ -1,14 +1,26 @@
 import type { DateInputProps } from '@aste/mobile/src/device/device.ts';
-import { FieldFrame } from '@aste/mobile/src/ui/field-frame.tsx';
-import { FONT_FAMILIES, TEXT_VARIANTS, useColors } from '@aste/mobile/src/ui/theme.ts';
-import { useState, type ReactNode } from 'react';
+import { DateFieldFrame } from '@aste/mobile/src/ui/date-field-frame.tsx';
+import { useState, type CSSProperties, type ReactNode } from 'react';
+import { View } from 'react-native';
 
+const INPUT_STYLE: CSSProperties = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  boxSizing: 'border-box',
+  opacity: 0,
+  cursor: 'pointer',
+};
+
+/** The input orders day and month by the locale of the browser, so it is invisible and serves only as the picker. */
 export function BrowserDateInput({ label, prefix, value, hasError, onChange }: DateInputProps): ReactNode {
-  const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <FieldFrame prefix={prefix} hasError={hasError} isFocused={isFocused}>
+    <View>
+      <View aria-hidden>
+        <DateFieldFrame prefix={prefix} value={value} hasError={hasError} isFocused={isFocused} />
+      </View>
       <input
         type="date"
         aria-label={label}
@@ -16,20 +28,11 @@ export function BrowserDateInput({ label, prefix, value, hasError, onChange }: D
         max="2199-12-31"
         value={value ?? ''}
         onChange={(event) => onChange(event.target.value || null)}
+        onClick={(event) => event.currentTarget.showPicker()}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={{
-          flex: 1,
-          alignSelf: 'stretch',
-          minWidth: 0,
-          padding: 0,
-          border: 0,
-          background: 'none',
-          color: value ? colors.ink : colors.muted,
-          fontFamily: FONT_FAMILIES.regular,
-          fontSize: TEXT_VARIANTS.label.fontSize,
-        }}
+        style={INPUT_STYLE}
       />
-    </FieldFrame>
+    </View>
   );
 }

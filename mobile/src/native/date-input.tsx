@@ -1,6 +1,5 @@
-import { getRomeDay, ROME_TIME_ZONE } from '@aste/domain/rome-time';
+import { formatRomeDateTime, getRomeDay, ROME_TIME_ZONE } from '@aste/domain/rome-time';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useToday } from '../clock/use-clock.ts';
@@ -8,11 +7,8 @@ import type { DateInputProps } from '../device/device.ts';
 import { commonTexts } from '../i18n/common-texts.ts';
 import { useTexts } from '../i18n/texts.ts';
 import { Button } from '../ui/button.tsx';
+import { DateFieldFrame } from '../ui/date-field-frame.tsx';
 import { Dialog } from '../ui/dialog.tsx';
-import { FieldFrame } from '../ui/field-frame.tsx';
-import { Icon } from '../ui/icon.tsx';
-import { layoutStyles } from '../ui/layout.ts';
-import { Text } from '../ui/text.tsx';
 import { useColors } from '../ui/theme.ts';
 import { Touchable } from '../ui/touchable.tsx';
 
@@ -22,7 +18,7 @@ export function PhoneDateInput({ label, prefix, value, hasError, onChange }: Dat
   const today = useToday();
   // The date highlighted in the iOS dialog; null while the dialog is closed.
   const [pendingDate, setPendingDate] = useState<Date | null>(null);
-  const displayValue = value?.split('-').reverse().join('/');
+  const spokenValue = value ? formatRomeDateTime(value, { language, style: 'long', hasTime: false }) : undefined;
 
   function selectDay(day: string | null) {
     setPendingDate(null);
@@ -45,13 +41,8 @@ export function PhoneDateInput({ label, prefix, value, hasError, onChange }: Dat
 
   return (
     <>
-      <Touchable label={label} aria-valuetext={displayValue} onPress={openPicker}>
-        <FieldFrame prefix={prefix} hasError={hasError}>
-          <Text variant="label" style={layoutStyles.fill}>
-            {displayValue}
-          </Text>
-          <Icon source={CalendarIcon} size={18} color="muted" />
-        </FieldFrame>
+      <Touchable label={label} aria-valuetext={spokenValue} onPress={openPicker}>
+        <DateFieldFrame prefix={prefix} value={value} hasError={hasError} />
       </Touchable>
       {pendingDate && (
         <Dialog title={label} onClose={() => setPendingDate(null)}>

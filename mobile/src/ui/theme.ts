@@ -50,7 +50,8 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 }
 export const RADIUS = { control: 12, card: 16, sheet: 24, pill: 999 };
 export const TOUCH_TARGET = 48;
 export const TRANSITION_MS = 200;
-export const FLOATING_SHADOW = { boxShadow: '0 2px 10px rgba(16, 21, 23, 0.2)' };
+/** The white ring outlines a floating control in the dark theme, where a shadow is invisible. */
+export const FLOATING_SHADOW = { boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.22), 0 2px 10px rgba(16, 21, 23, 0.2)' };
 
 export const FONT_FAMILIES = {
   regular: 'InterRegular',

@@ -16,6 +16,8 @@ export const searchTexts = defineTexts('search', {
   price_asc: { it: 'Prezzo più basso', en: 'Lowest price' },
   price_desc: { it: 'Prezzo più alto', en: 'Highest price' },
   newest: { it: 'Più recenti', en: 'Newest' },
+  discount_desc: { it: 'Sconto più alto', en: 'Biggest discount' },
+  price_per_m2_asc: { it: '€/m² più basso', en: 'Lowest €/m²' },
 
   noResults: { it: 'Nessuna asta trovata: allarga i filtri', en: 'No auctions match; widen filters' },
   noResultsHint: { it: 'Allarga la zona o togli qualche limite.', en: 'Try a larger area or fewer limits.' },
