@@ -8,6 +8,7 @@ export const IMPORT_FIELDS = [
   'subtype',
   'city',
   'province',
+  'region',
   'town_code',
   'address',
   'lat',

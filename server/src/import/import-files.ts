@@ -6,13 +6,14 @@ import { lockCatalogue, publishCatalogueChanges } from '../catalogue/publish.ts'
 import type { Database } from '../db/database.ts';
 import type { Services } from '../services.ts';
 import { runCopyTransaction } from './copy-transaction.ts';
-import type { ImportContext, ImportProgress } from './import-context.ts';
+import type { ImportContext, ImportProgress, LoadFile } from './import-context.ts';
 import { describeFailure } from './import-error.ts';
 import type { Listing, RowLocation } from './listing.ts';
 import { mergeStagedRows } from './merge/merge-staged-rows.ts';
 import { openListingFile, type ListingFile } from './read/listing-file.ts';
 import type { ReadOptions, ReplyPage } from './read/source-row.ts';
 import { registerFiles } from './register-files.ts';
+import { reportRepeatedLoad } from './repeated-load.ts';
 import { ReportBuilder } from './report-builder.ts';
 import { recordRun, saveSource } from './sources.ts';
 import { stageFiles } from './stage-files.ts';
@@ -40,20 +41,35 @@ export interface ImportOptions extends Partial<ReadOptions> {
 }
 
 async function runStages(
+  context: ImportContext,
+  client: PoolClient,
+  files: LoadFile[],
+  options: ImportOptions & ReadOptions,
+): Promise<ImportReport> {
+  const { isComplete = false, isConfirmed = false } = options;
+  const repeatedReport = isComplete || options.onListing ? null : await reportRepeatedLoad(context, files);
+  if (repeatedReport) return repeatedReport;
+
+  const pages: ReplyPage[] = [];
+  const requireWholeFiles = isComplete && !isConfirmed;
+  await stageFiles(context, client, files, { ...options, requireWholeFiles, onPage: (page) => pages.push(page) });
+  if (requireWholeFiles) assertAllPages(pages);
+
+  if (isComplete) await withdrawMissingAuctions(context, files, isConfirmed);
+  const restoredAuctionIds = await restorePresentAuctions(context);
+  await mergeStagedRows(context, files, restoredAuctionIds);
+  await storeHeldRows(context);
+  return context.report.build();
+}
+
+async function runLoad(
   trx: Database,
   client: PoolClient,
   listingFiles: ListingFile[],
   options: ImportOptions,
   getTime: Services['now'],
 ): Promise<ImportReport> {
-  const {
-    shouldAlert = true,
-    isComplete = false,
-    isConfirmed = false,
-    photoHosts = [],
-    onProgress,
-    onListing,
-  } = options;
+  const { shouldAlert = true, photoHosts = [], onProgress } = options;
   await lockCatalogue(trx);
   await sql`set local work_mem = '64MB'`.execute(trx);
   const now = getTime();
@@ -82,21 +98,7 @@ async function runStages(
     columnMapping: options.columnMapping ?? source.column_mapping,
   };
   const files = await registerFiles(context, listingFiles, readOptions);
-  const pages: ReplyPage[] = [];
-  const requireWholeFiles = isComplete && !isConfirmed;
-  await stageFiles(context, client, files, {
-    ...readOptions,
-    requireWholeFiles,
-    onListing,
-    onPage: (page) => pages.push(page),
-  });
-  if (requireWholeFiles) assertAllPages(pages);
-
-  if (isComplete) await withdrawMissingAuctions(context, files, isConfirmed);
-  const restoredAuctionIds = await restorePresentAuctions(context);
-  await mergeStagedRows(context, files, restoredAuctionIds);
-  await storeHeldRows(context);
-  const report = context.report.build();
+  const report = await runStages(context, client, files, { ...options, ...readOptions });
   if (options.isDryRun) return report;
 
   await trx
@@ -132,7 +134,7 @@ export async function importFiles(
     const files: ListingFile[] = [];
     for (const filePath of options.filePaths) files.push(await openListingFile(filePath));
     report = await runCopyTransaction(pool, { shouldCommit: !options.isDryRun }, (trx, client) =>
-      runStages(trx, client, files, options, now),
+      runLoad(trx, client, files, options, now),
     );
   } catch (error) {
     if (!options.isDryRun) {

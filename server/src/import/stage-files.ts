@@ -10,7 +10,7 @@ import type { Listing, RowLocation } from './listing.ts';
 import { normalizeRow, type NormalizedRow } from './normalize/normalize-row.ts';
 import { NotationCheck } from './normalize/notation-check.ts';
 import type { ReadOptions, ReplyPage, SourceRow } from './read/source-row.ts';
-import type { ReportBuilder } from './report-builder.ts';
+import { ReportBuilder } from './report-builder.ts';
 import { createStagingTable, formatStagedRow } from './staging-table.ts';
 
 const MAX_ROW_COUNT = 1_000_000;
@@ -54,6 +54,16 @@ async function* readFileRows(file: LoadFile, options: StageOptions, report: Repo
   if (ignoredHeaders.size > 0)
     report.addWarning(createIssue('unknown_columns', { headers: [...ignoredHeaders].join(', ') }, { file: file.name }));
   if (file.earlierRunId !== null) report.addWarning(createIssue('already_imported', {}, { file: file.name }));
+}
+
+/** Refuses an oversized file before any row is normalised. Its lines may be blank or inside cells, so rows are counted. */
+async function assertRowLimit(file: LoadFile, options: StageOptions): Promise<void> {
+  if (file.lineCount <= MAX_ROW_COUNT) return;
+  let rowCount = 0;
+  for await (const { row } of readFileRows(file, options, new ReportBuilder())) {
+    if (++rowCount > MAX_ROW_COUNT)
+      throw new ImportError('too_many_rows', { limit: MAX_ROW_COUNT }, { file: file.name, row });
+  }
 }
 
 function reportRow(result: NormalizedRow, location: RowLocation, report: ReportBuilder): void {
@@ -109,6 +119,7 @@ export async function stageFiles(
   files: LoadFile[],
   options: StageOptions,
 ): Promise<void> {
+  for (const file of files) await assertRowLimit(file, options);
   await createStagingTable(context.trx);
   await pipeline(generateCopyText(context, files, options), client.query(copyFrom('copy staged_row from stdin')));
   await sql`analyze staged_row (ordinal, outcome, source_key, listing_hash)`.execute(context.trx);

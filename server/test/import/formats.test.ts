@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, truncateSync } from 'node:fs';
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
@@ -131,6 +131,13 @@ test('numbered photo columns and named document columns are collected', async ()
 
   expect(listing.lot.source_photos).toEqual(['/1.jpg', '/2.jpg']);
   expect(listing.sale.documents).toEqual([{ kind: 'appraisal', url: 'https://a.example/p.pdf' }]);
+});
+
+test('a file over the size limit is refused before it is read', async () => {
+  const filePath = await writeTemporaryFile('a.csv', CSV);
+  truncateSync(filePath, 500_000_001);
+
+  await expect(openListingFile(filePath)).rejects.toThrow('limit of 500 MB');
 });
 
 test('a specific header wins over a generic one', () => {

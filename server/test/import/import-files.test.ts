@@ -67,6 +67,18 @@ test('loading a file twice changes nothing', async () => {
   expect(await listCatalogue()).toEqual(before);
 });
 
+test('a repeated file gets the same report whether or not it is read again', async () => {
+  const { importRows } = await createImportContext();
+  const rows = [
+    createRow({ area_m2: 'ampia' }),
+    createRow({ id: 'K2', city: '' }),
+    createRow({ id: 'K3', description: NAMING_TEXT }),
+  ];
+  await importRows(rows);
+
+  expect(await importRows(rows)).toEqual(await importRows(rows, { isComplete: true }));
+});
+
 test('a new file counts and publishes only what changed', async () => {
   const { importRows, listTable, db } = await createImportContext();
   await importRows(createRows(2));

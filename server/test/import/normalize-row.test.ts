@@ -25,6 +25,7 @@ function readListing(fields) {
 }
 
 test.each([
+  [{ city: 'Livo', region: 'Lombardia' }, { province: 'CO' }],
   [{ city: 'Avegno (GE)' }, { city: 'Avegno', province: 'GE' }],
   [{ city: 'Livo', province: 'Trento' }, { province: 'TN' }],
   [{ city: 'None', province: 'n.d.' }, { city: 'None' }],

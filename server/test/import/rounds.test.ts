@@ -1,7 +1,7 @@
 import { getRomeDay } from '@aste/domain/rome-time';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { createImportContext, createRow, LATER_DAY, PAST_DAY, SALE_DAY } from './import-context.ts';
+import { createImportContext, createRow, formatCsv, LATER_DAY, PAST_DAY, SALE_DAY } from './import-context.ts';
 
 const CASE_FIELDS = { court: 'Monza', case_code: '50/2024', lot_number: 'LOTTO UNICO', address: 'Via G. Verdi 4' };
 const FIRST_ROUND = createRow({ ...CASE_FIELDS, auction_at: PAST_DAY });
@@ -39,6 +39,16 @@ describe('under one id', () => {
     await importRows([createRow({ auction_at: LATER_DAY })]);
 
     await importRows([createRow()]);
+
+    expect(listSaleDays(await getLot())).toEqual([LATER_DAY]);
+  });
+
+  test('an older file loaded again beside a new one does not move the sale back', async () => {
+    const { importRows, importContents, getLot } = await createImportContext();
+    await importRows([createRow()]);
+    await importRows([createRow({ auction_at: LATER_DAY })]);
+
+    await importContents({ 'old.csv': formatCsv([createRow()]), 'new.csv': formatCsv([createRow({ id: 'K2' })]) });
 
     expect(listSaleDays(await getLot())).toEqual([LATER_DAY]);
   });

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { isSecureUrl } from '../../settings.ts';
 import { openDownload } from '../download.ts';
 import { getErrorCode, ImportError } from '../import-error.ts';
-import { hashFile, hasListingExtension, MAX_STREAMED_MB } from '../read/listing-file.ts';
+import { hasListingExtension, MAX_STREAMED_MB, scanFile } from '../read/listing-file.ts';
 
 /** A file modified more recently than this may still be being written. */
 export const MIN_FILE_AGE_MS = 60_000;
@@ -51,7 +51,7 @@ async function downloadFile(url: string, downloadDirectory: string): Promise<Del
   const extension = EXTENSIONS_BY_CONTENT_TYPE.find(([pattern]) => pattern.test(contentType))?.[1] ?? '.csv';
   const filePath = path.join(downloadDirectory, hasListingExtension(urlName) ? urlName : `download${extension}`);
   await writeFile(filePath, body);
-  return { filePath, fingerprint: await hashFile(filePath), isBeingWritten: false };
+  return { filePath, fingerprint: (await scanFile(filePath)).contentHash, isBeingWritten: false };
 }
 
 /** Returns the files at a source's location, oldest first. An address is downloaded into `downloadDirectory`. */

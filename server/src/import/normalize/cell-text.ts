@@ -30,7 +30,7 @@ export function getCellText(cell: unknown): string {
 
 /** True for an empty cell, and for "-", "n.d." and the other ways to write that there is no value. */
 export function isNoValue(text: string): boolean {
-  return text === '' || (text.length <= MAX_NO_VALUE_LENGTH && NO_VALUE.test(text));
+  return text === '' || (text.length <= MAX_NO_VALUE_LENGTH && !/\d/.test(text) && NO_VALUE.test(text));
 }
 
 /** Removes the HTML that scraped text carries, and repeated white space. */

@@ -1,7 +1,7 @@
 import { getCircleBounds, isInsideBounds, ITALY_BOUNDS, type Point } from '@aste/domain/geometry';
 import type { Town } from '@aste/domain/places/place';
 import { findTownByCode } from '@aste/domain/places/place-list';
-import { findTowns } from '@aste/domain/places/resolve-place';
+import { findPlacesByName, findTowns } from '@aste/domain/places/resolve-place';
 import { memoize } from '../memoize.ts';
 import { getCellText, isNoValue, removeFootnoteMark } from './cell-text.ts';
 import { parseDecimal } from './parse-numbers.ts';
@@ -55,11 +55,18 @@ function listCandidateNames(city: string, address: string): string[] {
   return [city.split(HAMLET_SEPARATOR)[0] ?? '', extractTownName(city)];
 }
 
+function narrowByRegion(towns: Town[], reader: RowReader): Town[] {
+  if (towns.length < 2) return towns;
+  const [region] = findPlacesByName('region', reader.getText('region') ?? '');
+  const townsInRegion = towns.filter((town) => town.region_code === region?.code);
+  return townsInRegion.length > 0 ? townsInRegion : towns;
+}
+
 export function readTown(reader: RowReader): Town | null {
   const city = readPlaceName(reader, 'city');
   const province = readPlaceName(reader, 'province');
   const names = listCandidateNames(city, reader.getText('address') ?? '');
-  const towns = [...new Set(names.flatMap((name) => findNamedTowns(name, province)))];
+  const towns = narrowByRegion([...new Set(names.flatMap((name) => findNamedTowns(name, province)))], reader);
   const namesakes = [...new Set(names.flatMap((name) => findNamedTowns(name.replace(/ ?\(.*/, ''), '')))];
 
   const codedTown = reader.readOptional('town_code', (code) => findTownByCode(code) ?? null);

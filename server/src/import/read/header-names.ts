@@ -19,6 +19,7 @@ export const HEADER_NAMES: Record<ImportField, string> = {
   city: `comune, comune immobile, comune bene, nome comune, denominazione comune, citta, town, municipality, comune provincia,
     indirizzo comune, indirizzo citta, ubicazione comune, localita, paese`,
   province: 'sigla provincia, provincia, prov, pr, sigla, province code, cod provincia, indirizzo provincia',
+  region: 'regione',
   town_code: 'codice istat, cod istat, istat, codice istat comune, istat code',
   address:
     'indirizzo, indirizzo immobile, indirizzo bene, indirizzo completo, full address, ubicazione, via, street, location, luogo',

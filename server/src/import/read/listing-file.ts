@@ -9,6 +9,7 @@ import { readXlsx } from './read-xlsx.ts';
 import type { ReadContext, SourceRow } from './source-row.ts';
 
 export const MAX_STREAMED_MB = 500;
+const LINE_FEED = 0x0a;
 
 const CSV_FORMAT = { read: readCsv, limitMb: MAX_STREAMED_MB };
 const JSON_LINES_FORMAT = { read: readJsonLines, limitMb: MAX_STREAMED_MB };
@@ -25,6 +26,7 @@ const FORMATS_BY_EXTENSION = new Map([
 export interface ListingFile {
   name: string;
   contentHash: string;
+  lineCount: number;
   readRows: (context: ReadContext) => AsyncGenerator<SourceRow>;
 }
 
@@ -32,10 +34,14 @@ export function hasListingExtension(fileName: string): boolean {
   return FORMATS_BY_EXTENSION.has(path.extname(fileName).toLowerCase());
 }
 
-export async function hashFile(filePath: string): Promise<string> {
+export async function scanFile(filePath: string): Promise<Pick<ListingFile, 'contentHash' | 'lineCount'>> {
   const hash = createHash('sha256');
-  for await (const bytes of createReadStream(filePath)) hash.update(bytes as Buffer);
-  return hash.digest('hex');
+  let lineCount = 0;
+  for await (const bytes of createReadStream(filePath) as AsyncIterable<Buffer>) {
+    hash.update(bytes);
+    for (let index = bytes.indexOf(LINE_FEED); index >= 0; index = bytes.indexOf(LINE_FEED, index + 1)) lineCount++;
+  }
+  return { contentHash: hash.digest('hex'), lineCount };
 }
 
 /** Chooses the reader by the file's extension, and refuses a file that is empty or over that format's limit. */
@@ -48,7 +54,7 @@ export async function openListingFile(filePath: string): Promise<ListingFile> {
     if (!format) throw new ImportError('unsupported_format', { extension });
     if (size === 0) throw new ImportError('empty_file');
     if (size > format.limitMb * 1e6) throw new ImportError('file_too_large', { limit_mb: format.limitMb });
-    return { name, contentHash: await hashFile(filePath), readRows: (context) => format.read(filePath, context) };
+    return { name, ...(await scanFile(filePath)), readRows: (context) => format.read(filePath, context) };
   } catch (error) {
     throw attachFileName(error, name);
   }

@@ -88,13 +88,13 @@ export function assertRequiredColumns(columns: ImportColumn[]): void {
 
 export function pickValues(columns: ImportColumn[], cells: unknown[]): RowValues {
   const values: RowValues = {};
-  for (const [index, { header, field }] of columns.entries()) {
-    if (!field) continue;
+  columns.forEach(({ header, field }, index) => {
+    if (!field) return;
     let cell = cells[index];
     // A header such as "Link perizia" gives the kind of an unlabelled document.
     if (field === 'documents' && typeof cell === 'string' && cell.startsWith('http'))
       cell = `${parseDocumentKind(header) ?? 'other'}: ${cell}`;
     values[field] = values[field] === undefined ? cell : [values[field], cell].flat();
-  }
+  });
   return values;
 }
