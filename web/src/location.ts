@@ -30,7 +30,6 @@ function getPosition(): Promise<Point> {
 }
 
 export const browserLocation: LocationAdapter = {
-  requestsOnOpen: false,
   getPermission,
   requestPermission,
   getPosition,

@@ -4,7 +4,6 @@ import type { LocationAdapter } from '../features/map/location-adapter.ts';
 const MAX_POSITION_AGE_MS = 60_000;
 
 export const phoneLocation: LocationAdapter = {
-  requestsOnOpen: true,
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
   async getPosition() {

@@ -1,6 +1,5 @@
 import ListIcon from 'lucide-react-native/icons/list';
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
-import LocateOffIcon from 'lucide-react-native/icons/locate-off';
 import MinusIcon from 'lucide-react-native/icons/minus';
 import PentagonIcon from 'lucide-react-native/icons/pentagon';
 import PlusIcon from 'lucide-react-native/icons/plus';
@@ -69,19 +68,10 @@ export function ZoomButtons({ onZoom }: { onZoom: (levels: number) => void }): R
   );
 }
 
-/** Until the user has answered the permission prompt, the button offers to show that prompt. */
 export function LocationButton({ location: { permission, locate } }: { location: UserLocation }): ReactNode {
   const { t } = useTexts(mapTexts);
-  if (permission === undefined || permission === 'denied') return null;
-  const isGranted = permission === 'granted';
-  return (
-    <IconButton
-      label={t(isGranted ? 'locate' : 'enableLocation')}
-      icon={isGranted ? LocateFixedIcon : LocateOffIcon}
-      variant="floating"
-      onPress={() => void locate()}
-    />
-  );
+  if (permission !== 'granted') return null;
+  return <IconButton label={t('locate')} icon={LocateFixedIcon} variant="floating" onPress={() => void locate()} />;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -37,9 +37,17 @@ interface MapPaneProps {
   /** The route of the result list. Omit it when the list is beside the map. */
   listHref?: string;
   highlightedLotId?: string;
+  /** Asks for the location permission. Set it only where the user chose to open a map. */
+  promptsForLocation?: boolean;
 }
 
-function MeasuredMapPane({ header, listHref, highlightedLotId, size }: MapPaneProps & { size: Size }) {
+function MeasuredMapPane({
+  header,
+  listHref,
+  highlightedLotId,
+  promptsForLocation = false,
+  size,
+}: MapPaneProps & { size: Size }) {
   const translator = useTexts(mapTexts);
   const { t } = translator;
   const colors = useColors();
@@ -54,6 +62,7 @@ function MeasuredMapPane({ header, listHref, highlightedLotId, size }: MapPanePr
   const drawing = useDrawing();
   const [tileStatus, setTileStatus] = useState<TileStatus>();
   const location = useUserLocation({
+    canPrompt: promptsForLocation,
     onLocate: cameraControls.zoomToPoint,
     onInitialPosition(position) {
       const isNationalView = !drawing && !getAreaKey(search) && camera && camera.zoom < MAX_NATIONAL_ZOOM;

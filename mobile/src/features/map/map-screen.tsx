@@ -7,7 +7,7 @@ import { MapPane } from './map-pane.tsx';
 export function MapScreen(): ReactNode {
   return (
     <View role="main" style={layoutStyles.fill}>
-      <MapPane header={<SearchBar isFloating />} listHref="/" />
+      <MapPane header={<SearchBar isFloating />} listHref="/" promptsForLocation />
     </View>
   );
 }

@@ -6,11 +6,6 @@ export const mapTexts = defineTexts('map', {
   zoomIn: { it: 'Ingrandisci', en: 'Zoom in' },
   zoomOut: { it: 'Riduci', en: 'Zoom out' },
   locate: { it: 'La mia posizione', en: 'My location' },
-  enableLocation: { it: 'Attiva la posizione', en: 'Turn on location' },
-  locationDenied: {
-    it: 'Posizione non consentita. Puoi attivarla nelle impostazioni.',
-    en: 'Location is not allowed. You can turn it on in settings.',
-  },
   locationFailed: { it: 'Non riusciamo a trovare la tua posizione', en: "We can't find your location" },
 
   searching: { it: 'Cerco le aste…', en: 'Finding auctions…' },

@@ -10,25 +10,25 @@ import { mapTexts } from './texts.ts';
 export interface UserLocation {
   permission: LocationPermission | undefined;
   position: Point | undefined;
-  /** Asks for permission if necessary, then finds the position. */
   locate: () => Promise<void>;
 }
 
-interface UserLocationCallbacks {
+interface UserLocationOptions {
+  canPrompt: boolean;
   /** Called with the position that was found, unasked, when the map opened. */
   onInitialPosition: (position: Point) => void;
   onLocate: (position: Point) => void;
 }
 
-async function getInitialPermission(location: LocationAdapter): Promise<LocationPermission> {
+async function getInitialPermission(location: LocationAdapter, canPrompt: boolean): Promise<LocationPermission> {
   const permission = await location.getPermission();
-  return permission === 'undetermined' && location.requestsOnOpen ? location.requestPermission() : permission;
+  return permission === 'undetermined' && canPrompt ? location.requestPermission() : permission;
 }
 
 /** The map works without a position, so only a failure of the user's own request gets a message. */
 function ignoreError() {}
 
-export function useUserLocation({ onInitialPosition, onLocate }: UserLocationCallbacks): UserLocation {
+export function useUserLocation({ canPrompt, onInitialPosition, onLocate }: UserLocationOptions): UserLocation {
   const { location } = useDevice();
   const { t } = useTexts(mapTexts);
   const showToast = useToast();
@@ -38,7 +38,7 @@ export function useUserLocation({ onInitialPosition, onLocate }: UserLocationCal
   const reportInitialPosition = useEffectEvent(onInitialPosition);
   useEffect(() => {
     async function findInitialPosition() {
-      const initialPermission = await getInitialPermission(location);
+      const initialPermission = await getInitialPermission(location, canPrompt);
       setPermission(initialPermission);
       if (initialPermission !== 'granted') return;
       const initialPosition = await location.getPosition();
@@ -52,13 +52,10 @@ export function useUserLocation({ onInitialPosition, onLocate }: UserLocationCal
       if (state === 'active') location.getPermission().then(setPermission, ignoreError);
     });
     return () => subscription.remove();
-  }, [location]);
+  }, [location, canPrompt]);
 
   async function locate() {
     try {
-      const newPermission = permission === 'granted' ? permission : await location.requestPermission();
-      setPermission(newPermission);
-      if (newPermission !== 'granted') return showToast(t('locationDenied'));
       const newPosition = await location.getPosition();
       setPosition(newPosition);
       onLocate(newPosition);
