@@ -15,6 +15,8 @@ export default defineConfig({
     locale: 'en-GB',
     // A zone far from Europe/Rome exposes any time that the app shows in the zone of the device.
     timezoneId: 'America/Los_Angeles',
+    // page.route does not see the requests that a service worker answers. Offline tests allow it again.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
   },

@@ -30,3 +30,11 @@ export async function findProperties(db: Database, propertyIds: readonly string[
     ),
   }));
 }
+
+/** Returns the public form of one lot. The id of a lot that was merged into another gives that other lot. */
+export async function findProperty(db: Database, propertyId: string): Promise<Property | undefined> {
+  const [property] = await findProperties(db, [propertyId]);
+  if (property) return property;
+  const row = await db.selectFrom('property').select('merged_into_id').where('id', '=', propertyId).executeTakeFirst();
+  return row?.merged_into_id ? findProperty(db, row.merged_into_id) : undefined;
+}

@@ -4,13 +4,13 @@ import { sql } from 'kysely';
 import type { Api } from '../http/api.ts';
 import { ProblemError } from '../http/problem.ts';
 import type { Services } from '../services.ts';
-import { findProperties } from './find-properties.ts';
+import { findProperty } from './find-properties.ts';
 
 export function registerCatalogueRoutes(api: Api, { db, now, site }: Pick<Services, 'db' | 'now' | 'site'>): void {
   api.route({
     ...getProperty,
     async handler({ params }) {
-      const [property] = await findProperties(db, [params.id]);
+      const property = await findProperty(db, params.id);
       if (!property) throw new ProblemError(404, 'not_found', `No property has id ${params.id}`);
       return property;
     },

@@ -20,7 +20,7 @@ const FINGERPRINTED_PATH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 /** Serves the exported web app. A path with no file extension is one of its screens. */
 export async function registerWebApp(app: FastifyInstance, buildDirectory: string): Promise<void> {
   await app.register(async (scope) => {
-    await scope.register(fastifyStatic, { root: buildDirectory, serve: false });
+    await scope.register(fastifyStatic, { root: buildDirectory, serve: false, preCompressed: true });
 
     scope.get<{ Params: { '*': string } }>('/*', (request, reply) => {
       const requestedPath = request.params['*'];
