@@ -12,6 +12,7 @@ const ALLOWED_IMPORTS = {
   server: ['domain'],
   mobile: ['domain'],
   web: ['domain', 'mobile'],
+  backoffice: ['domain'],
 };
 
 function createImportBoundary([workspace, allowedWorkspaces]) {
@@ -59,7 +60,11 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  { files: ['{mobile,web}/**/*.{ts,tsx}'], ignores: TEST_FILES, extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['{mobile,web,backoffice}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [reactHooks.configs.flat.recommended],
+  },
   {
     // Metro, Babel and Jest load these files as CommonJS.
     files: ['{mobile,web}/**/*.{js,cjs}'],

@@ -12,6 +12,9 @@ import { addDemoUser } from './demo-user.ts';
 import { createMailbox } from './mailbox/mailbox.ts';
 import { registerMailboxRoutes } from './mailbox/mailbox-routes.ts';
 import type { DevelopmentSettings } from './settings.ts';
+import { addDemoRequests } from './staff/demo-requests.ts';
+import { addDemoStaff, registerDemoCodeRoute } from './staff/demo-staff.ts';
+import { registerStaffDevSite } from './staff/staff-dev-site.ts';
 import { registerWebProxy } from './web-proxy.ts';
 
 interface ApiServerOptions {
@@ -52,11 +55,17 @@ export async function startApiServer(options: ApiServerOptions): Promise<{ isDem
     photos: { directory: settings.PHOTO_DIRECTORY, hosts: settings.PHOTO_HOSTS },
   };
   // An account with a published password belongs only beside invented lots.
-  if (isDemo) await addDemoUser(services);
+  if (isDemo) {
+    await addDemoUser(services);
+    await addDemoStaff(services);
+    await addDemoRequests(services);
+  }
 
   const app = await createApp({ ...services, publicRateLimit: settings.PUBLIC_RATE_LIMIT, trustedProxies: 'loopback' });
   registerDemoRoutes(app);
   registerMailboxRoutes(app, mailbox, services);
+  registerDemoCodeRoute(app, services);
+  await registerStaffDevSite(app);
   await registerWebProxy(app, webUrl);
 
   await startJobs(queue, services);

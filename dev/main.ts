@@ -10,6 +10,7 @@ import { MAILBOX_PATH } from './mailbox/mailbox-routes.ts';
 import { findFreePort, getLocalNetworkAddress, LOOPBACK_HOST } from './network.ts';
 import { prepareDatabase } from './prepare-database.ts';
 import { parseDevelopmentSettings } from './settings.ts';
+import { DEMO_CODE_PATH, DEMO_STAFF } from './staff/demo-staff.ts';
 
 const COPY_MAP_WORKER_SCRIPT = path.join(import.meta.dirname, '../web/scripts/copy-map-worker.mts');
 
@@ -54,11 +55,16 @@ await runEntryPoint(async () => {
 
   if (!isDemo) console.log('This database holds imported lots, so the demo catalogue is not loaded.');
   if (!isBundleBuilt) console.log('The app does not build. Open it to see the error.');
+  const staffHint = isDemo
+    ? `${DEMO_STAFF.email} / ${DEMO_STAFF.password} / the code at ${publicUrl}${DEMO_CODE_PATH}`
+    : `set DATABASE_URL and PUBLIC_URL=${publicUrl}, then run "npm run cli -- staff add EMAIL"`;
   console.log(`
   App       ${publicUrl}
   API docs  ${publicUrl}/api/docs
   Mailbox   ${publicUrl}${MAILBOX_PATH}
   Sign in   ${isDemo ? `${DEMO_USER.email} / ${DEMO_USER.password}` : 'register in the app'}
+  Staff     ${publicUrl}/staff
+            ${staffHint}
   Phone     ${phoneHint}
 
 Press Ctrl-C to stop.`);

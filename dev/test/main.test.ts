@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline';
 import { createTestDatabase } from '@aste/server/test/support/test-database';
 import { beforeAll, expect, test } from 'vitest';
 import { DEMO_USER } from '../demo-user.ts';
+import { DEMO_CODE_PATH, DEMO_STAFF } from '../staff/demo-staff.ts';
 
 const START_TIMEOUT_MS = 600_000;
 
@@ -61,4 +62,14 @@ test('the catalogue is marked as demo data', async () => {
 
 test('the demo user can sign in', async () => {
   expect(await postJson('/auth/login', DEMO_USER)).toHaveProperty('access_token');
+});
+
+test('the demo admin signs in with the code from the development page', async () => {
+  const code = await (await fetch(appUrl + DEMO_CODE_PATH)).text();
+
+  expect(await postJson('/staff/auth/login', { ...DEMO_STAFF, code })).toMatchObject({ role: 'admin' });
+});
+
+test('the back office is served on the same origin', async () => {
+  expect(await (await fetch(`${appUrl}/staff/lots`)).text()).toContain('/staff/src/main.tsx');
 });

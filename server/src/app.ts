@@ -1,23 +1,28 @@
 import { API_PREFIX } from '@aste/domain/api/contract';
 import helmet from '@fastify/helmet';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import { registerAccessHook } from './accounts/access-hook.ts';
 import { registerAccountRoutes } from './accounts/routes.ts';
 import { registerUnsubscribeRoutes } from './alerts/unsubscribe.ts';
+import { registerCalendarFeedRoute } from './calendar/feed-route.ts';
 import { registerCatalogueRoutes } from './catalogue/routes.ts';
 import { registerFavouriteRoutes } from './favourites/routes.ts';
 import type { Api } from './http/api.ts';
+import { compressReply } from './http/compression.ts';
 import { rejectUnknownRoute, sendProblem } from './http/error-handler.ts';
 import { registerHealthRoute } from './http/health-route.ts';
 import { registerOpenApi } from './http/openapi.ts';
 import { createAddressRateLimitHook } from './http/rate-limit.ts';
+import { compileSerializer } from './http/serialization.ts';
 import { compileValidator } from './http/validation.ts';
+import { registerNearbyPriceRoutes } from './nearby/routes.ts';
 import { registerPhotoRoutes } from './photos/routes.ts';
 import { registerRequestRoutes } from './requests/routes.ts';
 import { registerSavedSearchRoutes } from './saved-searches/routes.ts';
 import { registerSearchRoutes } from './search/routes.ts';
+import type { SearchCache } from './search/search-cache.ts';
 import type { Services } from './services.ts';
+import { registerStaffRoutes } from './staff/routes.ts';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -27,6 +32,8 @@ interface AppOptions extends Services {
   publicRateLimit: number;
   /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string;
+  /** Default: a cache in this process's memory. */
+  searchCache?: SearchCache;
 }
 
 /** Builds the HTTP application without listening. The entry point adds whatever serves the web app. */
@@ -44,7 +51,7 @@ export async function createApp({
     frameworkErrors: sendProblem,
   });
   app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler(rejectUnknownRoute);
 
@@ -57,14 +64,18 @@ export async function createApp({
   await app.register(
     (api: Api, _options, done) => {
       api.addHook('onRequest', createAddressRateLimitHook(publicRateLimit));
+      api.addHook('onSend', compressReply);
       registerAccessHook(api, services);
       registerSearchRoutes(api, services);
       registerCatalogueRoutes(api, services);
+      registerNearbyPriceRoutes(api, services);
       registerAccountRoutes(api, services, publicRateLimit);
       registerFavouriteRoutes(api, services);
+      registerCalendarFeedRoute(api, services);
       registerSavedSearchRoutes(api, services);
       registerUnsubscribeRoutes(api, services);
       registerRequestRoutes(api, services);
+      registerStaffRoutes(api, services, publicRateLimit);
       done();
     },
     { prefix: API_PREFIX },

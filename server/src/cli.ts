@@ -7,6 +7,7 @@ import { migrateDatabase } from './db/migrate.ts';
 import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { runEntryPoint } from './run-entry-point.ts';
 import { buildSite, mailSettingsSchema, parseSettings } from './settings.ts';
+import { registerStaffCommand } from './staff/access/staff-command.ts';
 
 const program = new Command('npm run cli --');
 
@@ -22,6 +23,7 @@ program
 
 registerImportCommand(program);
 registerSourceCommand(program);
+registerStaffCommand(program);
 
 program
   .command('alerts')

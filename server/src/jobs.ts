@@ -5,18 +5,23 @@ import { pruneExpiredTokens } from './accounts/prune-tokens.ts';
 import { pruneAlertRecords } from './alerts/prune-alerts.ts';
 import { runAlerts } from './alerts/run-alerts.ts';
 import { refreshStaleSearchEntries } from './catalogue/publish.ts';
+import { pruneRemovedDetails } from './favourites/favourite-details.ts';
 import { importSources } from './import/daily/import-sources.ts';
 import { createMailQueue, workMailQueue } from './mail/mail-queue.ts';
 import { fetchPhotos } from './photos/fetch-photos.ts';
 import { composeReplyMail, composeRequestMail } from './requests/request-mail.ts';
 import { scheduleJob } from './schedule-job.ts';
 import type { Services } from './services.ts';
+import { composeInvitationMail } from './staff/access/invitations.ts';
+import { createUploadQueue, startUploadWorker } from './staff/imports/upload-queue.ts';
+import { pruneStaffRecords } from './staff/prune-staff-records.ts';
 
 export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<PgBoss> {
   const queue = new PgBoss({ connectionString: databaseUrl, max: 3, useListenNotify: true });
   queue.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
   await queue.start();
   await createMailQueue(queue);
+  await createUploadQueue(queue);
   return queue;
 }
 
@@ -26,12 +31,14 @@ export function startMailWorker(services: Services): Promise<void> {
     reset_password: composeResetMail,
     request_reply: composeReplyMail,
     request_waiting: composeRequestMail,
+    staff_invitation: composeInvitationMail,
   });
 }
 
 /** Registers every schedule, and makes this process a worker for every job. */
 export async function startJobs(queue: PgBoss, services: Services): Promise<void> {
   await startMailWorker(services);
+  await startUploadWorker(services);
   await scheduleJob(queue, services.logger, {
     name: 'refresh-search-entries',
     cron: '10 * * * *',
@@ -55,6 +62,12 @@ export async function startJobs(queue: PgBoss, services: Services): Promise<void
   await scheduleJob(queue, services.logger, {
     name: 'prune-records',
     cron: '30 4 * * *',
-    run: () => Promise.all([pruneExpiredTokens(services), pruneAlertRecords(services)]),
+    run: () =>
+      Promise.all([
+        pruneExpiredTokens(services),
+        pruneAlertRecords(services),
+        pruneRemovedDetails(services),
+        pruneStaffRecords(services),
+      ]),
   });
 }

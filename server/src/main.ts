@@ -10,8 +10,10 @@ import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { runEntryPoint } from './run-entry-point.ts';
 import type { Services } from './services.ts';
 import { buildSite, parseSettings, settingsSchema } from './settings.ts';
+import { registerStaffSite } from './staff/site.ts';
 
 const WEB_BUILD_DIRECTORY = path.join(import.meta.dirname, '../../web/dist');
+const STAFF_BUILD_DIRECTORY = path.join(import.meta.dirname, '../../backoffice/dist');
 
 await runEntryPoint(async () => {
   const settings = parseSettings(settingsSchema, process.env);
@@ -38,6 +40,7 @@ await runEntryPoint(async () => {
     publicRateLimit: settings.PUBLIC_RATE_LIMIT,
     trustedProxies: settings.TRUSTED_PROXIES,
   });
+  if (existsSync(STAFF_BUILD_DIRECTORY)) await registerStaffSite(app, STAFF_BUILD_DIRECTORY);
   if (existsSync(WEB_BUILD_DIRECTORY)) await registerWebApp(app, WEB_BUILD_DIRECTORY);
   else logger.warn('Serving the API only: run "npm run build" to build the web app');
 

@@ -1,10 +1,12 @@
 import path from 'node:path';
 import { registerBaseMapRoutes } from '@aste/dev/base-map/base-map-routes';
 import { registerWebApp } from '@aste/server/http/web-app';
+import { registerStaffSite } from '@aste/server/staff/site';
 import { startTestServer } from '@aste/server/test/support/test-server';
 import { test as baseTest, expect } from '@playwright/test';
 
 const WEB_BUILD_DIRECTORY = process.env.WEB_BUILD_DIRECTORY ?? path.join(import.meta.dirname, '../../web/dist');
+const STAFF_BUILD_DIRECTORY = path.join(import.meta.dirname, '../../backoffice/dist');
 
 /** Gives each test the real server, with an empty database of its own, serving the production build of the web app. */
 export const test = baseTest.extend({
@@ -15,6 +17,7 @@ export const test = baseTest.extend({
     const server = await startTestServer({
       async extendApp(app) {
         registerBaseMapRoutes(app);
+        await registerStaffSite(app, STAFF_BUILD_DIRECTORY);
         await registerWebApp(app, WEB_BUILD_DIRECTORY);
       },
       ...serverOptions,

@@ -7,6 +7,7 @@ import { contactRequestSchema } from './contact-requests.ts';
 import type { Contract } from './contract.ts';
 import { favouriteSchema } from './favourites.ts';
 import { savedSearchSchema } from './saved-searches.ts';
+import { watchExportSchema } from './watch-settings.ts';
 
 export const updateAccount = {
   method: 'PATCH',
@@ -33,6 +34,7 @@ export const exportAccount = {
         account: accountSchema,
         sessions: z.array(z.object({ created_at: z.iso.datetime() })),
         favourites: z.array(favouriteSchema),
+        ...watchExportSchema.shape,
         saved_searches: z.array(savedSearchSchema),
         contact_requests: z.array(contactRequestSchema),
         alert_matches: z.array(

@@ -25,7 +25,7 @@ export function getBearerToken(request: FastifyRequest): string | undefined {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-/** Enforces the `access` of every contract in the scope, before the request body is read. */
+/** Enforces `access: 'user'` for every contract in the scope, before the request body is read. */
 export function registerAccessHook(api: Api, { db, now }: Pick<Services, 'db' | 'now'>): void {
   function findUser(accessToken: string): Promise<FastifyRequest['user'] | undefined> {
     return db
@@ -40,7 +40,7 @@ export function registerAccessHook(api: Api, { db, now }: Pick<Services, 'db' | 
 
   api.decorateRequest('user');
   api.addHook('onRequest', async (request, reply) => {
-    if ((request.routeOptions.config.access ?? 'public') === 'public') return;
+    if (request.routeOptions.config.access !== 'user') return;
 
     const accessToken = getBearerToken(request);
     const user = accessToken ? await findUser(accessToken) : undefined;

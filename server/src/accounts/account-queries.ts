@@ -2,7 +2,7 @@ import type { Account } from '@aste/domain/api/account';
 import type { Database } from '../db/database.ts';
 import { UnauthenticatedError } from './access-hook.ts';
 
-export function findAccount(db: Database, userId: string): Promise<Account | undefined> {
+function findAccount(db: Database, userId: string): Promise<Account | undefined> {
   return db
     .selectFrom('account')
     .select(['id', 'email', 'email_verified_at', 'phone', 'language', 'created_at'])

@@ -1,6 +1,8 @@
 import type { exportAccount } from '@aste/domain/api/account-settings';
 import type { ResponseOf } from '@aste/domain/api/contract';
+import type { Database } from '../db/database.ts';
 import { findFavourites } from '../favourites/find-favourites.ts';
+import { exportWatchData } from '../favourites/watch-settings.ts';
 import { deleteMailJobs } from '../mail/mail-queue.ts';
 import { findContactRequests } from '../requests/find-contact-requests.ts';
 import { findSavedSearches } from '../saved-searches/saved-search-queries.ts';
@@ -17,6 +19,7 @@ export async function exportPersonalData(
     account: await readAccount(db, userId),
     sessions: await db.selectFrom('session').select('created_at').where('user_id', '=', userId).execute(),
     favourites: await findFavourites(db, userId),
+    ...(await exportWatchData(db, userId)),
     saved_searches: await findSavedSearches(db, userId),
     contact_requests: await findContactRequests(db, { user_id: userId }),
     alert_matches: await db.selectFrom('alert_match').selectAll().where('saved_search_id', 'in', searchIds).execute(),
@@ -24,17 +27,23 @@ export async function exportPersonalData(
   };
 }
 
-export async function erasePersonalData({ db, queue }: Pick<Services, 'db' | 'queue'>, userId: string): Promise<void> {
+export async function erasePersonalData(
+  { db, queue }: Pick<Services, 'db' | 'queue'>,
+  userId: string,
+  beforeCommit?: (trx: Database) => Promise<void>,
+): Promise<void> {
   await runWithAccountLock(db, userId, async (trx) => {
-    const requestIds = trx.selectFrom('contact_request').select('id').where('user_id', '=', userId);
-    await trx.deleteFrom('contact_reply').where('request_id', 'in', requestIds).execute();
-    await trx
+    // The update waits for a staff reply in progress, so the deletion after it sees that reply.
+    const requests = await trx
       .updateTable('contact_request')
       .set({ user_id: null, message: null, phone: null })
       .where('user_id', '=', userId)
+      .returning('id')
       .execute();
+    for (const { id } of requests) await trx.deleteFrom('contact_reply').where('request_id', '=', id).execute();
     await deleteMailJobs(queue, trx, userId);
     // Cascades to sessions, tokens, favourites, saved searches and their alert records.
     await trx.deleteFrom('account').where('id', '=', userId).execute();
+    await beforeCommit?.(trx);
   });
 }

@@ -13,22 +13,22 @@ function getCookieOptions(site: Site): CookieSerializeOptions {
 }
 
 /** Only a browser sends these headers, and a page cannot set them. */
-function isFromWebApp({ headers }: FastifyRequest, site: Site): boolean {
+export function isFromOwnOrigin({ headers }: FastifyRequest, site: Site): boolean {
   return headers.origin === site.public_url || headers['sec-fetch-site'] === 'same-origin';
 }
 
 export function readRefreshCookie(request: FastifyRequest, site: Site): string | undefined {
-  return isFromWebApp(request, site) ? request.cookies[COOKIE_NAME] : undefined;
+  return isFromOwnOrigin(request, site) ? request.cookies[COOKIE_NAME] : undefined;
 }
 
 export function clearRefreshCookie(reply: FastifyReply, site: Site): void {
-  if (isFromWebApp(reply.request, site)) reply.clearCookie(COOKIE_NAME, getCookieOptions(site));
+  if (isFromOwnOrigin(reply.request, site)) reply.clearCookie(COOKIE_NAME, getCookieOptions(site));
 }
 
 /** Returns the response body for new tokens. For the web app, moves the refresh token into a cookie. */
 export function buildSessionResponse(reply: FastifyReply, site: Site, session: Required<Session>): Session {
   reply.header('cache-control', 'no-store');
-  if (!isFromWebApp(reply.request, site)) return session;
+  if (!isFromOwnOrigin(reply.request, site)) return session;
 
   const { refresh_token, ...body } = session;
   reply.setCookie(COOKIE_NAME, refresh_token, { ...getCookieOptions(site), maxAge: TOKEN_LIFETIME_SECONDS.refresh });

@@ -18,6 +18,7 @@ export async function findProperties(db: Database, propertyIds: readonly string[
     .selectFrom('auction')
     .selectAll()
     .where('property_id', '=', sql<string>`any(${propertyIds})`)
+    .where('is_duplicate', '=', false)
     .orderBy('auction_at')
     .orderBy('round_index')
     .execute();

@@ -9,6 +9,31 @@ export async function lockCatalogue(trx: Database): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('catalogue'))`.execute(trx);
 }
 
+/**
+ * A merged lot can have one round from several sources. Shows one record of each sale day: a staff correction, else
+ * one that its source still lists, else one with news of the sale, else the one already shown.
+ */
+async function hideDuplicateRounds(trx: Database, propertyIds: readonly string[]): Promise<void> {
+  const merges = await trx
+    .selectFrom('property')
+    .select('merged_into_id')
+    .where('merged_into_id', 'is not', null)
+    .execute();
+  const mergeTargetIds = new Set(merges.map((merge) => merge.merged_into_id));
+  const mergedIds = propertyIds.filter((id) => mergeTargetIds.has(id));
+  if (mergedIds.length === 0) return;
+  await sql`
+    update auction set is_duplicate = ranked.rank > 1
+    from (
+      select id, row_number() over (
+        partition by property_id, get_rome_day(auction_at)
+        order by corrected_fields = '{}', is_withdrawn_for_absence, status = 'scheduled', is_duplicate, id
+      ) as rank
+      from auction where property_id = any(${mergedIds})
+    ) ranked
+    where auction.id = ranked.id`.execute(trx);
+}
+
 /** Exposes changes to the given lots to searches and to the alert job. Call it last in the transaction that made them. */
 export async function publishCatalogueChanges(
   trx: Database,
@@ -20,6 +45,7 @@ export async function publishCatalogueChanges(
     select changed_id, ${shouldAlert}, ${now}, entry
     from unnest(${propertyIds}::uuid[]) changed_id
     left join search_entry entry on entry.property_id = changed_id and ${buildUpcomingCondition(now)}`.execute(trx);
+  await hideDuplicateRounds(trx, propertyIds);
   await rebuildSearchEntries(trx, propertyIds, now);
 }
 

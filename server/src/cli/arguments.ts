@@ -1,7 +1,6 @@
 import path from 'node:path';
+import { sourceNameSchema } from '@aste/domain/api/staff/uploads';
 import { InvalidArgumentError } from 'commander';
-
-const MAX_SOURCE_NAME_LENGTH = 100;
 
 /** npm runs scripts in the project root, and names the directory where it was started in INIT_CWD. */
 export function resolveUserPath(userPath: string): string {
@@ -9,8 +8,7 @@ export function resolveUserPath(userPath: string): string {
 }
 
 export function parseSourceName(text: string): string {
-  const name = text.trim();
-  if (name === '' || name.length > MAX_SOURCE_NAME_LENGTH)
-    throw new InvalidArgumentError(`Expected 1 to ${MAX_SOURCE_NAME_LENGTH} characters.`);
+  const { data: name, error } = sourceNameSchema.safeParse(text);
+  if (error) throw new InvalidArgumentError(`${error.issues[0]?.message}.`);
   return name;
 }

@@ -1,12 +1,11 @@
 import { statSync } from 'node:fs';
-import path from 'node:path';
 import { IMPORT_FIELDS, type ColumnMapping } from '@aste/domain/import-fields';
 import { formatIssue } from '@aste/domain/import-issues';
 import { InvalidArgumentError, type Command } from 'commander';
 import type { Database } from '../db/database.ts';
 import { migrateDatabase } from '../db/migrate.ts';
 import { createDecoder } from '../import/read/read-text.ts';
-import { saveSource, type Source } from '../import/sources.ts';
+import { formatLocation, saveSource, type Source } from '../import/sources.ts';
 import { isSecureUrl } from '../settings.ts';
 import { parseSourceName, resolveUserPath } from './arguments.ts';
 import { formatCounts } from './import-command.ts';
@@ -36,12 +35,6 @@ function parseMappingEntry(text: string, mapping?: ColumnMapping | false): Colum
     );
   }
   return { ...mapping, [header]: field };
-}
-
-/** Leaves out the password and query of an address, which may hold a key. */
-function formatLocation(location: string): string {
-  const url = path.isAbsolute(location) ? null : new URL(location);
-  return url ? url.origin + url.pathname : location;
 }
 
 async function printSource(db: Database, source: Source): Promise<void> {

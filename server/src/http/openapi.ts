@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 const PROBLEM_RESPONSE = { description: 'Error', content: { 'application/problem+json': { schema: problemSchema } } };
+const STAFF_COOKIE = { type: 'apiKey', in: 'cookie', name: '__Secure-aste_staff_session' } as const;
 
 /** Documents every tagged route that is registered after this call. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
@@ -12,7 +13,9 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Aste API', version: '1' },
-      components: { securitySchemes: { user: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: { user: { type: 'http', scheme: 'bearer' }, staff: STAFF_COOKIE, admin: STAFF_COOKIE },
+      },
     },
     hideUntagged: true,
     transform(route) {

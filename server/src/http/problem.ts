@@ -21,6 +21,12 @@ export class InvalidRequestError extends ProblemError {
   }
 }
 
+export class NotFoundError extends ProblemError {
+  constructor(kind: string, id: string | number) {
+    super(404, 'not_found', `No ${kind} has id ${id}`);
+  }
+}
+
 export class RateLimitError extends ProblemError {
   readonly retryAfterSeconds: number;
 

@@ -11,12 +11,13 @@ import { describeFailure } from './import-error.ts';
 import type { Listing, RowLocation } from './listing.ts';
 import { mergeStagedRows } from './merge/merge-staged-rows.ts';
 import { openListingFile, type ListingFile } from './read/listing-file.ts';
-import type { ReadOptions, ReplyPage } from './read/source-row.ts';
+import type { ReadContext, ReadOptions, ReplyPage } from './read/source-row.ts';
 import { registerFiles } from './register-files.ts';
 import { reportRepeatedLoad } from './repeated-load.ts';
-import { ReportBuilder } from './report-builder.ts';
+import { ReportBuilder, summarizeReport } from './report-builder.ts';
 import { recordRun, saveSource } from './sources.ts';
 import { stageFiles } from './stage-files.ts';
+import { storeRejectedRows } from './staging-table.ts';
 import { storeHeldRows } from './store-held-rows.ts';
 import { assertAllPages, restorePresentAuctions, withdrawMissingAuctions } from './track-absence.ts';
 
@@ -38,6 +39,10 @@ export interface ImportOptions extends Partial<ReadOptions> {
   onProgress?: (progress: ImportProgress) => void;
   /** Called with each row that is neither rejected nor held. */
   onListing?: (listing: Listing, location: RowLocation) => void;
+  onChange?: ImportContext['onChange'];
+  onColumns?: ReadContext['onColumns'];
+  /** Runs last in the transaction of a load that is not a dry run. */
+  beforeCommit?: (trx: Database, runId: number) => Promise<void>;
 }
 
 async function runStages(
@@ -47,7 +52,8 @@ async function runStages(
   options: ImportOptions & ReadOptions,
 ): Promise<ImportReport> {
   const { isComplete = false, isConfirmed = false } = options;
-  const repeatedReport = isComplete || options.onListing ? null : await reportRepeatedLoad(context, files);
+  const needsRows = isComplete || options.onListing || options.onColumns;
+  const repeatedReport = needsRows ? null : await reportRepeatedLoad(context, files);
   if (repeatedReport) return repeatedReport;
 
   const pages: ReplyPage[] = [];
@@ -59,6 +65,7 @@ async function runStages(
   const restoredAuctionIds = await restorePresentAuctions(context);
   await mergeStagedRows(context, files, restoredAuctionIds);
   await storeHeldRows(context);
+  if (context.report.rejected.length > 0) await storeRejectedRows(context.trx, context.runId);
   return context.report.build();
 }
 
@@ -89,6 +96,7 @@ async function runLoad(
     now,
     photoHosts,
     onProgress,
+    onChange: options.onChange,
     report: new ReportBuilder(),
     changedPropertyIds: new Set(),
   };
@@ -103,7 +111,7 @@ async function runLoad(
 
   await trx
     .updateTable('import_run')
-    .set({ report: JSON.stringify(report), finished_at: getTime() })
+    .set({ report: JSON.stringify(report), summary: JSON.stringify(summarizeReport(report)), finished_at: getTime() })
     .where('id', '=', runId)
     .execute();
   if (countLoadedAuctions(report) > 0)
@@ -112,6 +120,7 @@ async function runLoad(
     onProgress?.({ stage: 'publishing', rowCount: context.changedPropertyIds.size });
     await publishCatalogueChanges(trx, [...context.changedPropertyIds], { now: getTime(), shouldAlert });
   }
+  await options.beforeCommit?.(trx, runId);
   return report;
 }
 

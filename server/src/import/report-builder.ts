@@ -1,3 +1,4 @@
+import { MAX_LISTED_ROWS, type ReportSummary } from '@aste/domain/api/staff/import-runs';
 import { createIssue, type ImportIssue } from '@aste/domain/import-issues';
 import type { ImportReport } from '@aste/domain/import-report';
 
@@ -35,4 +36,13 @@ export class ReportBuilder {
       files: this.files,
     };
   }
+}
+
+export function summarizeReport({ rejected, holds, warnings, files, ...counts }: ImportReport): ReportSummary {
+  return {
+    counts: { ...counts, rejected: rejected.length },
+    rejected: rejected.slice(0, MAX_LISTED_ROWS),
+    holds: holds.slice(0, MAX_LISTED_ROWS),
+    warnings: warnings.slice(0, MAX_LISTED_ROWS),
+  };
 }

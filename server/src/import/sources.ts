@@ -1,3 +1,4 @@
+import path from 'node:path';
 import type { ImportIssue } from '@aste/domain/import-issues';
 import type { Selectable, Updateable } from 'kysely';
 import type { Database, Tables } from '../db/database.ts';
@@ -14,6 +15,12 @@ export function saveSource(db: Database, name: string, changes: SourceChanges = 
     .onConflict((conflict) => conflict.column('name').doUpdateSet({ name, ...changes }))
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** Leaves out the password and query of an address, which may hold a key. */
+export function formatLocation(location: string): string {
+  const url = path.isAbsolute(location) ? null : new URL(location);
+  return url ? url.origin + url.pathname : location;
 }
 
 interface RunRecord {

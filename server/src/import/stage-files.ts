@@ -9,7 +9,7 @@ import { attachFileName, ImportError } from './import-error.ts';
 import type { Listing, RowLocation } from './listing.ts';
 import { normalizeRow, type NormalizedRow } from './normalize/normalize-row.ts';
 import { NotationCheck } from './normalize/notation-check.ts';
-import type { ReadOptions, ReplyPage, SourceRow } from './read/source-row.ts';
+import type { ReadContext, ReadOptions, ReplyPage, SourceRow } from './read/source-row.ts';
 import { ReportBuilder } from './report-builder.ts';
 import { createStagingTable, formatStagedRow } from './staging-table.ts';
 
@@ -19,6 +19,7 @@ const ROWS_PER_WRITE = 200;
 interface StageOptions extends ReadOptions {
   requireWholeFiles: boolean;
   onPage: (page: ReplyPage) => void;
+  onColumns?: ReadContext['onColumns'];
   onListing?: (listing: Listing, location: RowLocation) => void;
 }
 
@@ -29,7 +30,8 @@ async function* readFileRows(file: LoadFile, options: StageOptions, report: Repo
   let lastRow: SourceRow | undefined;
   const rows = file.readRows({
     ...options,
-    onColumns: (sheetColumns) => {
+    onColumns: (sheetColumns, firstRow) => {
+      options.onColumns?.(sheetColumns, firstRow);
       columns = columns.concat(sheetColumns.filter((column) => column.header !== ''));
     },
     onIgnoredSheet: (sheet, missingColumns) =>
@@ -97,6 +99,7 @@ async function* generateCopyText(
         ordinal: rowCount,
         fileIndex,
         location,
+        values: sourceRow.values,
         result,
         isRepeatedFile: file.earlierRunId !== null,
       });

@@ -2,7 +2,10 @@ import { hash } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { RowLocation } from './listing.ts';
+import { getCellText } from './normalize/cell-text.ts';
+import { namesPerson } from './normalize/detect-person.ts';
 import type { NormalizedRow } from './normalize/normalize-row.ts';
+import type { RowValues } from './read/source-row.ts';
 
 const COPY_ESCAPES: Record<string, string> = { '\\': '\\\\', '\t': '\\t', '\n': '\\n', '\r': '\\r' };
 /** 52 bits, which a JavaScript number holds exactly. */
@@ -12,6 +15,7 @@ interface StagedRow {
   ordinal: number;
   fileIndex: number;
   location: RowLocation;
+  values: RowValues;
   result: NormalizedRow;
   isRepeatedFile: boolean;
 }
@@ -30,7 +34,8 @@ export async function createStagingTable(trx: Database): Promise<void> {
       -- Null, like listing, for a file that was loaded before: its rows only count as present.
       listing_hash bigint,
       listing text,
-      issue text
+      issue text,
+      rejected_cells text
     ) on commit drop`.execute(trx);
 }
 
@@ -39,11 +44,23 @@ function formatCopyValue(value: string | number | null | undefined): string | nu
   return value ?? '\\N';
 }
 
+/** Keeps the rejected rows of a run, so that staff can download, correct and load them again. */
+export async function storeRejectedRows(trx: Database, runId: number): Promise<void> {
+  await sql`
+    insert into rejected_row (run_id, ordinal, issue, cells)
+    select ${runId}, ordinal, issue::json, rejected_cells::json from staged_row where outcome = 'rejected'
+  `.execute(trx);
+}
+
+function omitPersonalCells(values: RowValues): RowValues {
+  return Object.fromEntries(Object.entries(values).filter(([, cell]) => !namesPerson(getCellText(cell))));
+}
+
 /** Returns one row of staged_row as a line in the text format of COPY. */
-export function formatStagedRow({ ordinal, fileIndex, location, result, isRepeatedFile }: StagedRow): string {
+export function formatStagedRow({ ordinal, fileIndex, location, values, result, isRepeatedFile }: StagedRow): string {
   const listing = result.outcome === 'rejected' ? null : result.listing;
   const listingJson = listing && !isRepeatedFile ? JSON.stringify(listing) : null;
-  const values = [
+  const columns = [
     ordinal,
     fileIndex,
     location.sheet,
@@ -54,7 +71,8 @@ export function formatStagedRow({ ordinal, fileIndex, location, result, isRepeat
     listing?.lot.case_number && `${listing.lot.town_code} ${listing.lot.case_number}`,
     listingJson && Number.parseInt(hash('sha1', listingJson).slice(0, HASH_HEX_LENGTH), 16),
     listingJson,
-    result.outcome === 'held' ? JSON.stringify({ ...result.issue, ...location }) : null,
+    result.outcome === 'accepted' ? null : JSON.stringify({ ...result.issue, ...location }),
+    result.outcome === 'rejected' ? JSON.stringify(omitPersonalCells(values)) : null,
   ];
-  return `${values.map(formatCopyValue).join('\t')}\n`;
+  return `${columns.map(formatCopyValue).join('\t')}\n`;
 }

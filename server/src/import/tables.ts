@@ -1,15 +1,18 @@
+import type { ReportSummary } from '@aste/domain/api/staff/import-runs';
 import type { ColumnMapping } from '@aste/domain/import-fields';
 import type { ImportIssue } from '@aste/domain/import-issues';
 import type { ImportReport } from '@aste/domain/import-report';
 import type { Generated, JSONColumnType } from 'kysely';
 import type { Timestamp } from '../db/column-types.ts';
 import type { Listing } from './listing.ts';
+import type { RowValues } from './read/source-row.ts';
 
 interface SourceColumns {
   location: string | null;
   encoding: Generated<string>;
   column_mapping: JSONColumnType<ColumnMapping, string | undefined>;
   is_complete: Generated<boolean>;
+  weekdays: Generated<number[]>;
 }
 
 interface PropertyColumns {
@@ -35,6 +38,7 @@ interface ImportRunTable {
   started_at: Timestamp;
   finished_at: Timestamp;
   report: JSONColumnType<ImportReport | null, string | undefined>;
+  summary: JSONColumnType<ReportSummary | null, string | undefined>;
   failure: JSONColumnType<ImportIssue | null, string | undefined>;
 }
 
@@ -58,5 +62,6 @@ export interface ImportTables {
   imported_file: { source_id: number; content_hash: string; options_hash: string; run_id: number };
   delivered_file: { source_id: number; fingerprint: string };
   held_listing: HeldListingTable;
+  rejected_row: { run_id: number; ordinal: number; issue: ImportIssue; cells: RowValues };
   photo: { source_url: string; content_hash: string | null; attempt_count: number; attempted_at: Timestamp };
 }

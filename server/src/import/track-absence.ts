@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { sql } from 'kysely';
-import type { ImportContext, LoadFile } from './import-context.ts';
+import type { ChangedAuction, ImportContext, LoadFile } from './import-context.ts';
 import { ImportError } from './import-error.ts';
 import type { ReplyPage } from './read/source-row.ts';
 
@@ -40,10 +40,12 @@ export async function withdrawMissingAuctions(
     throw new ImportError('too_many_missing', { missing_count: missingIds.length, upcoming_count: upcomingCount });
   }
 
-  const { rows: withdrawn } = await sql<{ property_id: string }>`
+  const { rows: withdrawn } = await sql<Omit<ChangedAuction, 'outcome' | 'changedColumns'> & { property_id: string }>`
     update auction set status = 'withdrawn', is_withdrawn_for_absence = true, status_changed_at = ${now}
-    where id = any(${missingIds}) and missing_from_load <> ${loadHash}
-    returning property_id`.execute(trx);
+    from property
+    where auction.id = any(${missingIds}) and missing_from_load <> ${loadHash} and property.id = property_id
+    returning property_id, source_key, title, city, auction_at, auction_has_time, starting_price_eur`.execute(trx);
+  for (const auction of withdrawn) context.onChange?.({ ...auction, outcome: 'withdrawn', changedColumns: [] });
   await sql`update auction set missing_from_load = ${loadHash} where id = any(${missingIds}) and missing_from_load is null`.execute(
     trx,
   );

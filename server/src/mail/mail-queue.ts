@@ -10,7 +10,7 @@ const QUEUE_NAME = 'send-mail';
 /** A payload outlives its job, so it holds only ids. The worker reads the address and composes the mail. */
 type MailJob = { request_id?: string } & (
   | { kind: 'verify_email' | 'reset_password' | 'request_reply'; user_id: string }
-  | { kind: 'request_waiting'; staff_id: string }
+  | { kind: 'request_waiting' | 'staff_invitation'; staff_id: string }
 );
 
 export type ComposeMail = (
@@ -41,6 +41,14 @@ export async function deleteMailJobs(queue: PgBoss, trx: Database, userId: strin
   if (jobIds.length > 0) await queue.deleteJob(QUEUE_NAME, jobIds, { db });
 }
 
+async function recordMailFailure({ db, now }: Services, jobId: string, kind: string): Promise<void> {
+  await db
+    .insertInto('mail_failure')
+    .values({ job_id: jobId, kind, failed_at: now() })
+    .onConflict((conflict) => conflict.column('job_id').doUpdateSet({ failed_at: now() }))
+    .execute();
+}
+
 export async function workMailQueue(
   services: Services,
   composers: Record<MailJob['kind'], ComposeMail>,
@@ -52,7 +60,13 @@ export async function workMailQueue(
       .where('id', '=', 'user_id' in job ? job.user_id : job.staff_id)
       .executeTakeFirst();
     if (!recipient) return;
-    await sendMail(services, { id, recipient, content: await composers[job.kind](services, recipient, job) });
+    try {
+      await sendMail(services, { id, recipient, content: await composers[job.kind](services, recipient, job) });
+    } catch (error) {
+      await recordMailFailure(services, id, job.kind);
+      throw error;
+    }
+    await services.db.deleteFrom('mail_failure').where('job_id', '=', id).execute();
   }
 
   const options = { localConcurrency: 2, burstWhenBatchFull: true };

@@ -10,6 +10,8 @@ interface MailLink {
 
 /** One lot in a list. */
 export interface MailCard {
+  /** What is new about the lot. */
+  headline?: string;
   link: MailLink;
   priceLabel: string;
   price: string;

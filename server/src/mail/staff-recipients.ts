@@ -12,7 +12,8 @@ export function listActiveStaff(db: Database): Promise<(Recipient & { id: string
     .execute();
 }
 
-/** Returns who receives operational mail, such as the report of a failed import. */
-export function listStaffRecipients({ site }: Pick<Services, 'site'>): Recipient[] {
-  return [{ email: site.operator.email, language: 'it' }];
+/** Returns who receives operational mail, such as the report of a failed import: the staff, or else the operator. */
+export async function listStaffRecipients({ db, site }: Pick<Services, 'db' | 'site'>): Promise<Recipient[]> {
+  const members = await listActiveStaff(db);
+  return members.length > 0 ? members : [{ email: site.operator.email, language: 'it' }];
 }

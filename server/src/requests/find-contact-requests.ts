@@ -2,7 +2,7 @@ import type { ContactRequest } from '@aste/domain/api/contact-requests';
 import type { NotNull } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../db/database.ts';
-import { ProblemError } from '../http/problem.ts';
+import { NotFoundError } from '../http/problem.ts';
 import { findReplies } from './replies.ts';
 
 /** Returns a user's requests, newest first, or only the one with `filter.id`. */
@@ -37,6 +37,6 @@ export async function findContactRequests(
 /** Throws a 404 if the request does not exist or belongs to another user. */
 export async function readContactRequest(db: Database, key: { user_id: string; id: string }): Promise<ContactRequest> {
   const [request] = await findContactRequests(db, key);
-  if (!request) throw new ProblemError(404, 'not_found', `No contact request has id ${key.id}`);
+  if (!request) throw new NotFoundError('contact request', key.id);
   return request;
 }

@@ -36,7 +36,7 @@ export function registerReplyRoute(api: Api, { db, queue, now }: Pick<Services, 
 
         await trx
           .updateTable('contact_request')
-          .set({ status: sql`case when assignee_id is null then 'sent' else 'in_progress' end` })
+          .set({ status: sql`case when assignee_id is null then 'sent' else 'in_progress' end`, is_closed: false })
           .where('id', '=', request.id)
           .execute();
         await notifyStaff(queue, trx, request.id);

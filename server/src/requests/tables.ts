@@ -10,6 +10,7 @@ interface ContactRequestTable {
   phone: string | null;
   status: Generated<ContactRequest['status']>;
   assignee_id: string | null;
+  is_closed: Generated<boolean>;
   created_at: Timestamp;
 }
 

@@ -2,14 +2,26 @@ import { buildPath } from '@aste/domain/api/contract';
 
 /** Calls the API over HTTP. `send` returns any response; `call` returns the body and throws unless it succeeded. */
 export function createApiClient(origin, defaultHeaders = {}) {
-  async function send(contract, { params, body, headers } = {}) {
-    const response = await fetch(origin + buildPath(contract, params), {
+  async function send(contract, { params, querystring, body, headers } = {}) {
+    const fileType = contract.schema?.consumes?.[0];
+    const query = querystring ? `?${new URLSearchParams(querystring)}` : '';
+    const response = await fetch(origin + buildPath(contract, params) + query, {
       method: contract.method,
-      headers: { ...(body !== undefined && { 'content-type': 'application/json' }), ...defaultHeaders, ...headers },
-      body: JSON.stringify(body),
+      headers: {
+        ...(body !== undefined && { 'content-type': fileType ?? 'application/json' }),
+        ...defaultHeaders,
+        ...headers,
+      },
+      body: fileType ? body : JSON.stringify(body),
     });
-    const text = await response.text();
-    return { status: response.status, headers: response.headers, body: text ? JSON.parse(text) : undefined };
+    // Unlike response.text(), this keeps a byte order mark.
+    const text = Buffer.from(await response.arrayBuffer()).toString();
+    const isJson = response.headers.get('content-type')?.includes('json');
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: isJson && text ? JSON.parse(text) : text || undefined,
+    };
   }
 
   async function call(contract, request) {

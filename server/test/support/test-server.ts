@@ -3,8 +3,10 @@ import { createApp } from '../../src/app.ts';
 import { createDatabase, createPool } from '../../src/db/database.ts';
 import { openJobQueue, startMailWorker } from '../../src/jobs.ts';
 import { createLogger } from '../../src/logger.ts';
+import { startUploadWorker } from '../../src/staff/imports/upload-queue.ts';
 import { addLots, updateLot } from './add-lots.ts';
 import { createApiClient } from './api-client.ts';
+import { addStaff } from './staff.ts';
 import { createTestDatabase } from './test-database.ts';
 import { addUser, waitForLinkToken } from './users.ts';
 
@@ -42,6 +44,7 @@ export async function startTestServer({ extendApp, sharedDatabaseUrl, ...overrid
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   services.site.public_url = url;
   await startMailWorker(services);
+  await startUploadWorker(services);
 
   return {
     ...createApiClient(url),
@@ -54,6 +57,7 @@ export async function startTestServer({ extendApp, sharedDatabaseUrl, ...overrid
     updateLot: (id, fields, options) => updateLot(services, id, fields, options),
     mailbox,
     addUser: (options) => addUser(url, mailbox, options),
+    addStaff: (options) => addStaff(services, options),
     waitForLinkToken: (email, appPath, index) => waitForLinkToken(mailbox, email, appPath, index),
     async stop() {
       const closed = app.close();

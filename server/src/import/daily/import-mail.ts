@@ -7,19 +7,28 @@ import type { Services } from '../../services.ts';
 const MAX_ATTEMPT_COUNT = 2;
 
 const TEXTS = {
-  it: { heading: 'Importazione da controllare', closing: 'I lotti già pubblicati restano come erano.' },
-  en: { heading: 'The import needs attention', closing: 'Lots that were already published stay as they were.' },
+  it: {
+    heading: 'Importazione da controllare',
+    closing: 'I lotti già pubblicati restano come erano.',
+    action: 'Apri le importazioni',
+  },
+  en: {
+    heading: 'The import needs attention',
+    closing: 'Lots that were already published stay as they were.',
+    action: 'Open the imports',
+  },
 };
 
 /** Sends staff one mail with the problems of each source, by source name. */
 export async function sendImportMail(
-  services: Pick<Services, 'mailer' | 'site' | 'logger'>,
+  services: Pick<Services, 'db' | 'mailer' | 'site' | 'logger'>,
   problems: Map<string, ImportIssue[]>,
 ): Promise<void> {
-  for (const recipient of listStaffRecipients(services)) {
+  for (const recipient of await listStaffRecipients(services)) {
     const texts = TEXTS[recipient.language];
     const content = {
       ...texts,
+      action: { label: texts.action, url: `${services.site.public_url}/staff/imports` },
       subject: `${texts.heading}: ${[...problems.keys()].join(', ')}`,
       paragraphs: [...problems].flatMap(([sourceName, issues]) =>
         issues.map((issue) => `${sourceName} – ${formatIssue(issue, recipient.language)}.`),

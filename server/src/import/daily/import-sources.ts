@@ -98,6 +98,7 @@ export async function importSources(services: DailyServices, sleep: Sleep = setT
     .selectFrom('source')
     .selectAll()
     .where('location', 'is not', null)
+    .where(sql<boolean>`extract(isodow from get_rome_day(${services.now()}))::integer = any(weekdays)`)
     .$narrowType<{ location: string }>()
     .orderBy('name')
     .execute();

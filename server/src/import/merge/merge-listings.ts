@@ -20,15 +20,46 @@ function hasChanged({ facts, storedFacts }: Lot | Round): boolean {
   return !isDeepStrictEqual(facts, storedFacts);
 }
 
-function countAuctions({ report }: ImportContext, lot: Lot, restoredAuctionIds: Set<string>): void {
+function listChangedColumns({ facts, storedFacts }: Lot | Round): string[] {
+  const storedValues: Record<string, unknown> = { ...storedFacts };
+  return Object.entries(facts).flatMap(([column, value]) =>
+    isDeepStrictEqual(value, storedValues[column]) ? [] : column,
+  );
+}
+
+function reportChange(
+  { report, onChange }: ImportContext,
+  outcome: 'created' | 'updated',
+  lot: Lot,
+  round: Round,
+): void {
+  report.counts[outcome]++;
+  if (!onChange) return;
+  const { title, city } = lot.facts;
+  const { auction_at, auction_has_time, starting_price_eur } = round.facts;
+  const changedColumns = outcome === 'updated' ? [round, lot].flatMap(listChangedColumns) : [];
+  onChange({
+    outcome,
+    source_key: round.sourceKey,
+    title,
+    city,
+    auction_at,
+    auction_has_time,
+    starting_price_eur,
+    changedColumns,
+  });
+}
+
+function countAuctions(context: ImportContext, lot: Lot, restoredAuctionIds: Set<string>): void {
+  const { report } = context;
   const listedRounds = lot.rounds.filter((round) => round.isListed);
   // A change to the lot itself counts once, for its latest listed round.
   const roundOfLotChange = hasChanged(lot) ? findLatestRound(listedRounds) : undefined;
   for (const round of listedRounds) {
     if (lot.isDeleted) report.counts.skipped++;
-    else if (round.storedFacts === null) report.counts.created++;
+    else if (round.storedFacts === null) reportChange(context, 'created', lot, round);
     else if (hasChanged(round) || round === roundOfLotChange || restoredAuctionIds.has(round.id))
-      report.counts.updated++;
+      reportChange(context, 'updated', lot, round);
     else report.counts.unchanged++;
   }
 }

@@ -1,4 +1,5 @@
 import { IMPORT_FIELDS, type ColumnMapping, type ImportColumn, type ImportField } from '@aste/domain/import-fields';
+import { FIELD_LABELS } from '@aste/domain/import-labels';
 import { normalizeText } from '@aste/domain/text';
 import { ImportError } from '../import-error.ts';
 import { memoize } from '../memoize.ts';
@@ -41,10 +42,12 @@ interface HeaderMatch {
 
 const MATCHES_BY_KEY = new Map<string, HeaderMatch>(
   IMPORT_FIELDS.flatMap((field) =>
-    [field, ...HEADER_NAMES[field].split(',').filter(Boolean)].map(
+    [field, ...HEADER_NAMES[field].split(',').filter(Boolean), ...Object.values(FIELD_LABELS[field])].map(
       (name, rank) => [getHeaderKey(name), { field, rank }] as const,
     ),
-  ),
+  )
+    // Of two names with one key the map keeps the last, which must have the lower rank.
+    .toReversed(),
 );
 
 function matchHeader(header: string, columnMapping: ColumnMapping): HeaderMatch {

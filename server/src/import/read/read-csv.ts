@@ -68,8 +68,8 @@ async function* readRecords(filePath: string, encoding: string, delimiter: strin
 
 export async function* readCsv(filePath: string, context: ReadContext): AsyncGenerator<SourceRow> {
   const header = await findCsvHeader(filePath, context);
+  context.onColumns(header.columns, header.firstRow);
   assertRequiredColumns(header.columns);
-  context.onColumns(header.columns);
   const columnCount = header.columns.length;
   let omitsTrailingCells = false;
 

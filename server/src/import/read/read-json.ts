@@ -83,9 +83,9 @@ async function* readRecords(
     };
   }
 
+  context.onColumns([...seenColumns.values()]);
   // Objects omit keys freely, so a column is missing only if no object has it.
   if (seenColumns.size > 0 && !hasPvpRows) assertRequiredColumns([...seenColumns.values()]);
-  context.onColumns([...seenColumns.values()]);
 }
 
 async function* parseLines(filePath: string, encoding: string): AsyncGenerator<NumberedRecord> {

@@ -37,6 +37,10 @@ function formatWallTime(date: Date): string {
   return text.slice(isTimeOnly ? 11 : 0, 16);
 }
 
+function toPlainCell(cell: unknown): unknown {
+  return cell instanceof Date ? formatWallTime(cell) : cell;
+}
+
 /** Yields the rows of every sheet that has the required columns. */
 export async function* readXlsx(filePath: string, context: ReadContext): AsyncGenerator<SourceRow> {
   const sheets = (await readSheets(filePath))
@@ -44,6 +48,8 @@ export async function* readXlsx(filePath: string, context: ReadContext): AsyncGe
     .map((sheet) => ({ ...sheet, header: findHeader(sheet.data, context.columnMapping) }));
   const [bestHeader] = sheets.map((sheet) => sheet.header).sort(compareHeaders);
   if (!bestHeader) throw new ImportError('empty_file');
+  if (listMissingColumns(bestHeader.columns).length > 0)
+    context.onColumns(bestHeader.columns, bestHeader.firstRow?.map(toPlainCell));
   assertRequiredColumns(bestHeader.columns);
 
   for (const { sheet, data, header } of sheets) {
@@ -52,11 +58,10 @@ export async function* readXlsx(filePath: string, context: ReadContext): AsyncGe
       context.onIgnoredSheet(sheet, missingColumns);
       continue;
     }
-    context.onColumns(header.columns);
+    context.onColumns(header.columns, header.firstRow?.map(toPlainCell));
     for (const [rowIndex, cells] of data.entries()) {
       if (!isDataRow(cells, rowIndex, header)) continue;
-      const plainCells = cells.map((cell) => (cell instanceof Date ? formatWallTime(cell) : cell));
-      yield { row: rowIndex + 1, sheet, values: pickValues(header.columns, plainCells) };
+      yield { row: rowIndex + 1, sheet, values: pickValues(header.columns, cells.map(toPlainCell)) };
     }
   }
 }

@@ -26,7 +26,8 @@ export interface ReadOptions {
 }
 
 export interface ReadContext extends ReadOptions {
-  onColumns: (columns: ImportColumn[]) => void;
+  /** Also called for a file that lacks a required column. */
+  onColumns: (columns: ImportColumn[], firstRow?: unknown[]) => void;
   onPage: (page: ReplyPage) => void;
   onIgnoredSheet: (sheet: string, missingColumns: string[]) => void;
 }

@@ -1,0 +1,68 @@
+import type { PageQuery } from '@aste/domain/api/staff/common';
+import type { DuplicatePair } from '@aste/domain/api/staff/duplicates';
+import { sql } from 'kysely';
+import { findProperties } from '../../catalogue/find-properties.ts';
+import type { Database } from '../../db/database.ts';
+import { getOffset } from '../read-page.ts';
+
+/**
+ * Pairs an upcoming lot with another in its town that has the same case, or the same price and sale day. No known
+ * part of their references may differ, and no source may list both for one day, which would make them two lots.
+ */
+const LIKELY_PAIRS = sql<{ ids: string[] }>`
+  with candidate as (
+    select lot.id as lot_id, other.id as other_id
+    from search_entry entry
+    join property lot on lot.id = entry.property_id
+    join property other on (other.town_code, other.case_number) = (lot.town_code, lot.case_number)
+    where entry.is_live and other.id <> lot.id and other.deleted_at is null
+    union
+    select entry.property_id, other.property_id
+    from search_entry entry join search_entry other using (town_code, starting_price_eur)
+    where entry.is_live and other.property_id <> entry.property_id
+      and get_rome_day(entry.auction_at) = get_rome_day(other.auction_at)
+  )
+  select distinct array[least(lot_id, other_id), greatest(lot_id, other_id)] as ids
+  from candidate
+  join property lot on lot.id = lot_id
+  join property other on other.id = other_id
+  where (
+      (lot.court, lot.case_number, lot.case_year, lot.lot_number, lot.category)
+      = (other.court, other.case_number, other.case_year, other.lot_number, other.category)
+    ) is not false
+    and not exists (
+      select from auction own join auction others using (source_id)
+      where own.property_id = lot_id and others.property_id = other_id
+        and get_rome_day(own.auction_at) = get_rome_day(others.auction_at)
+        and own.first_run_id is not null and others.first_run_id is not null
+    )
+    and not exists (
+      select from distinct_lot_pair where (first_id, second_id) in ((lot_id, other_id), (other_id, lot_id))
+    )
+  order by ids`;
+
+export async function findDuplicates(
+  db: Database,
+  query: PageQuery,
+): Promise<{ items: DuplicatePair[]; total: number }> {
+  const { rows } = await LIKELY_PAIRS.execute(db);
+  const pairs = rows.slice(getOffset(query), getOffset(query) + query.per_page);
+  const propertyIds = pairs.flatMap((pair) => pair.ids);
+  const sources = await db
+    .selectFrom('auction')
+    .innerJoin('source', 'source.id', 'source_id')
+    .select(['property_id', 'name'])
+    .distinct()
+    .where('property_id', '=', sql<string>`any(${propertyIds})`)
+    .execute();
+  const lots = (await findProperties(db, propertyIds))
+    .map((lot) => ({
+      ...lot,
+      source_names: sources.filter((source) => source.property_id === lot.id).map((source) => source.name),
+    }))
+    .toSorted((first, second) => first.created_at.localeCompare(second.created_at));
+  return {
+    items: pairs.map(({ ids }) => ({ id: ids.join(), lots: lots.filter((lot) => ids.includes(lot.id)) })),
+    total: rows.length,
+  };
+}

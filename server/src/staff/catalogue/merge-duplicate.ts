@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
+import { mergeFavouriteDetails } from '../../favourites/favourite-details.ts';
+import { ProblemError } from '../../http/problem.ts';
+import { readStoredLot, type StoredLot } from './stored-lot.ts';
+
+type PropertyRow = StoredLot['property'];
+
+const MERGED_COLUMNS = [
+  'title',
+  'description',
+  'category',
+  'subtype',
+  'address',
+  'exact_lat',
+  'exact_lng',
+  'area_m2',
+  'rooms',
+  'occupancy',
+  'right_sold',
+  'appraised_value_eur',
+  'court',
+  'case_code',
+  'case_number',
+  'case_year',
+  'lot_number',
+  'photos',
+  'source_photos',
+] as const satisfies (keyof PropertyRow)[];
+
+function isUnknown(value: unknown): boolean {
+  return value === null || (Array.isArray(value) && value.length === 0);
+}
+
+/** Gives `lot` what only `duplicate` knows, and what staff corrected only in `duplicate`. */
+async function mergeFacts(trx: Database, lot: PropertyRow, duplicate: PropertyRow): Promise<void> {
+  const openColumns = MERGED_COLUMNS.filter((column) => !lot.corrected_fields.includes(column));
+  const correctedColumns = openColumns.filter((column) => duplicate.corrected_fields.includes(column));
+  const copiedColumns = [...correctedColumns, ...openColumns.filter((column) => isUnknown(lot[column]))];
+  await trx
+    .updateTable('property')
+    .set({
+      ...Object.fromEntries(copiedColumns.map((column) => [column, duplicate[column]])),
+      corrected_fields: [...lot.corrected_fields, ...correctedColumns],
+    })
+    .where('id', '=', lot.id)
+    .execute();
+}
+
+/** Moves everything that points at `duplicateId` to `lotId`, and deletes it. The caller holds the catalogue lock. */
+export async function mergeDuplicate(trx: Database, lotId: string, duplicateId: string, now: Date): Promise<void> {
+  const { property: lot } = await readStoredLot(trx, lotId);
+  const { property: duplicate } = await readStoredLot(trx, duplicateId);
+  if (lot.town_code !== duplicate.town_code)
+    throw new ProblemError(409, 'edit_conflict', 'Expected two lots in the same town');
+  await mergeFacts(trx, lot, duplicate);
+
+  // Publishing reveals each of these rounds that the lot does not already have.
+  await trx
+    .updateTable('auction')
+    .set({ property_id: lotId, is_duplicate: true })
+    .where('property_id', '=', duplicateId)
+    .execute();
+  for (const table of ['contact_request', 'catalogue_change'] as const)
+    await trx.updateTable(table).set({ property_id: lotId }).where('property_id', '=', duplicateId).execute();
+  for (const [table, owner] of Object.entries({ favourite: 'user_id', alert_match: 'saved_search_id' })) {
+    await sql`
+      update ${sql.table(table)} set property_id = ${lotId}
+      where property_id = ${duplicateId}
+        and ${sql.ref(owner)} not in (select ${sql.ref(owner)} from ${sql.table(table)} where property_id = ${lotId})
+    `.execute(trx);
+  }
+  await mergeFavouriteDetails(trx, lotId, duplicateId);
+
+  await trx.updateTable('property').set({ updated_at: now }).where('id', '=', lotId).execute();
+  await trx
+    .updateTable('property')
+    .set({ merged_into_id: lotId, deleted_at: now })
+    .where((query) => query.or({ id: duplicateId, merged_into_id: duplicateId }))
+    .execute();
+}

@@ -1,0 +1,100 @@
+import { getProperty } from '@aste/domain/api/catalogue';
+import { addFavourite, listFavourites } from '@aste/domain/api/favourites';
+import { searchProperties } from '@aste/domain/api/search';
+import { keepLotsApart, listDuplicates, mergeLots } from '@aste/domain/api/staff/duplicates';
+import { expect, test } from 'vitest';
+import { createRow, LATER_DAY, PAST_DAY } from '../import/import-context.ts';
+import { createStaffContext } from './staff-context.ts';
+
+const CASE = { court: 'Monza', case_code: '412/2023' };
+const DUPLICATE_ROW = createRow({ ...CASE, id: 'B1', rooms: 3, auction_at: '2027-04-20 11:00' });
+
+async function createPairContext() {
+  const context = await createStaffContext();
+  const pair = {
+    lot_id: await context.importLot(createRow(CASE)),
+    duplicate_id: await context.importLot(DUPLICATE_ROW, 'agency'),
+  };
+  return { ...context, pair, mergePair: () => context.member.call(mergeLots, { body: pair }) };
+}
+
+test('the same case in two sources is suggested until staff keep the lots apart', async () => {
+  const { member, pair } = await createPairContext();
+  expect((await member.call(listDuplicates)).total).toBe(1);
+
+  await member.call(keepLotsApart, { body: pair });
+
+  expect((await member.call(listDuplicates)).total).toBe(0);
+});
+
+test('an unlinked earlier round is suggested, and another lot of the case is not', async () => {
+  const { member, importRows, getLot } = await createStaffContext();
+
+  await importRows([
+    createRow({ ...CASE, lot_number: 1 }),
+    createRow({ ...CASE, id: 'K2', lot_number: 1, auction_at: PAST_DAY }),
+    createRow({ ...CASE, id: 'K3', lot_number: 2 }),
+  ]);
+
+  const { items } = await member.call(listDuplicates);
+  expect(items.map(({ lots }) => new Set(lots.map(({ id }) => id)))).toEqual([
+    new Set([(await getLot('K1')).id, (await getLot('K2')).id]),
+  ]);
+});
+
+test('lots with no case are suggested by town, price and day, but never within one source', async () => {
+  const { member, importLot } = await createStaffContext();
+  await importLot(createRow());
+  await importLot(createRow({ id: 'K2' }));
+  expect((await member.call(listDuplicates)).total).toBe(0);
+
+  await importLot(createRow(), 'agency');
+
+  expect((await member.call(listDuplicates)).total).toBe(2);
+});
+
+test("the duplicate's link opens the merged lot, with one round and the facts of both", async () => {
+  const { pair, mergePair, call } = await createPairContext();
+
+  await mergePair();
+
+  expect(await call(getProperty, { params: { id: pair.duplicate_id } })).toMatchObject({
+    id: pair.lot_id,
+    rooms: 3,
+    auction_at: '2027-04-20T08:00:00.000Z',
+    auctions: [{ status: 'scheduled' }],
+  });
+});
+
+test('a merge leaves one favourite to each user who saved either lot', async () => {
+  const { pair, mergePair, addUser } = await createPairContext();
+  const users = [await addUser(), await addUser()];
+  for (const user of users) await user.call(addFavourite, { params: { id: pair.duplicate_id } });
+  await users[0].call(addFavourite, { params: { id: pair.lot_id } });
+
+  await mergePair();
+
+  for (const user of users)
+    expect((await user.call(listFavourites)).items).toMatchObject([{ property_id: pair.lot_id }]);
+});
+
+test('a suspension from either source reaches the merged lot', async () => {
+  const { mergePair, importLot, getLot } = await createPairContext();
+  await mergePair();
+
+  await importLot({ ...DUPLICATE_ROW, status: 'suspended' }, 'agency');
+
+  expect(await getLot()).toMatchObject({ status: 'suspended', auctions: [{ status: 'suspended' }] });
+});
+
+test("a later round from the duplicate's source joins the merged lot", async () => {
+  const { pair, mergePair, importLot, setTime, call } = await createPairContext();
+  await mergePair();
+  setTime('2027-06-01T08:00:00Z');
+
+  await importLot({ ...DUPLICATE_ROW, auction_at: LATER_DAY, starting_price_eur: 75_000 }, 'agency');
+
+  expect((await call(searchProperties, { body: {} })).items).toMatchObject([
+    { id: pair.lot_id, starting_price_eur: 75_000 },
+  ]);
+});

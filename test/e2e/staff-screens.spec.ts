@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { sendContactRequest } from '@aste/domain/api/contact-requests';
+import { listHeldRows } from '@aste/domain/api/staff/held-rows';
+import { replyToRequest } from '@aste/domain/api/staff/requests';
+import { confirmUpload } from '@aste/domain/api/staff/uploads';
+import { previewFile, waitForUpload } from '@aste/server/test/support/staff';
+import { expect } from '@playwright/test';
+import { expectAccessible, test } from '../support/staff-page.ts';
+
+const SALE_DAY = `${new Date().getFullYear() + 1}-06-15`;
+const CSV = `Codice;Comune;Prezzo base;Data asta;Procedura;Descrizione;Note
+K1;Monza;135000;${SALE_DAY};412/2023;Trilocale con balcone;
+K2;Lecco;90000;${SALE_DAY};7/2024;Casa di Mario Rossi, nato a Lecco;
+K3;Atlantide;50000;${SALE_DAY};;;
+`;
+const TEXT_KEY = /\b(ra|resources|common|error|lots|imports|audit|inbox)\.(?!csv)[a-z]/;
+
+/** Fills every screen, and returns their paths under /staff by section. */
+async function addRecords(server, member) {
+  const [lot] = await server.addLots([
+    { case_number: '412' },
+    ...Array(30)
+      .fill({ city: 'Como' })
+      .map((fields, index) => ({ ...fields, lot_number: String(index + 1) })),
+  ]);
+  const { id: uploadId } = await previewFile(member, CSV);
+  const { run_id } = await waitForUpload(
+    member,
+    await member.call(confirmUpload, { params: { id: uploadId }, body: { should_alert: false } }),
+  );
+  await server.db.updateTable('source').set({ location: '/srv/deliveries' }).execute();
+  const preview = await previewFile(member, CSV.replace('135000', '120000'));
+  const [heldRow] = (await member.call(listHeldRows)).items;
+  const id = randomUUID();
+  const user = await server.addUser({ email: 'anna@example.test' });
+  await user.call(sendContactRequest, {
+    params: { id },
+    body: { property_id: lot.id, message: 'Posso vedere la casa sabato?', phone: '333 123 4567' },
+  });
+  await member.call(replyToRequest, { params: { id, reply_id: id }, body: { message: 'Sì, alle 10 con il custode.' } });
+  await user.call(sendContactRequest, {
+    params: { id: randomUUID() },
+    body: { message: 'Come si versa la cauzione?' },
+  });
+  return {
+    inbox: ['', 'requests', `requests/${id}`, 'login', 'unknown'],
+    catalogue: ['lots', 'lots/create', `lots/${lot.id}`, 'held-rows', `held-rows/${heldRow.id}`, 'duplicates'],
+    imports: ['uploads', `uploads/${preview.id}`, 'imports', `imports/${run_id}`, 'sources'],
+    administration: ['members', 'users', 'audit', 'profile'],
+  };
+}
+
+for (const [locale, colorScheme] of [
+  ['it-IT', 'light'],
+  ['en-GB', 'dark'],
+]) {
+  test.describe(`${locale}, ${colorScheme}`, () => {
+    test.use({ locale, colorScheme });
+
+    for (const section of ['inbox', 'catalogue', 'imports', 'administration']) {
+      test(`the ${section} screens are translated and pass axe`, async ({ page, server, member }) => {
+        for (const path of (await addRecords(server, member))[section]) {
+          await page.goto(`/staff/${path}`);
+          await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+          await expectAccessible(page);
+          await expect(page.getByRole('main')).not.toContainText(TEXT_KEY);
+
+          const editButton = page.getByRole('button', { name: /^(Edit|Modifica)$/ }).first();
+          if (await editButton.isVisible()) {
+            await editButton.click();
+            await expectAccessible(page);
+          }
+        }
+      });
+    }
+  });
+}
