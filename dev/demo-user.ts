@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Filters } from '@aste/domain/search';
 import { hashNewPassword } from '@aste/server/accounts/passwords';
 import type { Database } from '@aste/server/db/database';
+import { saveFavouriteDetails } from '@aste/server/favourites/favourite-details';
+import { findFavourites } from '@aste/server/favourites/find-favourites';
 import { buildCriteria } from '@aste/server/search/criteria';
 import { buildMatchCondition, buildUpcomingCondition } from '@aste/server/search/match-condition';
 import type { Services } from '@aste/server/services';
@@ -26,6 +28,26 @@ async function addFavourites(trx: Database, userId: string, now: Date): Promise<
       where status = ${status}
       order by photos = '{}', entry.subtype is distinct from 'apartment', entry.auction_at desc
       limit ${count}`.execute(trx);
+  }
+}
+
+async function addFavouriteDetails(trx: Database, userId: string): Promise<void> {
+  const lots = (await findFavourites(trx, userId)).map((favourite) => favourite.property);
+  const [plannedLot, watchedLot] = lots.filter((lot) => lot.status === 'scheduled');
+  if (plannedLot) {
+    await saveFavouriteDetails(
+      trx,
+      { user_id: userId, property_id: plannedLot.id },
+      {
+        note: 'Buona luce, infissi da cambiare. Chiedere al custode quanto è l’arretrato di condominio.',
+        offer_limit_eur: Math.round(plannedLot.starting_price_eur * 1.1),
+        plan_ticks: { appraisal: true, visit: true },
+      },
+    );
+  }
+  if (watchedLot) {
+    const details = { target_price_eur: Math.round(watchedLot.starting_price_eur * 0.8) };
+    await saveFavouriteDetails(trx, { user_id: userId, property_id: watchedLot.id }, details);
   }
 }
 
@@ -74,6 +96,7 @@ export async function addDemoUser({ db, now }: Pick<Services, 'db' | 'now'>): Pr
       .executeTakeFirst();
     if (!account) return;
     await addFavourites(trx, account.id, now());
+    await addFavouriteDetails(trx, account.id);
     await addSavedSearch(trx, account.id, now());
   });
 }

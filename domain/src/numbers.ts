@@ -25,6 +25,10 @@ export function formatEuro(amount: number, language: Language): string {
   return formats[language].format(amount);
 }
 
+export function formatEuroWithCents(amount: number, language: Language): string {
+  return euroAndCentFormats[language].format(amount);
+}
+
 export function formatArea(squareMetres: number, language: Language): string {
   return `${formatNumber(squareMetres, language)}\u00a0m²`;
 }

@@ -28,6 +28,10 @@ export function getRomeDay(instant: Instant): string {
   return numericDateFormats.en.format(new Date(instant)).split('/').reverse().join('-');
 }
 
+export function formatRomeTime(instant: Instant, language: Language): string {
+  return timeFormats[language].format(new Date(instant));
+}
+
 interface DateTimeOptions {
   language: Language;
   style: 'short' | 'long';
@@ -41,5 +45,5 @@ export function formatRomeDateTime(instant: Instant, { language, style, hasTime,
   const date = new Date(instant);
   const isCurrentYear = now !== undefined && getRomeDay(now).slice(0, 4) === getRomeDay(date).slice(0, 4);
   const dateText = dateFormats[style][isCurrentYear ? 'withoutYear' : 'withYear'][language].format(date);
-  return hasTime ? `${dateText}, ${timeFormats[language].format(date)}` : dateText;
+  return hasTime ? `${dateText}, ${formatRomeTime(date, language)}` : dateText;
 }

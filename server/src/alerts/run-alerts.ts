@@ -3,13 +3,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Database } from '../db/database.ts';
-import { matchCatalogueChanges } from './match-changes.ts';
-import { sendAlert, type AlertAttempt, type AlertServices } from './send-alert.ts';
+import type { AlertServices } from './alert-source.ts';
+import { collectFavouriteAlerts } from './favourite-alerts.ts';
+import { collectSearchAlerts } from './search-alerts.ts';
+import { sendAlert, type AlertAttempt } from './send-alert.ts';
 
 const SEND_CONCURRENCY = 4;
 const DEFAULT_RETRY_DELAY_MS = 5000;
 
-/** Each member counts mails, one per search. */
+/** Each member counts mails, one per search and one per user's favourites. */
 interface AlertRunSummary {
   sent: number;
   failed: number;
@@ -28,17 +30,6 @@ function runWithAlertLock<Result>(db: Database, action: () => Promise<Result>): 
   });
 }
 
-function findPendingSearches(db: Database): Promise<{ id: string; email_verified_at: string | null }[]> {
-  const pendingSearchIds = db.selectFrom('alert_match').select('saved_search_id').where('is_pending', '=', true);
-  return db
-    .selectFrom('saved_search')
-    .innerJoin('account', 'account.id', 'user_id')
-    .select(['saved_search.id', 'email_verified_at'])
-    .where('alerts_on', '=', true)
-    .where('saved_search.id', 'in', pendingSearchIds)
-    .execute();
-}
-
 async function sendAlerts(
   services: AlertServices,
   attempts: AlertAttempt[],
@@ -54,17 +45,15 @@ async function sendAlerts(
   };
 }
 
-/** Matches the catalogue changes since the last run, mails every search that has pending matches, and waits for that. */
+/** Mails the news of every saved search and of every user's favourites, and waits for that. */
 export function runAlerts(services: AlertServices, retryDelayMs = DEFAULT_RETRY_DELAY_MS): Promise<AlertRunSummary> {
   const { db, now } = services;
 
   return runWithAlertLock(db, async () => {
-    await matchCatalogueChanges(db, now());
-
-    const pendingSearches = await findPendingSearches(db);
-    const attempts = pendingSearches
-      .filter((search) => search.email_verified_at !== null)
-      .map((search) => ({ searchId: search.id, alertId: randomUUID(), isRetry: false }));
+    const sources = [...(await collectFavouriteAlerts(services)), ...(await collectSearchAlerts(services))];
+    const attempts = sources
+      .filter((source) => source.isAddressConfirmed)
+      .map((source) => ({ source, alertId: randomUUID(), isRetry: false }));
     const firstPass = await sendAlerts(services, attempts);
 
     const retries = firstPass.failures.map((attempt) => ({ ...attempt, isRetry: true }));
@@ -74,6 +63,6 @@ export function runAlerts(services: AlertServices, retryDelayMs = DEFAULT_RETRY_
     const sent = firstPass.sentCount + retryPass.sentCount;
     const failed = retryPass.failures.length;
     await db.insertInto('alert_run').values({ finished_at: now(), sent_count: sent, failed_count: failed }).execute();
-    return { sent, failed, awaitingConfirmation: pendingSearches.length - attempts.length };
+    return { sent, failed, awaitingConfirmation: sources.length - attempts.length };
   });
 }

@@ -1,30 +1,43 @@
-import { timingSafeEqual } from 'node:crypto';
 import { buildPath } from '@aste/domain/api/contract';
 import { unsubscribeFromAlerts } from '@aste/domain/api/saved-searches';
 import { InvalidTokenError } from '../accounts/link-tokens.ts';
-import { hashToken, signValue } from '../accounts/tokens.ts';
+import type { Database } from '../db/database.ts';
 import type { Api } from '../http/api.ts';
 import type { Services } from '../services.ts';
+import { createSignedToken, readSignedToken, type TokenPurpose } from './signed-token.ts';
 
 const PAGE_PATH = '/unsubscribe#token=';
+const FAVOURITES_ALERT_NAMES = { it: 'Preferiti', en: 'Favourites' };
 
-/** The token is signed instead of stored, so the link in every earlier alert keeps working. */
-function createToken(appSecret: string, searchId: string): string {
-  return `${searchId}_${signValue(appSecret, 'unsubscribe', searchId)}`;
+/** Returns the name of the search, or null if it no longer exists. */
+async function disableSearchAlerts(db: Database, searchId: string): Promise<string | null> {
+  const search = await db
+    .updateTable('saved_search')
+    .set({ alerts_on: false })
+    .where('id', '=', searchId)
+    .returning('name')
+    .executeTakeFirst();
+  return search?.name ?? null;
 }
 
-/** Returns the id of the search that `token` was signed for. */
-function verifyToken(appSecret: string, token: string): string {
-  const [searchId = ''] = token.split('_');
-  if (!timingSafeEqual(hashToken(token), hashToken(createToken(appSecret, searchId)))) throw new InvalidTokenError();
-  return searchId;
+/** Returns the display name of the favourites mail, or null if the account no longer exists. */
+async function disableFavouritesMail(db: Database, userId: string): Promise<string | null> {
+  const account = await db.selectFrom('account').select('language').where('id', '=', userId).executeTakeFirst();
+  if (!account) return null;
+  await db
+    .insertInto('watch_settings')
+    .values({ user_id: userId, mail_on: false })
+    .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ mail_on: false }))
+    .execute();
+  return FAVOURITES_ALERT_NAMES[account.language];
 }
 
 export function buildUnsubscribeUrls(
   { appSecret, site }: Pick<Services, 'appSecret' | 'site'>,
-  searchId: string,
+  purpose: TokenPurpose,
+  id: string,
 ): { url: string; oneClickUrl: string } {
-  const token = createToken(appSecret, searchId);
+  const token = createSignedToken(appSecret, purpose, id);
   return {
     url: site.public_url + PAGE_PATH + token,
     oneClickUrl: site.public_url + buildPath(unsubscribeFromAlerts, { token }),
@@ -40,13 +53,11 @@ export function registerUnsubscribeRoutes(api: Api, { db, appSecret }: Pick<Serv
     scope.route({
       ...unsubscribeFromAlerts,
       async handler({ params }) {
-        const search = await db
-          .updateTable('saved_search')
-          .set({ alerts_on: false })
-          .where('id', '=', verifyToken(appSecret, params.token))
-          .returning('name')
-          .executeTakeFirst();
-        return { name: search?.name ?? null };
+        const searchId = readSignedToken(appSecret, 'unsubscribe_search', params.token);
+        if (searchId) return { name: await disableSearchAlerts(db, searchId) };
+        const userId = readSignedToken(appSecret, 'unsubscribe_favourites', params.token);
+        if (userId) return { name: await disableFavouritesMail(db, userId) };
+        throw new InvalidTokenError();
       },
     });
 

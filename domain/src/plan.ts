@@ -1,0 +1,73 @@
+import { RATES } from './costs/rates.ts';
+import { getCountdown } from './countdown.ts';
+import type { Auction, PropertySummary } from './property.ts';
+import { getRomeDay } from './rome-time.ts';
+
+const DAY_MS = 86_400_000;
+const SUNDAY = 0;
+const SATURDAY = 6;
+
+export const PLAN_STEPS = [
+  'appraisal',
+  'visit',
+  'mortgage',
+  'signature',
+  'deposit',
+  'offer',
+  'auction',
+  'balance',
+] as const;
+export type PlanStep = (typeof PLAN_STEPS)[number];
+
+const DAYS_BEFORE_DEADLINE = { appraisal: 32, visit: 29, mortgage: 25, signature: 14, deposit: 7 };
+
+export interface DatedStep {
+  step: PlanStep;
+  /** A Rome calendar day as YYYY-MM-DD. Null if it depends on an offer deadline that is not known. */
+  day: string | null;
+  origin: 'advice' | 'court' | 'legal_limit';
+}
+
+type SaleDates = Pick<Auction, 'auction_at' | 'offer_deadline_at'>;
+
+export function addDays(day: string, dayCount: number): string {
+  return new Date(Date.parse(day) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(firstDay: string, secondDay: string): number {
+  return (Date.parse(secondDay) - Date.parse(firstDay)) / DAY_MS;
+}
+
+/** Banks and custodians do not work at weekends. */
+function moveBackToWeekday(day: string): string {
+  const weekday = new Date(day).getUTCDay();
+  return weekday === SATURDAY || weekday === SUNDAY ? moveBackToWeekday(addDays(day, -1)) : day;
+}
+
+/** Returns the legal limit for an award made on the day of the sale. The court's order may give less. */
+export function getLatestBalanceDay(auctionAt: string): string {
+  return addDays(getRomeDay(auctionAt), RATES.maxBalanceDays);
+}
+
+function scheduleStep(step: PlanStep, { auction_at, offer_deadline_at }: SaleDates): DatedStep {
+  if (step === 'balance') return { step, day: getLatestBalanceDay(auction_at), origin: 'legal_limit' };
+  if (step === 'auction') return { step, day: getRomeDay(auction_at), origin: 'court' };
+
+  // The gap between deadline and sale differs by court, so a missing deadline is never derived.
+  const deadlineDay = offer_deadline_at && getRomeDay(offer_deadline_at);
+  if (step === 'offer') return { step, day: deadlineDay, origin: 'court' };
+  const day = deadlineDay && moveBackToWeekday(addDays(deadlineDay, -DAYS_BEFORE_DEADLINE[step]));
+  return { step, day, origin: 'advice' };
+}
+
+export function buildPlan(sale: SaleDates): DatedStep[] {
+  return PLAN_STEPS.map((step) => scheduleStep(step, sale));
+}
+
+/** With no stated deadline, offers count as open until the sale. */
+export function isOpenForOffers(lot: PropertySummary, nowMs: number): boolean {
+  const { phase } = lot.offer_deadline_at
+    ? getCountdown(lot.offer_deadline_at, lot.offer_deadline_has_time, nowMs)
+    : getCountdown(lot.auction_at, lot.auction_has_time, nowMs);
+  return lot.status === 'scheduled' && phase !== 'past';
+}

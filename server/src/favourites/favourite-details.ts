@@ -1,0 +1,59 @@
+import type { FavouriteDetails } from '@aste/domain/api/favourites';
+import { sql } from 'kysely';
+import type { Database } from '../db/database.ts';
+import type { Services } from '../services.ts';
+
+export interface FavouriteKey {
+  user_id: string;
+  property_id: string;
+}
+
+/** Changes only the given fields and plan steps, so that edits from two devices do not overwrite each other. */
+export async function saveFavouriteDetails(
+  db: Database,
+  key: FavouriteKey,
+  { plan_ticks = {}, ...fields }: Partial<FavouriteDetails>,
+): Promise<void> {
+  await db
+    .insertInto('favourite_details')
+    .values({ ...key, ...fields, plan_ticks: JSON.stringify(plan_ticks) })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['user_id', 'property_id'])
+        .doUpdateSet({ ...fields, plan_ticks: sql`favourite_details.plan_ticks || excluded.plan_ticks` }),
+    )
+    .execute();
+}
+
+/** Starts the retention period of a removed favourite's details, or cancels it when `removedAt` is null. */
+export async function setDetailsRemovedAt(db: Database, key: FavouriteKey, removedAt: Date | null): Promise<void> {
+  await db
+    .updateTable('favourite_details')
+    .set({ removed_at: removedAt })
+    .where((query) => query.and(key))
+    .execute();
+}
+
+export async function pruneRemovedDetails({ db, now }: Pick<Services, 'db' | 'now'>): Promise<void> {
+  await sql`delete from favourite_details where removed_at < ${now()}::timestamptz - interval '7 days'`.execute(db);
+}
+
+/**
+ * Moves every user's details from `duplicateId` to `lotId`. A user with both keeps both notes, every completed step,
+ * the target that is reached first and the more cautious limit.
+ */
+export async function mergeFavouriteDetails(trx: Database, lotId: string, duplicateId: string): Promise<void> {
+  await sql`
+    with moved as (delete from favourite_details where property_id = ${duplicateId} returning *)
+    insert into favourite_details as kept
+      (user_id, property_id, note, target_price_eur, offer_limit_eur, plan_ticks, removed_at)
+    select user_id, ${lotId}, note, target_price_eur, offer_limit_eur, plan_ticks, removed_at from moved
+    on conflict (user_id, property_id) do update set
+      note = nullif(concat_ws(${'\n\n'}::text, kept.note, nullif(excluded.note, kept.note)), ''),
+      target_price_eur = greatest(kept.target_price_eur, excluded.target_price_eur),
+      offer_limit_eur = least(kept.offer_limit_eur, excluded.offer_limit_eur),
+      plan_ticks = kept.plan_ticks || coalesce(
+        (select jsonb_object_agg(key, value) from jsonb_each(excluded.plan_ticks) where value = 'true'), '{}'
+      ),
+      removed_at = case when excluded.removed_at is not null then kept.removed_at end`.execute(trx);
+}
