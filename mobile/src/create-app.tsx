@@ -6,6 +6,8 @@ import { ClockContext } from './clock/use-clock.ts';
 import type { Device } from './device/device.ts';
 import { DeviceContext } from './device/use-device.ts';
 import { restoreLanguage } from './i18n/language.ts';
+import { createCache } from './offline/cache.ts';
+import { createTokens } from './session/tokens.ts';
 import { createStore } from './store/store.ts';
 
 type RouterProps = ComponentProps<typeof ExpoRoot>;
@@ -13,7 +15,7 @@ type RouterProps = ComponentProps<typeof ExpoRoot>;
 /** Returns the root component. Its `location` prop overrides the initial URL. */
 export function createApp(device: Device, routes: RouterProps['context']): ComponentType<{ location?: string }> {
   const clock = createClock();
-  const store = createStore({ device, clock });
+  const store = createStore({ device, clock, cache: createCache(device), tokens: createTokens(device) });
   restoreLanguage(device);
 
   return function App({ location }) {

@@ -1,4 +1,5 @@
 import type { CalendarEvent, CalendarResult } from '@aste/mobile/src/device/device.ts';
+import { downloadFile } from './download-file.ts';
 
 export async function downloadCalendarFile(events: CalendarEvent[]): Promise<CalendarResult> {
   const { ICalCalendar } = await import('ical-generator');
@@ -15,9 +16,6 @@ export async function downloadCalendarFile(events: CalendarEvent[]): Promise<Cal
     })),
   });
 
-  const link = document.createElement('a');
-  link.href = `data:text/calendar;charset=utf-8,${encodeURIComponent(calendar.toString())}`;
-  link.download = 'asta.ics';
-  link.click();
+  await downloadFile({ name: 'asta.ics', mimeType: 'text/calendar', content: calendar.toString() });
   return 'downloaded';
 }

@@ -1,23 +1,29 @@
 import type { Contract, RequestOf } from '@aste/domain/api/contract';
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import type { Clock } from '../clock/clock.ts';
-import type { Device } from '../device/device.ts';
-import { sendRequest, type ApiError, type ApiRequest } from './send-request.ts';
+import { createApi, type BaseQueryApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { AppDispatch, AppThunk } from '../store/thunk.ts';
+import { sendAuthorizedRequest } from './call-api.ts';
+import type { ApiError, ApiRequest, ApiResult } from './send-request.ts';
 
-/** The `extra` argument of thunks and endpoints. */
-export interface Services {
-  device: Device;
-  clock: Clock;
-}
-
-const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, { extra, signal }) =>
-  sendRequest((extra as Services).device, request, signal);
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, { dispatch, signal }) =>
+  (dispatch as AppDispatch)(sendAuthorizedRequest(request, signal));
 
 /** Each feature adds its endpoints with `api.injectEndpoints`. */
-export const api = createApi({ baseQuery, endpoints: () => ({}) });
+export const api = createApi({
+  baseQuery,
+  tagTypes: ['account', 'favourites', 'saved_searches', 'contact_requests'],
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
 
 /** Endpoint options that drop a result, and abort its request, as soon as no component uses its argument. */
 export const CANCEL_WHEN_STALE = { keepUnusedDataFor: 0 };
+
+/** Adapts a thunk creator to the `queryFn` of an endpoint. */
+export function createQueryFn<Argument, Data>(
+  createThunk: (argument: Argument) => AppThunk<Promise<ApiResult<Data>>>,
+): (argument: Argument, queryApi: BaseQueryApi) => Promise<ApiResult<Data>> {
+  return (argument, { dispatch }) => (dispatch as AppDispatch)(createThunk(argument));
+}
 
 export function buildRequest<C extends Contract>(contract: C, request: RequestOf<C>): ApiRequest {
   return { contract, ...request };

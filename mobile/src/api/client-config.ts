@@ -1,6 +1,7 @@
 import { getClientConfig } from '@aste/domain/api/client-config';
 import type { ResponseOf } from '@aste/domain/api/contract';
-import { api, buildRequest, type Services } from './api.ts';
+import type { Services } from '../store/thunk.ts';
+import { api, buildRequest } from './api.ts';
 
 const RETRY_INTERVAL_MS = 10_000;
 const REFRESH_INTERVAL_MS = 15 * 60_000;

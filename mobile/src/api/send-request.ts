@@ -17,29 +17,35 @@ export interface ApiError {
   problem: Problem | null;
 }
 
+export const NETWORK_ERROR: ApiError = { status: null, problem: null };
+
+export type ApiResult<Data = unknown> = { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
+
 /** Sends one request, with no retry. */
 export async function sendRequest(
   { apiUrl, fetch }: Pick<Device, 'apiUrl' | 'fetch'>,
   { contract, params, body }: ApiRequest,
-  signal: AbortSignal,
-): Promise<{ data: unknown } | { error: ApiError }> {
+  { signal, accessToken }: { signal?: AbortSignal; accessToken?: string } = {},
+): Promise<ApiResult> {
   // ofetch ignores its `timeout` option when it gets a signal, and does not apply it to a stalled body.
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  signal.addEventListener('abort', () => controller.abort());
+  signal?.addEventListener('abort', () => controller.abort());
   try {
     const response = await createFetch({ fetch }).raw<unknown>(apiUrl + buildPath(contract, params), {
       method: contract.method,
+      headers: accessToken ? { authorization: `Bearer ${accessToken}` } : {},
       body: body as Record<string, unknown> | undefined,
       signal: controller.signal,
       retry: 0,
       ignoreResponseError: true,
     });
     // A captive portal answers 200 with an HTML page.
-    if (response.ok && typeof response._data !== 'string') return { data: response._data ?? null };
+    const isHtml = response.headers.get('content-type')?.includes('text/html');
+    if (response.ok && !isHtml) return { data: response._data ?? null };
     return { error: { status: response.status, problem: problemSchema.safeParse(response._data).data ?? null } };
   } catch {
-    return { error: { status: null, problem: null } };
+    return { error: NETWORK_ERROR };
   } finally {
     clearTimeout(timer);
   }

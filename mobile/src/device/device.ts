@@ -1,6 +1,6 @@
 import type { Language } from '@aste/domain/language';
 import type { FontSource } from 'expo-font';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { LocationAdapter } from '../features/map/location-adapter.ts';
 import type { MapAdapter } from '../features/map/map-adapter.ts';
 import type { FontFamily } from '../ui/theme.ts';
@@ -37,6 +37,22 @@ export interface DateInputProps {
   onChange: (day: string | null) => void;
 }
 
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface SwipeRowProps {
+  /** Revealed by a swipe to the left. */
+  action: ReactNode;
+  /** Called once `action` is fully revealed. */
+  onSwipe: () => void;
+  children: ReactNode;
+}
+
+type Unsubscribe = () => void;
+
 /** Everything that differs between a phone and a browser. Each entry point passes its own to `start`. */
 export interface Device {
   /** Origin of the API, without a trailing slash. */
@@ -44,9 +60,34 @@ export interface Device {
   fetch: typeof fetch;
   fonts: Record<FontFamily, FontSource>;
   preferences: { getItem: (key: string) => string | null; setItem: (key: string, value: string) => void };
+  /** Holds the offline cache. */
+  storage: {
+    get: (key: string) => Promise<string | undefined>;
+    set: (key: string, value: string) => Promise<void>;
+    remove: (key: string) => Promise<void>;
+    clear: () => Promise<void>;
+  };
+  /** Phone only: a browser has the token in a cookie. */
+  refreshTokenStore?: {
+    get: () => Promise<string | null>;
+    set: (token: string) => Promise<void>;
+    clear: () => Promise<void>;
+  };
+  /** Browser only: coordinates the tabs, which share the cookie, `preferences` and `storage`. */
+  tabs?: {
+    runExclusive: <Result>(lockName: string, task: () => Promise<Result>) => Promise<Result>;
+    /** Calls the subscribers in every other tab. */
+    notify: () => void;
+    subscribe: (listener: () => void) => Unsubscribe;
+  };
+  /** Reports the current state, then each change. */
+  watchConnectivity: (listener: (isOnline: boolean) => void) => Unsubscribe;
   map: MapAdapter;
   location: LocationAdapter;
   DateInput: ComponentType<DateInputProps>;
+  SwipeRow: ComponentType<SwipeRowProps>;
+  /** Downloads the file in a browser, and opens the share sheet on a phone. */
+  saveFile: (file: TextFile) => Promise<void>;
   addCalendarEvents: (events: CalendarEvent[]) => Promise<CalendarResult>;
   shareLink: (link: SharedLink) => Promise<ShareResult>;
   /** Browser only: selects the voice of screen readers. */

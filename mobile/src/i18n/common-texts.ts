@@ -1,6 +1,7 @@
 import { defineTexts } from './texts.ts';
 
 export const commonTexts = defineTexts('common', {
+  back: { it: 'Indietro', en: 'Back' },
   close: { it: 'Chiudi', en: 'Close' },
   clear: { it: 'Cancella', en: 'Clear' },
   done: { it: 'Fatto', en: 'Done' },

@@ -1,16 +1,18 @@
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useClientConfigSubscription } from '../api/client-config.ts';
-import { useFocusEvents } from '../api/use-focus-events.ts';
+import { useDeviceEvents } from '../api/use-device-events.ts';
 import { useDevice } from '../device/use-device.ts';
+import { OfflineFrame } from '../offline/offline-frame.tsx';
 import { useBreakpoints } from '../ui/layout.ts';
 import { useColors, useThemeName } from '../ui/theme.ts';
 import { ToastProvider } from '../ui/toast.tsx';
 import { renderScene } from './scene.tsx';
+import { SessionEffects } from './session-effects.tsx';
 
+const MODAL_ROUTES = ['filters', 'save-search', 'contact', 'sign-in'];
 const OVERLAY_OPTIONS = { presentation: 'transparentModal', animation: 'none' } as const;
 const SHEET_OPTIONS = { presentation: 'modal' } as const;
 
@@ -20,7 +22,7 @@ export function RootLayout(): ReactNode {
   const { isWide } = useBreakpoints();
   const [areFontsLoaded, fontError] = useFonts(useDevice().fonts);
   useClientConfigSubscription();
-  useFocusEvents();
+  useDeviceEvents();
 
   if (!areFontsLoaded && !fontError) return null;
 
@@ -32,12 +34,16 @@ export function RootLayout(): ReactNode {
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.canvas } }}>
-      <StatusBar style="auto" />
       <ToastProvider>
-        <Stack screenOptions={screenOptions} screenLayout={renderScene}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="filters" options={modalOptions} />
-        </Stack>
+        <OfflineFrame>
+          <Stack screenOptions={screenOptions} screenLayout={renderScene}>
+            <Stack.Screen name="(tabs)" />
+            {MODAL_ROUTES.map((name) => (
+              <Stack.Screen key={name} name={name} options={modalOptions} />
+            ))}
+          </Stack>
+        </OfflineFrame>
+        <SessionEffects />
       </ToastProvider>
     </ThemeProvider>
   );

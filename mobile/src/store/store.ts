@@ -1,17 +1,23 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
-import { api, type Services } from '../api/api.ts';
+import { api } from '../api/api.ts';
 import { openedLotSlice } from '../features/lot/opened-lot-slice.ts';
 import { searchSlice } from '../features/search/search-slice.ts';
+import { offlineSlice } from '../offline/offline-slice.ts';
+import { sessionSlice } from '../session/session-slice.ts';
+import { restoreAccount } from '../session/session-thunks.ts';
+import type { Services } from './thunk.ts';
 
 export function createStore(services: Services): Store {
-  return configureStore({
-    reducer: combineSlices(api, searchSlice, openedLotSlice),
+  const store = configureStore({
+    reducer: combineSlices(api, searchSlice, openedLotSlice, sessionSlice, offlineSlice),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
         // These development checks would traverse every loaded page on each action.
-        immutableCheck: { ignoredPaths: [api.reducerPath] },
-        serializableCheck: { ignoredPaths: [api.reducerPath] },
+        immutableCheck: { ignoredPaths: [api.reducerPath, offlineSlice.reducerPath] },
+        serializableCheck: { ignoredPaths: [api.reducerPath, offlineSlice.reducerPath] },
       }).concat(api.middleware),
   });
+  store.dispatch(restoreAccount());
+  return store;
 }

@@ -10,6 +10,7 @@ const TONES = {
   neutral: { content: 'muted', background: 'sunken' },
   surface: { content: 'ink', background: 'surface' },
   brand: { content: 'onBrand', background: 'brand' },
+  tint: { content: 'brand', background: 'brandTint' },
   urgent: { content: 'urgent', background: 'urgentTint' },
   saving: { content: 'saving', background: 'savingTint' },
   danger: { content: 'danger', background: 'dangerTint' },

@@ -1,14 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon.tsx';
 import { Text } from './text.tsx';
-import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, TOUCH_TARGET } from './theme.ts';
+import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, TOUCH_TARGET, useColors } from './theme.ts';
 import { Touchable, type ActionProps } from './touchable.tsx';
 
 const CONTENT_COLORS = {
   filled: 'onBrand',
   outlined: 'brand',
+  danger: 'danger',
   text: 'brand',
   floating: 'ink',
   floatingFilled: 'onBrand',
@@ -21,6 +22,8 @@ interface ButtonProps extends ActionProps {
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   isCompact?: boolean;
+  /** Shows a spinner while the action runs. */
+  isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,14 +34,17 @@ export function Button({
   icon,
   trailingIcon,
   isCompact = variant === 'text',
+  isBusy,
   style,
   ...action
 }: ButtonProps): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   const color = CONTENT_COLORS[variant];
   const iconSize = isCompact ? 18 : 20;
   return (
-    <Touchable {...action} label={spokenLabel} style={[styles.button, styles[variant], style]}>
+    <Touchable {...action} label={spokenLabel} aria-busy={isBusy} style={[styles.button, styles[variant], style]}>
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && <Icon source={icon} size={iconSize} color={color} />}
       <Text variant={isCompact ? 'label' : 'body'} weight="semibold" color={color} style={styles.label}>
         {label}
@@ -61,6 +67,7 @@ const useStyles = createStyles((colors) => ({
   label: { flexShrink: 1, textAlign: 'center' },
   filled: { backgroundColor: colors.brand },
   outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  danger: { backgroundColor: colors.dangerTint },
   text: { paddingHorizontal: 0, gap: 6 },
   floating: { ...FLOATING_SHADOW, borderRadius: RADIUS.pill, backgroundColor: colors.surface },
   floatingFilled: {

@@ -1,16 +1,19 @@
+import { useIsFocused } from 'expo-router';
 import XIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts } from '../i18n/common-texts.ts';
 import { useTexts } from '../i18n/texts.ts';
 import { IconButton } from './icon-button.tsx';
 import { layoutStyles, MAX_DIALOG_WIDTH, useBreakpoints } from './layout.ts';
 import { Text } from './text.tsx';
 import { createStyles, RADIUS, SPACE } from './theme.ts';
+import { useWindowInsets } from './use-window-insets.ts';
 
 interface DialogHeaderProps {
   title: string;
+  /** Shown at the end of the header. */
+  accessory?: ReactNode;
   onClose: () => void;
 }
 
@@ -20,7 +23,7 @@ interface DialogProps extends DialogHeaderProps {
   children: ReactNode;
 }
 
-export function DialogHeader({ title, onClose }: DialogHeaderProps): ReactNode {
+export function DialogHeader({ title, accessory, onClose }: DialogHeaderProps): ReactNode {
   const { t } = useTexts(commonTexts);
   const styles = useStyles();
   return (
@@ -29,19 +32,23 @@ export function DialogHeader({ title, onClose }: DialogHeaderProps): ReactNode {
       <Text role="heading" variant="section" style={layoutStyles.fill}>
         {title}
       </Text>
+      {accessory}
     </View>
   );
 }
 
 /** A bottom sheet on phones and a centred modal on wide screens. It is open while it is mounted. */
-export function Dialog({ title, onClose, isScrollable = true, children }: DialogProps): ReactNode {
+export function Dialog({ title, accessory, onClose, isScrollable = true, children }: DialogProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
+  // A Modal would cover any screen that opens over its own, such as the sign-in.
+  const isFocused = useIsFocused();
   const { isWide } = useBreakpoints();
   const sheetInsets = { marginTop: insets.top + SPACE.xl, paddingBottom: insets.bottom };
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -53,7 +60,7 @@ export function Dialog({ title, onClose, isScrollable = true, children }: Dialog
       <KeyboardAvoidingView behavior="padding" style={[styles.overlay, isWide && styles.centredOverlay]}>
         <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
         <View style={[styles.panel, isWide ? styles.centredPanel : sheetInsets]} onAccessibilityEscape={onClose}>
-          <DialogHeader title={title} onClose={onClose} />
+          <DialogHeader title={title} accessory={accessory} onClose={onClose} />
           {isScrollable ? (
             <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
               {children}

@@ -2,22 +2,24 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon.tsx';
-import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, TOUCH_TARGET } from './theme.ts';
+import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, TOUCH_TARGET, type ColorName } from './theme.ts';
 import { Touchable, type ActionProps } from './touchable.tsx';
 
 interface IconButtonProps extends ActionProps {
   icon: LucideIcon;
   /** `disc` is for use on a photo, and `floating` on the map. */
   variant?: 'plain' | 'outlined' | 'disc' | 'floating';
+  color?: ColorName;
+  isFilled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon, variant = 'plain', style, ...action }: IconButtonProps): ReactNode {
+export function IconButton({ icon, variant = 'plain', color, isFilled, style, ...action }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable {...action} style={[styles.target, style]}>
       <View style={[styles.circle, styles[variant]]}>
-        <Icon source={icon} size={variant === 'plain' ? 24 : 20} />
+        <Icon source={icon} size={variant === 'plain' ? 24 : 20} color={color} isFilled={isFilled} />
       </View>
     </Touchable>
   );

@@ -21,5 +21,7 @@ export const layoutStyles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   gridCell: { flexGrow: 1, flexBasis: '40%', minWidth: 156 },
   spaceBetween: { justifyContent: 'space-between' },
+  form: { gap: SPACE.lg, padding: SPACE.lg },
+  column: { width: '100%', maxWidth: 640, alignSelf: 'center' },
   page: { width: '100%', maxWidth: MAX_PAGE_WIDTH, alignSelf: 'center' },
 });

@@ -7,12 +7,14 @@ import { useColors } from './theme.ts';
 
 interface ModalScreenProps {
   title: string;
+  /** Shown at the end of the header. */
+  accessory?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The frame of a modal route: a full-height sheet on phones, and a dialog on wide screens. */
-export function ModalScreen({ title, onClose, children }: ModalScreenProps): ReactNode {
+export function ModalScreen({ title, accessory, onClose, children }: ModalScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { isWide } = useBreakpoints();
@@ -21,7 +23,7 @@ export function ModalScreen({ title, onClose, children }: ModalScreenProps): Rea
 
   if (isWide) {
     return (
-      <Dialog title={title} onClose={onClose} isScrollable={false}>
+      <Dialog title={title} accessory={accessory} onClose={onClose} isScrollable={false}>
         {children}
       </Dialog>
     );
@@ -48,7 +50,7 @@ export function ModalScreen({ title, onClose, children }: ModalScreenProps): Rea
         keyboardVerticalOffset={isIosSheet ? windowHeight - sheetHeight : 0}
         style={layoutStyles.fill}
       >
-        <DialogHeader title={title} onClose={onClose} />
+        <DialogHeader title={title} accessory={accessory} onClose={onClose} />
         {children}
       </KeyboardAvoidingView>
     </View>

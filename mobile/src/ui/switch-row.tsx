@@ -11,11 +11,12 @@ interface SwitchRowProps {
   label: string;
   hint?: string;
   isOn: boolean;
+  disabled?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
 /** A switch whose whole row is its touch target. */
-export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, hint, isOn, disabled, onChange }: SwitchRowProps): ReactNode {
   const styles = useStyles();
   const toValue = isOn ? THUMB_TRAVEL : 0;
   const [translateX] = useState(() => new Animated.Value(toValue));
@@ -29,6 +30,7 @@ export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): Reac
       label={label}
       accessibilityHint={hint}
       aria-checked={isOn}
+      disabled={disabled}
       onPress={() => onChange(!isOn)}
       style={[layoutStyles.row, styles.row]}
     >

@@ -1,11 +1,14 @@
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { Pressable, TextInput, type TextInputProps } from 'react-native';
 import { FieldFrame, type FieldDecorations } from './field-frame.tsx';
-import { createStyles, FONT_FAMILIES, TEXT_VARIANTS, useColors } from './theme.ts';
+import { createStyles, FONT_FAMILIES, SPACE, TEXT_VARIANTS, useColors } from './theme.ts';
 
 interface TextFieldProps extends FieldDecorations, Omit<TextInputProps, 'style'> {
   /** The accessible name. */
   label: string;
+  /** A control at the end of the field. */
+  accessory?: ReactNode;
+  ref?: Ref<{ focus: () => void }>;
 }
 
 export function TextField({
@@ -14,6 +17,8 @@ export function TextField({
   prefix,
   unit,
   hasError,
+  accessory,
+  ref,
   onFocus,
   onBlur,
   ...props
@@ -22,6 +27,7 @@ export function TextField({
   const colors = useColors();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
@@ -32,7 +38,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={hasError}
           placeholderTextColor={colors.muted}
-          style={styles.input}
+          style={[styles.input, props.multiline && styles.multiline]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -42,6 +48,7 @@ export function TextField({
             onBlur?.(event);
           }}
         />
+        {accessory}
       </FieldFrame>
     </Pressable>
   );
@@ -56,5 +63,11 @@ const useStyles = createStyles((colors) => ({
     color: colors.ink,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TEXT_VARIANTS.body.fontSize,
+  },
+  multiline: {
+    minHeight: 144,
+    paddingVertical: SPACE.md,
+    lineHeight: TEXT_VARIANTS.body.lineHeight,
+    verticalAlign: 'top',
   },
 }));

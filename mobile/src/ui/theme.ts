@@ -16,6 +16,8 @@ const LIGHT_COLORS = {
   savingTint: '#E1F3E7',
   danger: '#B3202C',
   dangerTint: '#FCE8E9',
+  heart: '#C92A55',
+  banner: '#3A464B',
   outline: '#758085',
   hairline: '#E2DED6',
   scrim: 'rgba(0, 0, 0, 0.65)',
@@ -42,6 +44,7 @@ const DARK_COLORS: Colors = {
   savingTint: '#153424',
   danger: '#FF9C9C',
   dangerTint: '#421B1E',
+  heart: '#FF85A5',
   outline: '#7C898E',
   hairline: '#303A3F',
 };

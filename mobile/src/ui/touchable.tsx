@@ -29,7 +29,7 @@ function DimmingPressable({ baseStyle, ...props }: PressableProps & { baseStyle:
 
 /** The base of every control: it has an accessible name and shows that it is pressed. */
 export function Touchable({ label, href, style, onPress, ...props }: TouchableProps): ReactNode {
-  if (href === undefined) {
+  if (href === undefined || props.disabled) {
     // React Native Web presses on Space only for buttons; checkboxes, radios and switches need it too.
     const needsSpaceKey = Platform.OS === 'web' && props['aria-checked'] !== undefined;
     const pressOnSpace: PressableProps['onKeyDown'] = (event) => {

@@ -1,5 +1,6 @@
 import createTemplateDatabase from '@aste/server/test/support/global-setup';
 import { startTestServer } from '@aste/server/test/support/test-server';
+import { open } from '@op-engineering/op-sqlite';
 import preset from 'jest-expo/jest-preset.js';
 
 const { default: NativeEnvironment } = await import(preset.testEnvironment);
@@ -19,6 +20,8 @@ export default class PhoneEnvironment extends NativeEnvironment {
     };
     this.global.testHost = {
       fetch: globalThis.fetch,
+      // The Node build of op-sqlite, which runs the app's SQL on a real SQLite.
+      openDatabase: () => open({ name: 'aste.sqlite', location: ':memory:' }),
       startServer: async (options) => {
         this.#dropTemplateDatabase ??= await createTemplateDatabase();
         return startTestServer(options);

@@ -9,11 +9,15 @@ for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', '
 
 jest.mock('expo-location');
 
-// The Node build of op-sqlite has no Storage class.
-jest.mock('@op-engineering/op-sqlite', () => ({
-  Storage: class {
-    items = new Map();
-    getItemSync = (key) => this.items.get(key);
-    setItemSync = (key, value) => this.items.set(key, value);
-  },
-}));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});

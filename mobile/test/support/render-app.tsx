@@ -34,8 +34,8 @@ export async function startServer(options = {}) {
   return server;
 }
 
-/** Renders the whole app with the phone's adapters. `device` overrides some of them. */
-export function renderApp(server, { location = '/', device = {} } = {}) {
-  const App = createApp({ ...createPhoneDevice(server.url), fetch: globalThis.testHost.fetch, ...device }, routes);
+/** Renders the whole app with the phone's adapters. `device` overrides some of them; an earlier `db` makes it a restart. */
+export function renderApp(server, { location = '/', device = {}, db = globalThis.testHost.openDatabase() } = {}) {
+  const App = createApp({ ...createPhoneDevice(server.url, db), fetch: globalThis.testHost.fetch, ...device }, routes);
   return render(<App location={location} />);
 }

@@ -1,1 +1,1 @@
-export { PersonalScreen as default } from '../../features/personal/personal-screen.tsx';
+export { PersonalScreen as default } from '../../navigation/account-screens.ts';

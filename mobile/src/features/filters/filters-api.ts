@@ -2,6 +2,7 @@ import { listCourts } from '@aste/domain/api/catalogue';
 import type { ResponseOf } from '@aste/domain/api/contract';
 import type { PlaceSuggestion } from '@aste/domain/places/search-places';
 import { api, buildRequest } from '../../api/api.ts';
+import { NETWORK_ERROR } from '../../api/send-request.ts';
 
 export const MAX_SUGGESTIONS = 6;
 
@@ -12,7 +13,7 @@ export const { useCourtsQuery, usePlaceSuggestionsQuery } = api.injectEndpoints(
       async queryFn(text) {
         // The search is local. In the browser the place list is a separate chunk, and its download can fail.
         const placeSearch = await import('../search/place-chunk.ts').catch(() => null);
-        if (!placeSearch) return { error: { status: null, problem: null } };
+        if (!placeSearch) return { error: NETWORK_ERROR };
         return { data: placeSearch.searchPlaces(text, MAX_SUGGESTIONS) };
       },
     }),

@@ -1,19 +1,22 @@
-import { useLocalSearchParams, usePreventRemove, useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useDiscardGuard } from '../../forms/use-discard-guard.tsx';
 import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { useGoBack } from '../../navigation/use-go-back.ts';
+import { OfflineHint } from '../../offline/offline-hint.tsx';
+import { useIsOnline } from '../../offline/use-is-online.ts';
 import { Button } from '../../ui/button.tsx';
 import { joinFacts } from '../../ui/join-facts.ts';
 import { layoutStyles } from '../../ui/layout.ts';
 import { ModalScreen } from '../../ui/modal-screen.tsx';
 import { createStyles, SPACE } from '../../ui/theme.ts';
+import { SaveSearchButton, useSaveSearchAction } from '../saved-searches/save-search-button.tsx';
 import { useSearch } from '../search/use-search.ts';
 import { AmountSection } from './amount-section.tsx';
 import { CategorySection } from './category-section.tsx';
 import { DateSection } from './date-section.tsx';
-import { DiscardDialog } from './discard-dialog.tsx';
 import { LocationSection } from './location-section.tsx';
 import { MoreFilters } from './more-filters.tsx';
 import { filterTexts } from './texts.ts';
@@ -28,21 +31,22 @@ export function FiltersScreen(): ReactNode {
   const { focus } = useLocalSearchParams<{ focus?: string }>();
   const { search, setSearch, setIsDrawing } = useSearch();
   const { sectionProps, validSearch, resultCount, isDirty, reset } = useFilterForm(search);
-  const [state, setState] = useState<'editing' | 'confirmingDiscard' | 'closing'>('editing');
-  const allowRemoval = usePreventRemove(isDirty && state !== 'closing', () => setState('confirmingDiscard'));
+  const { discardDialog, leaveScreen } = useDiscardGuard(isDirty, t('discardMessage'));
+  const saveCurrentSearch = useSaveSearchAction();
+  const isOnline = useIsOnline();
   const priceTitle = t(sectionProps.draft.price_basis === 'minimum_offer' ? 'minimumOffer' : 'startingPrice');
   const countText = resultCount !== undefined && common.t('auctionCount', { count: resultCount });
 
-  function closeScreen(navigate: () => void) {
-    setState('closing');
-    allowRemoval();
-    navigate();
+  function saveSearch() {
+    if (!validSearch) return;
+    setSearch(validSearch);
+    saveCurrentSearch();
   }
 
   function applySearch(navigate: () => void) {
     if (!validSearch) return;
     setSearch(validSearch);
-    closeScreen(navigate);
+    leaveScreen(navigate);
   }
 
   function startDrawing() {
@@ -51,12 +55,17 @@ export function FiltersScreen(): ReactNode {
   }
 
   return (
-    <ModalScreen title={t('title')} onClose={goBack}>
+    <ModalScreen
+      title={t('title')}
+      accessory={<SaveSearchButton disabled={!validSearch} onPress={saveSearch} />}
+      onClose={goBack}
+    >
       <ScrollView
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
       >
+        <OfflineHint />
         <LocationSection
           {...sectionProps}
           shouldFocus={focus === 'place'}
@@ -73,14 +82,12 @@ export function FiltersScreen(): ReactNode {
         <Button label={t('reset')} variant="outlined" onPress={reset} style={styles.resetButton} />
         <Button
           label={joinFacts([t('apply'), countText])}
-          disabled={!validSearch}
+          disabled={!validSearch || !isOnline}
           onPress={() => applySearch(goBack)}
           style={styles.applyButton}
         />
       </View>
-      {state === 'confirmingDiscard' && (
-        <DiscardDialog onDiscard={() => closeScreen(goBack)} onCancel={() => setState('editing')} />
-      )}
+      {discardDialog}
     </ModalScreen>
   );
 }

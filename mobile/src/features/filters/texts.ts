@@ -4,10 +4,7 @@ export const filterTexts = defineTexts('filters', {
   title: { it: 'Filtri', en: 'Filters' },
   reset: { it: 'Azzera', en: 'Reset' },
   apply: { it: 'Applica', en: 'Apply' },
-  discardTitle: { it: 'Scartare le modifiche?', en: 'Discard changes?' },
   discardMessage: { it: 'Non hai ancora applicato questi filtri.', en: 'You have not applied these filters yet.' },
-  keepEditing: { it: 'Torna ai filtri', en: 'Keep editing' },
-  discard: { it: 'Scarta', en: 'Discard' },
 
   where: { it: 'Dove', en: 'Where' },
   placeField: { it: 'Comune, provincia o regione', en: 'City, province or region' },

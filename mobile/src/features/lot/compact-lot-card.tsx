@@ -2,7 +2,7 @@ import { STATUS_LABELS } from '@aste/domain/labels';
 import { formatArea, formatEuro } from '@aste/domain/numbers';
 import type { PropertySummary } from '@aste/domain/property';
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useDateFormatter } from '../../clock/use-date-formatter.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { Badge } from '../../ui/badge.tsx';
@@ -10,6 +10,7 @@ import { joinFacts } from '../../ui/join-facts.ts';
 import { layoutStyles } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, FLOATING_SHADOW, RADIUS, SPACE } from '../../ui/theme.ts';
+import { HeartButton } from '../favourites/heart-button.tsx';
 import { formatHeadline } from './lot-format.ts';
 import { LotLink } from './lot-link.tsx';
 import { LotPhoto } from './lot-photo.tsx';
@@ -20,10 +21,13 @@ interface CompactLotCardProps {
   lot: PropertySummary;
   /** Replaces the border with a shadow, for use over the map. */
   isFloating?: boolean;
-  style?: StyleProp<ViewStyle>;
+  /** Shown beside the price of a scheduled sale. */
+  badge?: ReactNode;
+  /** Shown under the link, inside the card. */
+  footer?: ReactNode;
 }
 
-export function CompactLotCard({ lot, isFloating, style }: CompactLotCardProps): ReactNode {
+export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCardProps): ReactNode {
   const { t, language } = useTexts(lotTexts);
   const styles = useStyles();
   const formatDate = useDateFormatter();
@@ -32,44 +36,45 @@ export function CompactLotCard({ lot, isFloating, style }: CompactLotCardProps):
   const deadline = lot.offer_deadline_at && t('offersByDate', { date: formatDate(lot.offer_deadline_at, false) });
 
   return (
-    <LotLink lot={lot} style={[styles.card, isFloating ? FLOATING_SHADOW : styles.bordered, style]}>
-      <LotPhoto lot={lot} size="thumbnail" style={styles.photo} />
-      <View style={layoutStyles.fill}>
-        <Text variant="caption" color="muted">
-          {t('startingPrice')}
-        </Text>
-        <View style={layoutStyles.wrappingRow}>
-          <Text variant="price" color={isScheduled ? 'ink' : 'muted'} isTabular>
-            {formatEuro(lot.starting_price_eur, language)}
+    <View style={[styles.card, isFloating ? FLOATING_SHADOW : styles.bordered]}>
+      <LotLink lot={lot} style={styles.link}>
+        <LotPhoto lot={lot} size="thumbnail" style={[styles.photo, !isScheduled && styles.closedPhoto]} />
+        <View style={layoutStyles.fill}>
+          <Text variant="caption" color="muted">
+            {t('startingPrice')}
           </Text>
-          {!isScheduled && <Badge label={STATUS_LABELS[lot.status][language]} />}
+          <View style={[layoutStyles.wrappingRow, styles.priceRow]}>
+            <Text variant="price" color={isScheduled ? 'ink' : 'muted'} isTabular>
+              {formatEuro(lot.starting_price_eur, language)}
+            </Text>
+            {isScheduled ? badge : <Badge label={STATUS_LABELS[lot.status][language]} />}
+          </View>
+          <Text variant="label" numberOfLines={2}>
+            {formatHeadline(lot, language)}
+          </Text>
+          <Text variant="caption" color="muted">
+            {joinFacts([
+              lot.area_m2 === null ? t('unknownArea') : formatArea(lot.area_m2, language),
+              isScheduled && (areOffersClosed ? t('offersClosed') : deadline),
+            ])}
+          </Text>
+          <Text variant="caption" color="muted">
+            {t('auctionOn', { date: formatDate(lot.auction_at, lot.auction_has_time) })}
+          </Text>
         </View>
-        <Text variant="label" numberOfLines={2}>
-          {formatHeadline(lot, language)}
-        </Text>
-        <Text variant="caption" color="muted">
-          {joinFacts([
-            lot.area_m2 === null ? t('unknownArea') : formatArea(lot.area_m2, language),
-            isScheduled && (areOffersClosed ? t('offersClosed') : deadline),
-          ])}
-        </Text>
-        <Text variant="caption" color="muted">
-          {t('auctionOn', { date: formatDate(lot.auction_at, lot.auction_has_time) })}
-        </Text>
-      </View>
-    </LotLink>
+      </LotLink>
+      <HeartButton lot={lot} style={styles.heart} />
+      {footer}
+    </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    padding: SPACE.md,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-  },
+  card: { borderRadius: RADIUS.card, backgroundColor: colors.surface },
+  link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.card },
   bordered: { borderWidth: 1, borderColor: colors.hairline },
   photo: { width: 96, height: 96, borderRadius: RADIUS.control },
+  closedPhoto: { filter: 'grayscale(1)' },
+  priceRow: { paddingRight: SPACE.xl },
+  heart: { position: 'absolute', top: 0, right: 0 },
 }));

@@ -2,7 +2,7 @@ import { SUBTYPE_LABELS } from '@aste/domain/labels';
 import type { Language } from '@aste/domain/language';
 import type { PropertySummary } from '@aste/domain/property';
 
-export function formatTown({ city, province }: PropertySummary): string {
+export function formatTown({ city, province }: Pick<PropertySummary, 'city' | 'province'>): string {
   return `${city} (${province})`;
 }
 
@@ -11,7 +11,7 @@ export function formatHeadline(lot: PropertySummary, language: Language): string
   return `${SUBTYPE_LABELS[lot.subtype ?? 'other'][language]} · ${formatTown(lot)}`;
 }
 
-export function getLotPath({ id }: PropertySummary): string {
+export function getLotPath({ id }: Pick<PropertySummary, 'id'>): string {
   return `/property/${id}`;
 }
 

@@ -1,84 +1,67 @@
-import type { Language } from '@aste/domain/language';
-import ExternalLinkIcon from 'lucide-react-native/icons/external-link';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import SettingsIcon from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useDevice } from '../../device/use-device.ts';
-import { saveLanguage } from '../../i18n/language.ts';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
-import { Button } from '../../ui/button.tsx';
-import { layoutStyles, MAX_DIALOG_WIDTH } from '../../ui/layout.ts';
-import { Logo } from '../../ui/logo.tsx';
-import { RadioGroup } from '../../ui/radio-group.tsx';
+import { useAccount } from '../../session/use-account.ts';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { layoutStyles } from '../../ui/layout.ts';
 import { Screen } from '../../ui/screen.tsx';
-import { Section } from '../../ui/section.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { Text } from '../../ui/text.tsx';
-import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
-import { CatalogueStatus } from '../search/catalogue-status.tsx';
+import { SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
+import { GeneralSettings } from '../account/general-settings.tsx';
+import { FavouriteList } from '../favourites/favourite-list.tsx';
+import { RequestList } from '../requests/request-list.tsx';
+import { SavedSearchList } from '../saved-searches/saved-search-list.tsx';
+import { SignInPrompt } from '../sign-in/sign-in-prompt.tsx';
 import { personalTexts } from './texts.ts';
 
-const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [
-  { value: 'it', label: 'Italiano' },
-  { value: 'en', label: 'English' },
-];
-
-const CREDIT_LINKS = [
-  { label: 'Istat', href: 'https://www.istat.it' },
-  { label: 'GeoNames', href: 'https://www.geonames.org' },
-  { label: 'CC BY 4.0', href: 'https://creativecommons.org/licenses/by/4.0/' },
-];
+const SECTIONS = ['favourites', 'searches', 'requests'] as const;
+const SECTION_LISTS = { favourites: FavouriteList, searches: SavedSearchList, requests: RequestList };
 
 export function PersonalScreen(): ReactNode {
-  const { t, language } = useTexts(personalTexts);
-  const styles = useStyles();
-  const device = useDevice();
+  const { t } = useTexts(personalTexts);
+  const router = useRouter();
+  const account = useAccount();
+  const params = useLocalSearchParams<{ section?: string }>();
+  const section = SECTIONS.find((name) => name === params.section) ?? 'favourites';
+  const SectionList = SECTION_LISTS[section];
 
   return (
     <Screen>
-      <ScrollView contentContainerStyle={styles.content}>
-        <Text role="heading" variant="title">
-          {t('title')}
-        </Text>
-        <Section title={t('language')}>
-          <View style={[styles.card, styles.languageCard]}>
-            <RadioGroup
-              label={t('language')}
-              options={LANGUAGE_OPTIONS}
-              value={language}
-              onChange={(value) => saveLanguage(device, value)}
-            />
-          </View>
-        </Section>
-        <Section title={t('about')}>
-          <View style={styles.card}>
-            <Logo />
-            <Text>{t('independence')}</Text>
-            <Text>{t('noticePrevails')}</Text>
-            <CatalogueStatus />
-          </View>
-          <Text variant="label" weight="regular" color="muted">
-            {t('credits')}
+      <View style={[layoutStyles.column, styles.header]}>
+        <View style={[layoutStyles.row, styles.titleRow]}>
+          <Text role="heading" variant="title" style={layoutStyles.fill}>
+            {t('title')}
           </Text>
-          <View style={[layoutStyles.wrappingRow, styles.links]}>
-            {CREDIT_LINKS.map((link) => (
-              <Button key={link.label} {...link} variant="text" trailingIcon={ExternalLinkIcon} />
-            ))}
+          {account && <IconButton label={t('account')} icon={SettingsIcon} href="/account" />}
+        </View>
+        {account && (
+          <SegmentedControl
+            label={t('title')}
+            options={SECTIONS.map((value) => ({ value, label: t(value) }))}
+            value={section}
+            onChange={(value) => router.setParams({ section: value })}
+          />
+        )}
+      </View>
+      {account ? (
+        <SectionList key={account.id} userId={account.id} />
+      ) : (
+        <ScrollView contentContainerStyle={[layoutStyles.column, layoutStyles.form]}>
+          <View style={styles.prompt}>
+            <SignInPrompt />
           </View>
-        </Section>
-      </ScrollView>
+          <GeneralSettings />
+        </ScrollView>
+      )}
     </Screen>
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  content: { width: '100%', maxWidth: MAX_DIALOG_WIDTH, alignSelf: 'center', gap: SPACE.xl, padding: SPACE.lg },
-  card: {
-    gap: SPACE.md,
-    padding: SPACE.lg,
-    borderWidth: 1,
-    borderColor: colors.hairline,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-  },
-  languageCard: { padding: SPACE.xs },
-  links: { columnGap: SPACE.xl, marginTop: -SPACE.md },
-}));
+const styles = StyleSheet.create({
+  header: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  titleRow: { minHeight: TOUCH_TARGET, marginRight: -SPACE.md },
+  prompt: { marginTop: -SPACE.xxxl, marginBottom: -SPACE.xxl },
+});

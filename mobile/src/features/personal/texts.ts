@@ -2,18 +2,8 @@ import { defineTexts } from '../../i18n/texts.ts';
 
 export const personalTexts = defineTexts('personal', {
   title: { it: 'Area personale', en: 'Personal area' },
-  language: { it: 'Lingua', en: 'Language' },
-  about: { it: 'Informazioni', en: 'About' },
-  independence: {
-    it: 'Aste è un servizio indipendente: non siamo il tribunale, e per fare un’offerta non ti serve un intermediario.',
-    en: 'Aste is an independent service: we are not the court, and you need no intermediary to make an offer.',
-  },
-  noticePrevails: {
-    it: 'Per date, prezzi e condizioni fa sempre fede l’avviso di vendita.',
-    en: 'For dates, prices and terms, the sale notice always prevails.',
-  },
-  credits: {
-    it: 'Comuni, province e regioni: Istat. Località e coordinate: GeoNames. Dati rielaborati, con licenza CC BY 4.0.',
-    en: 'Towns, provinces and regions: Istat. Localities and coordinates: GeoNames. Adapted data, licensed CC BY 4.0.',
-  },
+  account: { it: 'Account e impostazioni', en: 'Account and settings' },
+  favourites: { it: 'Preferiti', en: 'Favourites' },
+  searches: { it: 'Ricerche', en: 'Searches' },
+  requests: { it: 'Richieste', en: 'My requests' },
 });

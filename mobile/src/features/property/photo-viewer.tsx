@@ -5,13 +5,13 @@ import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import XIcon from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
 import { Modal, ScrollView, View, type FlatList } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { layoutStyles } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, SPACE } from '../../ui/theme.ts';
+import { useWindowInsets } from '../../ui/use-window-insets.ts';
 import { LotPhoto } from '../lot/lot-photo.tsx';
 import { PhotoPager } from './photo-pager.tsx';
 import { propertyTexts } from './texts.ts';
@@ -28,7 +28,7 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
   const { t } = useTexts(propertyTexts);
   const common = useTexts(commonTexts);
   const styles = useStyles();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useWindowInsets();
   const pagerRef = useRef<FlatList<string>>(null);
   const [index, setIndex] = useState(initialIndex);
 

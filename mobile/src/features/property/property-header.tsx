@@ -4,6 +4,7 @@ import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { useGoBack } from '../../navigation/use-go-back.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -12,12 +13,12 @@ import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Logo } from '../../ui/logo.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, SPACE } from '../../ui/theme.ts';
+import { HeartButton } from '../favourites/heart-button.tsx';
 import { formatTown } from '../lot/lot-format.ts';
 import { ShareButton } from './share-button.tsx';
-import { propertyTexts } from './texts.ts';
 
 export function PropertyHeader({ lot, isOverPhoto }: { lot?: PropertySummary; isOverPhoto?: boolean }): ReactNode {
-  const { t, language } = useTexts(propertyTexts);
+  const { t, language } = useTexts(commonTexts);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isDesktop } = useBreakpoints();
@@ -41,7 +42,12 @@ export function PropertyHeader({ lot, isOverPhoto }: { lot?: PropertySummary; is
             </Text>
           </View>
         )}
-        {lot && <ShareButton lot={lot} variant={buttonVariant} />}
+        {lot && (
+          <View style={styles.actions}>
+            <ShareButton lot={lot} variant={buttonVariant} />
+            <HeartButton lot={lot} variant={buttonVariant} />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -56,6 +62,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   statusBarBackground: { backgroundColor: colors.surface },
+  actions: { flexDirection: 'row' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

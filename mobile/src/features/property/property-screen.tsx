@@ -6,6 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { getErrorStatus } from '../../api/api-error.ts';
 import { useTexts } from '../../i18n/texts.ts';
+import { OfflineOutcome } from '../../offline/offline-outcome.tsx';
+import { SavedCopyNotice } from '../../offline/saved-copy-notice.tsx';
+import { useIsOnline } from '../../offline/use-is-online.ts';
 import { layoutStyles } from '../../ui/layout.ts';
 import { LoadingRegion } from '../../ui/loading-region.tsx';
 import { ErrorOutcome, Outcome } from '../../ui/outcome.tsx';
@@ -34,10 +37,12 @@ function PropertyContent({ id }: { id: string }) {
   const styles = useStyles();
   const router = useRouter();
   const query = usePropertyQuery(id, { refetchOnFocus: true });
+  const isOnline = useIsOnline();
   const openedLot = useSelector(openedLotSlice.selectors.selectOpenedLot);
 
   const lot = query.currentData ?? (openedLot?.id === id ? openedLot : undefined);
   const error = query.isError ? query.error : undefined;
+  const syncedAt = query.currentData?.synced_at;
   const retry = () => void query.refetch();
   // The API answers 400 to an id that is not a UUID, as in a truncated link.
   const isNotFound = getErrorStatus(error) === 404 || getErrorStatus(error) === 400;
@@ -46,6 +51,7 @@ function PropertyContent({ id }: { id: string }) {
     return (
       <PropertySheet
         lot={lot}
+        notice={syncedAt && <SavedCopyNotice syncedAt={syncedAt} onRetry={retry} />}
         details={<PropertyDetails lot={lot} property={query.currentData} error={error} onRetry={retry} />}
       />
     );
@@ -62,7 +68,9 @@ function PropertyContent({ id }: { id: string }) {
             action={{ label: t('browse'), onPress: () => router.dismissTo('/') }}
           />
         )}
-        {error && !isNotFound && <ErrorOutcome error={error} onRetry={retry} />}
+        {error &&
+          !isNotFound &&
+          (isOnline ? <ErrorOutcome error={error} onRetry={retry} /> : <OfflineOutcome feature="sheet" />)}
         {!error && (
           <LoadingRegion style={[layoutStyles.page, styles.skeleton]}>
             <View style={styles.skeletonPhoto} />

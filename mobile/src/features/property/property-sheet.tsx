@@ -7,8 +7,9 @@ import { useTexts } from '../../i18n/texts.ts';
 import { joinFacts } from '../../ui/join-facts.ts';
 import { layoutStyles, MAX_PAGE_WIDTH, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
-import { SPACE } from '../../ui/theme.ts';
+import { SPACE, useColors } from '../../ui/theme.ts';
 import { formatTown } from '../lot/lot-format.ts';
+import { ContactButton } from '../requests/contact-button.tsx';
 import { DatesPanel } from './dates-panel.tsx';
 import { FactGrid } from './fact-grid.tsx';
 import { Gallery } from './gallery.tsx';
@@ -23,6 +24,8 @@ const OPAQUE_HEADER_OFFSET = 180;
 
 interface PropertySheetProps {
   lot: PropertySummary;
+  /** Shown under the title. */
+  notice: ReactNode;
   details: ReactNode;
 }
 
@@ -30,7 +33,8 @@ export function PropertySheet(props: PropertySheetProps): ReactNode {
   return useBreakpoints().isDesktop ? <TwoColumnSheet {...props} /> : <OneColumnSheet {...props} />;
 }
 
-function OneColumnSheet({ lot, details }: PropertySheetProps) {
+function OneColumnSheet({ lot, notice, details }: PropertySheetProps) {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   return (
@@ -41,12 +45,13 @@ function OneColumnSheet({ lot, details }: PropertySheetProps) {
       <ScrollView
         scrollEventThrottle={16}
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET)}
-        contentContainerStyle={{ paddingTop: insets.top, paddingBottom: insets.bottom + SPACE.lg }}
+        contentContainerStyle={{ paddingTop: insets.top, paddingBottom: SPACE.lg }}
       >
         <Gallery lot={lot} />
         <View style={styles.content}>
           <View style={styles.group}>
             <Title lot={lot} />
+            {notice}
             <StatusNotice lot={lot} />
             <Prices lot={lot} />
           </View>
@@ -55,11 +60,15 @@ function OneColumnSheet({ lot, details }: PropertySheetProps) {
           {details}
         </View>
       </ScrollView>
+      <ContactButton
+        lot={lot}
+        style={[styles.contactBar, { borderColor: colors.hairline, marginBottom: insets.bottom }]}
+      />
     </View>
   );
 }
 
-function TwoColumnSheet({ lot, details }: PropertySheetProps) {
+function TwoColumnSheet({ lot, notice, details }: PropertySheetProps) {
   const pageMargin = Math.max(0, (useWindowDimensions().width - MAX_PAGE_WIDTH) / 2);
   return (
     <>
@@ -68,6 +77,7 @@ function TwoColumnSheet({ lot, details }: PropertySheetProps) {
         <ScrollView contentContainerStyle={[layoutStyles.page, styles.content, styles.mainColumn]}>
           <Gallery lot={lot} />
           <Title lot={lot} />
+          {notice}
           <Facts lot={lot} />
           {details}
         </ScrollView>
@@ -77,6 +87,7 @@ function TwoColumnSheet({ lot, details }: PropertySheetProps) {
         >
           <StatusNotice lot={lot} />
           <Prices lot={lot} />
+          <ContactButton lot={lot} />
           <DatesPanel lot={lot} />
         </ScrollView>
       </View>
@@ -114,6 +125,7 @@ function Facts({ lot }: { lot: PropertySummary }) {
 const styles = StyleSheet.create({
   overlayHeader: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   content: { gap: SPACE.xl, padding: SPACE.lg },
+  contactBar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, borderTopWidth: 1 },
   group: { gap: SPACE.md },
   title: { gap: SPACE.xs },
   mainColumn: { paddingVertical: SPACE.xl, paddingRight: SIDE_PANEL_WIDTH + SPACE.xxxl },

@@ -11,7 +11,6 @@ export const propertyTexts = defineTexts('property', {
   offerDeadline,
   offersClosed,
   today,
-  back: { it: 'Indietro', en: 'Back' },
   share: { it: 'Condividi', en: 'Share' },
   linkCopied: { it: 'Link copiato', en: 'Link copied' },
   shareFailed: { it: 'Condivisione non riuscita, riprova', en: "Couldn't share, try again" },

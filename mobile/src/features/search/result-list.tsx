@@ -5,11 +5,14 @@ import SearchXIcon from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
+import { OfflineOutcome } from '../../offline/offline-outcome.tsx';
+import { useIsOnline } from '../../offline/use-is-online.ts';
 import { MAX_PAGE_WIDTH, useBreakpoints } from '../../ui/layout.ts';
 import { LoadingRegion } from '../../ui/loading-region.tsx';
 import { ErrorOutcome, Outcome } from '../../ui/outcome.tsx';
 import { RetryRow } from '../../ui/retry-row.tsx';
 import { SPACE, TOUCH_TARGET, useColors } from '../../ui/theme.ts';
+import { HeartButton } from '../favourites/heart-button.tsx';
 import { LotCard, LotCardSkeleton } from '../lot/lot-card.tsx';
 import { ResultsHeader } from './results-header.tsx';
 import { EMPTY_SEARCH } from './search-slice.ts';
@@ -58,6 +61,7 @@ function renderCard({ item }: { item: PropertySummary }) {
   return (
     <View style={styles.cell}>
       <LotCard lot={item} />
+      <HeartButton lot={item} variant="disc" style={styles.heart} />
     </View>
   );
 }
@@ -66,7 +70,9 @@ function EmptyResults({ results }: { results: Results }) {
   const { t } = useTexts(searchTexts);
   const { setSearch } = useSearch();
   const columnCount = useColumnCount();
+  const isOnline = useIsOnline();
 
+  if (!isOnline) return <OfflineOutcome feature="search" />;
   if (results.error) return <ErrorOutcome error={results.error} onRetry={results.retry} />;
   if (results.total !== undefined) {
     const action = { label: t('reset'), onPress: () => setSearch(EMPTY_SEARCH) };
@@ -99,6 +105,7 @@ function ResultsFooter({ results: { error, isNextPageError, hasNextPage, retry }
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, padding: SPACE.sm },
+  heart: { position: 'absolute', top: SPACE.md, right: SPACE.md },
   skeletonGrid: { flexDirection: 'row', flexWrap: 'wrap' },
   // The bottom padding keeps the end of the list clear of the floating Map button.
   footer: { padding: SPACE.sm, paddingBottom: TOUCH_TARGET + SPACE.xl },

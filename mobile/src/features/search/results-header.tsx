@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
+import { useIsOnline } from '../../offline/use-is-online.ts';
 import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { RetryRow } from '../../ui/retry-row.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -18,6 +19,8 @@ export function ResultsHeader({ results }: { results: Results }): ReactNode {
   const countText = results.total === undefined ? undefined : t('auctionCount', { count: results.total });
   const refreshError = results.items.length > 0 && !results.isNextPageError && results.error;
   useAnnouncement(countText);
+  // The cards that were loaded stay readable, but nothing can change the search.
+  if (!useIsOnline()) return null;
 
   return (
     <View style={isDesktop && styles.desktopHeader}>

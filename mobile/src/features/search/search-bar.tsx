@@ -3,6 +3,8 @@ import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal'
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
+import { offlineTexts } from '../../offline/texts.ts';
+import { useIsOnline } from '../../offline/use-is-online.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Icon } from '../../ui/icon.tsx';
@@ -21,13 +23,17 @@ export function SearchBar({ isFloating }: { isFloating?: boolean }): ReactNode {
   const styles = useStyles();
   const { search } = useSearch();
   const locationLabels = listLocationLabels(search, translator);
-  const place = locationLabels.join(', ');
+  const isOnline = useIsOnline();
+  const offline = useTexts(offlineTexts);
+  const place = isOnline ? locationLabels.join(', ') : '';
+  const prompt = isOnline ? t('placePrompt') : offline.t('search');
   const filterCount = locationLabels.length + listActiveFilters(search.filters, translator).length;
 
   return (
     <View style={layoutStyles.row}>
       <Touchable
-        label={place ? t('changePlace', { place }) : t('placePrompt')}
+        label={place ? t('changePlace', { place }) : prompt}
+        disabled={!isOnline}
         href="/filters?focus=place"
         style={[styles.pill, isFloating ? FLOATING_SHADOW : styles.outlined]}
       >
@@ -38,13 +44,14 @@ export function SearchBar({ isFloating }: { isFloating?: boolean }): ReactNode {
           numberOfLines={1}
           style={layoutStyles.fill}
         >
-          {place || t('placePrompt')}
+          {place || prompt}
         </Text>
       </Touchable>
       <View>
         <IconButton
           label={filterCount > 0 ? t('activeFilters', { count: filterCount }) : t('filters')}
           href="/filters"
+          disabled={!isOnline}
           icon={SlidersHorizontalIcon}
           variant={isFloating ? 'floating' : 'outlined'}
         />

@@ -18,7 +18,9 @@ export interface Results {
 }
 
 export function useResults(resultsQuery: ResultsQuery): Results {
-  const query = searchApi.useResultsInfiniteQuery(resultsQuery);
+  // A reload keeps only the first page, so a reconnection must not reload a list that the user is reading.
+  const isEmpty = !searchApi.endpoints.results.useInfiniteQueryState(resultsQuery).currentData;
+  const query = searchApi.useResultsInfiniteQuery(resultsQuery, { refetchOnReconnect: isEmpty });
   const pages = query.currentData?.pages;
   const items = useMemo(() => {
     // A lot whose sort key changes between two requests can be on both pages.

@@ -1,0 +1,1 @@
+export { PrivacyScreen as default } from '../navigation/account-screens.ts';

@@ -1,0 +1,1 @@
+export { SaveSearchScreen as default } from '../navigation/account-screens.ts';

@@ -1,0 +1,36 @@
+import type { Property, PropertySummary } from '@aste/domain/property';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+import { getErrorStatus } from '../../api/api-error.ts';
+import { joinFacts } from '../../ui/join-facts.ts';
+import { LoadingRegion } from '../../ui/loading-region.tsx';
+import { ErrorOutcome } from '../../ui/outcome.tsx';
+import { PageScreen } from '../../ui/page-screen.tsx';
+import { SkeletonLines } from '../../ui/skeleton-lines.tsx';
+import { usePropertyQuery } from '../property/property-api.ts';
+import { formatTown } from './lot-format.ts';
+
+export function formatLotSubtitle(lot: PropertySummary): string {
+  return joinFacts([lot.title, formatTown(lot)]);
+}
+
+/** Loads the lot that the route names, and then renders `Content`. */
+export function LotPage({ title, Content }: { title: string; Content: ComponentType<{ lot: Property }> }): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { currentData: lot, error, refetch } = usePropertyQuery(id, { refetchOnFocus: true });
+
+  // The sheet explains a removed lot or a truncated link.
+  if (getErrorStatus(error) === 404 || getErrorStatus(error) === 400) return <Redirect href={`/property/${id}`} />;
+  if (lot) return <Content key={lot.id} lot={lot} />;
+  return (
+    <PageScreen title={title}>
+      {error ? (
+        <ErrorOutcome error={error} onRetry={() => void refetch()} />
+      ) : (
+        <LoadingRegion>
+          <SkeletonLines widths={['100%', '60%', '100%', '80%']} />
+        </LoadingRegion>
+      )}
+    </PageScreen>
+  );
+}

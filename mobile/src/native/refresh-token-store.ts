@@ -1,0 +1,12 @@
+import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import type { Device } from '../device/device.ts';
+
+const KEY = 'refresh_token';
+// A refresh can finish after the screen locks, and a backup must not carry the token to another phone.
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const phoneRefreshTokenStore: Device['refreshTokenStore'] = {
+  get: () => getItemAsync(KEY, OPTIONS),
+  set: (token) => setItemAsync(KEY, token, OPTIONS),
+  clear: () => deleteItemAsync(KEY, OPTIONS),
+};

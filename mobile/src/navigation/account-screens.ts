@@ -1,0 +1,17 @@
+import { createLazyScreen } from './lazy-screen.tsx';
+
+const loadChunk = () => import('./account-chunk.ts');
+
+export const AboutScreen = createLazyScreen(loadChunk, 'AboutScreen');
+export const AccountScreen = createLazyScreen(loadChunk, 'AccountScreen');
+export const ContactScreen = createLazyScreen(loadChunk, 'ContactScreen');
+export const ConversationScreen = createLazyScreen(loadChunk, 'ConversationScreen');
+export const DeleteAccountScreen = createLazyScreen(loadChunk, 'DeleteAccountScreen');
+export const PersonalScreen = createLazyScreen(loadChunk, 'PersonalScreen');
+export const PrivacyScreen = createLazyScreen(loadChunk, 'PrivacyScreen');
+export const RequestsScreen = createLazyScreen(loadChunk, 'RequestsScreen');
+export const ResetPasswordScreen = createLazyScreen(loadChunk, 'ResetPasswordScreen');
+export const SaveSearchScreen = createLazyScreen(loadChunk, 'SaveSearchScreen');
+export const SignInScreen = createLazyScreen(loadChunk, 'SignInScreen');
+export const UnsubscribeScreen = createLazyScreen(loadChunk, 'UnsubscribeScreen');
+export const VerifyEmailScreen = createLazyScreen(loadChunk, 'VerifyEmailScreen');

@@ -1,0 +1,51 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { sessionSlice } from '../session/session-slice.ts';
+import type { HeartChange, Lists } from './cache.ts';
+
+/** The connection state, and a copy in memory of the cache entries of the signed-in user. */
+export interface OfflineState {
+  isOnline: boolean;
+  userId?: string;
+  lists: Partial<Lists>;
+  heartQueue: HeartChange[];
+  /** The latest heart that the server refused. */
+  refusal?: { code: string };
+}
+
+const initialState: OfflineState = { isOnline: true, lists: {}, heartQueue: [] };
+
+/** The queue holds one change for each lot, oldest first. */
+export function appendChange(queue: HeartChange[], change: HeartChange): HeartChange[] {
+  return [...queue.filter(({ lot }) => lot.id !== change.lot.id), change];
+}
+
+export const offlineSlice = createSlice({
+  name: 'offline',
+  initialState,
+  reducers: {
+    setIsOnline(state, { payload }: PayloadAction<boolean>) {
+      state.isOnline = payload;
+    },
+    setLists(state, { payload }: PayloadAction<Partial<Lists>>) {
+      Object.assign(state.lists, payload);
+    },
+    setHeartQueue(state, { payload }: PayloadAction<HeartChange[]>) {
+      state.heartQueue = payload;
+    },
+    setRefusal(state, { payload }: PayloadAction<string>) {
+      state.refusal = { code: payload };
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(sessionSlice.actions.setAccount, (state, { payload }) =>
+      payload?.id === state.userId ? state : { ...initialState, isOnline: state.isOnline, userId: payload?.id },
+    ),
+  selectors: {
+    selectIsOnline: (state) => state.isOnline,
+    selectLists: (state) => state.lists,
+    selectHeartQueue: (state) => state.heartQueue,
+    selectRefusal: (state) => state.refusal,
+  },
+});
+
+export const { selectIsOnline, selectLists, selectHeartQueue, selectRefusal } = offlineSlice.selectors;

@@ -1,0 +1,106 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { QueryError } from '../api/api-error.ts';
+import { useDateFormatter } from '../clock/use-date-formatter.ts';
+import { useTexts } from '../i18n/texts.ts';
+import { Card } from '../ui/card.tsx';
+import { layoutStyles } from '../ui/layout.ts';
+import { LoadingRegion } from '../ui/loading-region.tsx';
+import { ErrorOutcome } from '../ui/outcome.tsx';
+import { RetryRow } from '../ui/retry-row.tsx';
+import { SkeletonLines } from '../ui/skeleton-lines.tsx';
+import { Text } from '../ui/text.tsx';
+import { SPACE, TOUCH_TARGET } from '../ui/theme.ts';
+import { offlineTexts } from './texts.ts';
+import { useIsOnline } from './use-is-online.ts';
+
+interface SyncedListProps<Item> {
+  query: { isError: boolean; error?: QueryError; refetch: () => PromiseLike<unknown> };
+  items: Item[];
+  /** Undefined until the list has reached this device once. */
+  syncedAt: string | undefined;
+  title: string;
+  /** Shown at the end of the title row. */
+  accessory?: ReactNode;
+  notices?: ReactNode;
+  footer?: ReactElement;
+  emptyState: ReactElement;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A list of the user's that shows its copy on the device, and reloads when its screen opens or is pulled down. */
+export function SyncedList<Item>({ query, items, syncedAt, ...props }: SyncedListProps<Item>): ReactNode {
+  const { t } = useTexts(offlineTexts);
+  const formatDate = useDateFormatter();
+  const isOnline = useIsOnline();
+  const [isPulled, setIsPulled] = useState(false);
+  const { refetch } = query;
+  const reload = useCallback(() => void refetch(), [refetch]);
+  useFocusEffect(reload);
+  const error = query.isError ? query.error : undefined;
+
+  async function reloadOnPull() {
+    setIsPulled(true);
+    await refetch();
+    setIsPulled(false);
+  }
+
+  function renderPlaceholder() {
+    if (syncedAt) return props.emptyState;
+    if (error) return <ErrorOutcome error={error} onRetry={reload} />;
+    return (
+      <LoadingRegion>
+        <Card style={styles.skeleton}>
+          <SkeletonLines widths={['35%', '80%', '60%']} />
+        </Card>
+      </LoadingRegion>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {props.notices}
+      {error && isOnline && (syncedAt || items.length > 0) && <RetryRow error={error} onRetry={reload} />}
+      {items.length > 0 && (
+        <View style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween, styles.titleRow]}>
+          <View style={styles.title}>
+            <Text role="heading" aria-level={2} variant="label" weight="semibold">
+              {props.title}
+            </Text>
+            {syncedAt && (error || !isOnline) && (
+              <Text variant="caption" color="muted">
+                {t('savedCopy', { date: formatDate(syncedAt, true) })}
+              </Text>
+            )}
+          </View>
+          {props.accessory}
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={props.getKey}
+      renderItem={({ item }) => props.renderItem(item)}
+      refreshing={isPulled}
+      onRefresh={() => void reloadOnPull()}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={items.length > 0 ? props.footer : undefined}
+      contentContainerStyle={[layoutStyles.column, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
+  header: { gap: SPACE.md },
+  titleRow: { marginVertical: -SPACE.md },
+  title: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  skeleton: { padding: SPACE.lg },
+});

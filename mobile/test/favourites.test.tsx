@@ -1,0 +1,81 @@
+import { addFavourite, listFavourites } from '@aste/domain/api/favourites';
+import NetInfo from '@react-native-community/netinfo';
+import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getItemAsync } from 'expo-secure-store';
+import { renderApp, startServer } from './support/render-app.tsx';
+
+/** Sets what NetInfo reports to the running app, and to the next one. */
+function setAirplaneMode(isOn) {
+  const state = { isConnected: !isOn, isInternetReachable: !isOn };
+  NetInfo.addEventListener.mock.lastCall?.[0](state);
+  NetInfo.addEventListener.mockImplementation((listener) => {
+    listener(state);
+    return () => NetInfo.addEventListener.mockClear();
+  });
+}
+
+beforeEach(() => setAirplaneMode(false));
+
+async function pressControl(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function submitCredentials({ email, password }) {
+  await fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
+  await fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await pressControl('button', 'Sign in');
+}
+
+/** Signs in with one favourite, then restarts the app in airplane mode. */
+async function restartOffline() {
+  const server = await startServer();
+  const db = globalThis.testHost.openDatabase();
+  const [lot, user] = await Promise.all([server.addLot({ description: 'Terzo piano.' }), server.addUser()]);
+  await user.call(addFavourite, { params: { id: lot.id } });
+  await renderApp(server, { db, location: '/personal' });
+  await pressControl('link', 'Sign in or register');
+  await submitCredentials(user);
+  await screen.findByText('1 favourite');
+
+  await cleanup();
+  setAirplaneMode(true);
+  await renderApp(server, { db, device: { fetch: () => Promise.reject(new TypeError('Network request failed')) } });
+  return { server, db, user };
+}
+
+test("check 7: a visitor's heart asks for a sign-in, and is in Favourites afterwards", async () => {
+  const server = await startServer();
+  const [lot, user] = await Promise.all([server.addLot(), server.addUser()]);
+  await renderApp(server);
+
+  await pressControl('button', 'Add to favourites');
+  await submitCredentials(user);
+  await pressControl('tab', 'Personal area');
+
+  expect(await screen.findByText('1 favourite')).toBeOnTheScreen();
+  await waitFor(async () => expect((await user.call(listFavourites)).items).toMatchObject([{ property_id: lot.id }]));
+  expect(await getItemAsync('refresh_token')).toEqual(expect.any(String));
+});
+
+test('check 11: reopened in airplane mode, the app opens favourites and disables search', async () => {
+  await restartOffline();
+
+  expect(await screen.findByText('Offline – showing saved data')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Search is unavailable offline' })).toBeDisabled();
+  await pressControl('tab', 'Personal area');
+  await pressControl('link', /Starting price/);
+  expect(await screen.findByText('Terzo piano.')).toBeOnTheScreen();
+});
+
+test('a heart removed offline is sent after the next start', async () => {
+  const { server, db, user } = await restartOffline();
+  await pressControl('tab', 'Personal area');
+  await pressControl('button', 'Remove from favourites');
+  await screen.findByText('1 change waiting for a connection');
+
+  await cleanup();
+  setAirplaneMode(false);
+  await renderApp(server, { db });
+
+  await waitFor(async () => expect((await user.call(listFavourites)).items).toHaveLength(0));
+});

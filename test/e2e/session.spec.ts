@@ -1,0 +1,108 @@
+import { expect } from '@playwright/test';
+import {
+  addUserWithFavourites,
+  listCacheKeys,
+  listFavouriteIds,
+  signIn,
+  submitCredentials,
+} from '../support/account-page.ts';
+import { test } from '../support/fixtures.ts';
+import { getCards } from '../support/search-page.ts';
+
+/** Signs in, and opens the list with one lot on it. */
+async function openListSignedIn(page, server) {
+  const [lot, user] = await Promise.all([server.addLot(), server.addUser()]);
+  await signIn(page, user);
+  await expect(page.getByText('No favourites yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Search', exact: true }).click();
+  await expect(getCards(page)).toBeVisible();
+  return { lot, user };
+}
+
+async function queueHeartAndEndSession(page, server) {
+  const scene = await openListSignedIn(page, server);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Add to favourites' }).click();
+  await server.db.deleteFrom('session').execute();
+  await page.context().setOffline(false);
+  await expect(page.getByText('Your session has expired')).toBeVisible();
+  return scene;
+}
+
+function listStoredFavourites(server) {
+  return server.db.selectFrom('favourite').select(['user_id', 'property_id']).execute();
+}
+
+test('a 401 refreshes the session and repeats the call', async ({ page, server }) => {
+  const { lot, user } = await openListSignedIn(page, server);
+  await server.db.deleteFrom('session_token').where('kind', '=', 'access').execute();
+
+  await page.getByRole('button', { name: 'Add to favourites' }).click();
+
+  await expect.poll(() => listStoredFavourites(server)).toEqual([{ user_id: user.id, property_id: lot.id }]);
+});
+
+test('a refresh that gets no response signs nobody out', async ({ page, server }) => {
+  await signIn(page, await addUserWithFavourites(server, [await server.addLot()]));
+  await expect(getCards(page)).toBeVisible();
+  await page.route('**/auth/refresh', (route) => route.abort());
+
+  await page.reload();
+  await expect(page.getByRole('alert')).toHaveText("Can't reach server, retry");
+  await page.unroute('**/auth/refresh');
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(getCards(page)).toBeVisible();
+});
+
+test('a heart queued before the session ended is sent when the same user signs in', async ({ page, server }) => {
+  const { lot, user } = await queueHeartAndEndSession(page, server);
+
+  await submitCredentials(page, user);
+
+  await expect.poll(() => listStoredFavourites(server)).toEqual([{ user_id: user.id, property_id: lot.id }]);
+});
+
+test('a queued heart never lands in another account', async ({ page, server }) => {
+  await queueHeartAndEndSession(page, server);
+
+  await submitCredentials(page, await server.addUser());
+
+  await page.getByRole('tab', { name: 'Personal area' }).click();
+  await expect(page.getByText('No favourites yet')).toBeVisible();
+  expect(await listStoredFavourites(server)).toEqual([]);
+});
+
+test('a second tab shares hearts and the sign-out', async ({ page, context, server }) => {
+  const { lot, user } = await openListSignedIn(page, server);
+  const secondTab = await context.newPage();
+  await secondTab.goto('/personal');
+  await expect(secondTab.getByText('No favourites yet')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Add to favourites' }).click();
+  await expect(getCards(secondTab)).toBeVisible();
+  await expect.poll(() => listFavouriteIds(user)).toEqual([lot.id]);
+
+  await secondTab.getByRole('link', { name: 'Account and settings' }).click();
+  await secondTab.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Add to favourites' })).toBeVisible();
+  await expect.poll(() => listCacheKeys(page)).toEqual([]);
+  expect(await context.cookies()).toEqual([]);
+});
+
+test('two tabs refresh the session one at a time', async ({ page, context, server }) => {
+  await signIn(page, await server.addUser());
+  const heldRoutes = [];
+  await context.route('**/auth/refresh', (route) => heldRoutes.push(route));
+  const secondTab = await context.newPage();
+
+  await Promise.all([page.reload(), secondTab.goto('/personal')]);
+
+  const listWaitingLocks = () =>
+    page.evaluate(async () => (await navigator.locks.query()).pending.map(({ name }) => name));
+  await expect.poll(listWaitingLocks).toContain('tokens');
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await heldRoutes[0].continue();
+  await expect.poll(() => heldRoutes.length).toBe(2);
+});

@@ -1,0 +1,8 @@
+export function watchBrowserConnectivity(listener: (isOnline: boolean) => void): () => void {
+  const controller = new AbortController();
+  const reportState = () => listener(navigator.onLine);
+  window.addEventListener('online', reportState, { signal: controller.signal });
+  window.addEventListener('offline', reportState, { signal: controller.signal });
+  reportState();
+  return () => controller.abort();
+}
