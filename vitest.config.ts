@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{domain,server,dev,web}/test/**/*.test.ts', 'test/phone-build/*.test.ts'],
+    include: ['{domain,server,dev,bench,web}/test/**/*.test.ts', 'test/phone-build/*.test.ts'],
     globalSetup: ['server/test/support/global-setup.ts'],
     setupFiles: ['test/fast-check-setup.ts'],
     // A zone far from Europe/Rome exposes code that depends on the process time zone.

@@ -82,7 +82,7 @@ create table catalogue_change (
 -- Splits at punctuation that the text parser would read as part of a path, host name or address.
 create function normalize_search_text(content text) returns text
   language sql immutable parallel safe
-  return translate(unaccent('unaccent', content), './-_:@<>&', '         ');
+  return regexp_replace(unaccent('unaccent', content), '[./_:@<>&-]', ' ', 'g');
 
 -- One row for each public lot, derived from the lot and its latest auction. Every search reads only this table.
 create table search_entry (
@@ -124,15 +124,47 @@ create table search_entry_live partition of search_entry for values in (true);
 create table search_entry_archive partition of search_entry for values in (false);
 
 create unique index on search_entry (property_id, is_live);
-create index on search_entry (auction_at, property_id) include (ends_at, is_live);
-create index on search_entry (starting_price_eur, property_id);
-create index on search_entry (created_at, property_id);
+create index on search_entry (stale_at) where stale_at is not null;
+
+-- Reading a row from the table costs about ten times as much as reading it from an index, so the busiest indexes
+-- include the columns of the most common filters.
+-- Sorts. With ends_at as a key, a scan skips the sales that have just ended without reading their rows.
+create index on search_entry (auction_at, property_id, ends_at)
+  include (starting_price_eur, area_m2, is_live, region_code, province, town_code, category);
+create index on search_entry (starting_price_eur, property_id) include (ends_at, is_live, category);
+create index on search_entry (created_at, property_id) include (ends_at, is_live, region_code, category);
 create index on search_entry (appraisal_ratio, property_id);
 create index on search_entry (price_per_m2, property_id);
-create index on search_entry (region_code);
-create index on search_entry (province);
-create index on search_entry (town_code);
+
+-- Filters.
+create index on search_entry (region_code, starting_price_eur) include (ends_at, area_m2, is_live, category);
+create index on search_entry (province, category)
+  include (ends_at, auction_at, starting_price_eur, area_m2, property_id, is_live, region_code);
+create index on search_entry (town_code) include (ends_at, is_live, region_code, province);
+create index on search_entry (lat, lng)
+  include (ends_at, auction_at, starting_price_eur, property_id, is_live, has_exact_position, category, mercator);
 create index on search_entry (court);
-create index on search_entry (lat, lng);
 create index on search_entry using gin (words);
-create index on search_entry (stale_at) where stale_at is not null;
+
+-- Map cells, which read most of the country.
+create index on search_entry_live (lat, lng) include (ends_at, starting_price_eur, category) where is_live;
+
+-- Nationwide counts. Their few distinct values make these indexes tiny.
+create index on search_entry_live (ends_at, category) where is_live;
+create index on search_entry (category);
+
+-- One row, which changes in the same transaction as any table that a search reads. Cached results are stored under it.
+create table search_version (version bigint not null);
+insert into search_version values (0);
+
+create function increment_search_version() returns trigger language plpgsql as $$
+begin
+  update search_version set version = version + 1;
+  return null;
+end $$;
+create trigger increment_search_version before insert or update or delete or truncate on property
+  for each statement execute function increment_search_version();
+create trigger increment_search_version before insert or update or delete or truncate on auction
+  for each statement execute function increment_search_version();
+create trigger increment_search_version before insert or update or delete or truncate on search_entry
+  for each statement execute function increment_search_version();

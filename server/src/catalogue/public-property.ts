@@ -1,16 +1,26 @@
 import type { PropertySummary } from '@aste/domain/property';
 import { sql, type RawBuilder } from 'kysely';
+import type { Pool } from 'pg';
 
-const SUMMARY_COLUMNS = sql`
+const TIMESTAMP_COLUMNS = [
+  'property.created_at',
+  'property.updated_at',
+  'auction.auction_at',
+  'auction.offer_deadline_at',
+];
+const OTHER_COLUMNS = `
   property.id, property.title, property.category, property.subtype, property.city, property.province, property.region,
   entry.lat, entry.lng, case when entry.has_exact_position then 'exact' else 'town' end as position,
   property.area_m2, property.rooms, property.occupancy, property.right_sold, property.appraised_value_eur,
-  property.court, property.case_code, property.lot_number, property.created_at, property.updated_at,
+  property.court, property.case_code, property.lot_number,
   case when entry.is_redacted then '{}' else property.photos end as photos,
-  auction.status, auction.auction_at, auction.auction_has_time,
-  auction.offer_deadline_at, auction.offer_deadline_has_time,
+  auction.status, auction.auction_has_time, auction.offer_deadline_has_time,
   auction.starting_price_eur, auction.minimum_offer_eur, auction.minimum_raise_eur, auction.sale_price_eur,
   auction.sale_type, auction.sale_mode, auction.round_number, auction.official_url`;
+
+const SUMMARY_JOINS = `
+  join property on property.id = entry.property_id
+  join auction on auction.id = entry.auction_id`;
 
 /**
  * Builds a query that returns a PropertySummary for each search_entry row that `entries` selects.
@@ -21,8 +31,34 @@ export function selectPropertySummaries(
   ...extraColumns: RawBuilder<unknown>[]
 ): RawBuilder<PropertySummary> {
   return sql`
-    select ${sql.join([SUMMARY_COLUMNS, ...extraColumns])}
-    from (${entries}) entry
-    join property on property.id = entry.property_id
-    join auction on auction.id = entry.auction_id`;
+    select ${sql.join([sql.raw(OTHER_COLUMNS), sql.raw(TIMESTAMP_COLUMNS.join()), ...extraColumns])}
+    from (${entries}) entry ${sql.raw(SUMMARY_JOINS)}`;
+}
+
+/** Gives the text of Date.toISOString, which is how every other query returns a timestamp. */
+function selectAsIsoText(column: string): string {
+  return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column.split('.')[1]}`;
+}
+
+// Prepared, because planning the join takes as long as running it. One JSON value, because pg takes over twice as
+// long to parse the same fields as rows.
+const FIND_SUMMARIES_STATEMENT = {
+  name: 'find-property-summaries',
+  text: `
+    select array_to_json(array(
+      select summary
+      from unnest($1::uuid[]) with ordinality requested (property_id, ordinal)
+      join search_entry entry using (property_id) ${SUMMARY_JOINS}
+      cross join lateral (select ${OTHER_COLUMNS}, ${TIMESTAMP_COLUMNS.map(selectAsIsoText).join()}) summary
+      order by ordinal
+    )) as summaries`,
+};
+
+/** Returns the summaries of the given lots, in that order. Unknown and deleted ids are left out. */
+export async function findPropertySummaries(pool: Pool, propertyIds: string[]): Promise<PropertySummary[]> {
+  const { rows } = await pool.query<{ summaries: PropertySummary[] }>({
+    ...FIND_SUMMARIES_STATEMENT,
+    values: [propertyIds],
+  });
+  return rows[0]?.summaries ?? [];
 }

@@ -2,6 +2,7 @@ import { extractCaseReference } from '@aste/domain/case-reference';
 import { normalizeCourtName } from '@aste/domain/court';
 import { getBounds, getCircleBounds, projectToMercator, type Bounds, type Point } from '@aste/domain/geometry';
 import type { Search } from '@aste/domain/search';
+import { intersectBounds } from './bounds.ts';
 import { resolvePlaceFilter } from './resolve-place-filter.ts';
 
 /** A search reduced to flat values that compare directly with search_entry. An undefined value does not filter. */
@@ -42,14 +43,15 @@ function toMercatorPolygon(points: Point[]): string {
   return `SRID=3857;POLYGON((${ring.join(',')}))`;
 }
 
-function intersectBounds(boundsList: Bounds[]): Pick<Criteria, 'west' | 'south' | 'east' | 'north'> {
-  if (boundsList.length === 0) return {};
-  return {
-    west: Math.max(...boundsList.map((bounds) => bounds[0])),
-    south: Math.max(...boundsList.map((bounds) => bounds[1])),
-    east: Math.min(...boundsList.map((bounds) => bounds[2])),
-    north: Math.min(...boundsList.map((bounds) => bounds[3])),
-  };
+export function restrictToBounds(criteria: Criteria, bounds: Bounds): Criteria {
+  const currentBounds: Bounds = [
+    criteria.west ?? -180,
+    criteria.south ?? -90,
+    criteria.east ?? 180,
+    criteria.north ?? 90,
+  ];
+  const [west, south, east, north] = intersectBounds(currentBounds, bounds);
+  return { ...criteria, west, south, east, north };
 }
 
 /** Resolves names to codes and shapes to geometry. Throws InvalidRequestError for an unknown or ambiguous place. */
@@ -88,5 +90,5 @@ export function buildCriteria({ polygon, bbox, ...search }: Search & { bbox?: Bo
     criteria.near_radius_m = filters.near.radius_km * 1000;
     if (places.length === 0) boundsList.push(getCircleBounds([lng, lat], criteria.near_radius_m));
   }
-  return { ...criteria, ...intersectBounds(boundsList) };
+  return boundsList.reduce(restrictToBounds, criteria);
 }

@@ -9,6 +9,8 @@ const cursorSchema = z.object({
   sort: z.enum(SORTS),
   /** When the first page was read, in epoch milliseconds. */
   startedAt: boundedNumberSchema,
+  /** The number of matches at that time. */
+  total: boundedNumberSchema,
   segment: z.enum(['upcoming', 'past']),
   /** Sort key and id of the last item returned. JSON writes Infinity as null. */
   key: boundedNumberSchema.nullable().transform((key) => key ?? Infinity),

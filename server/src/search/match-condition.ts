@@ -7,6 +7,23 @@ type CriterionName = keyof Criteria;
 /** Returns the SQL operand of a criterion, or undefined if the search is known not to use it. */
 type GetOperand = (name: CriterionName) => Sql | undefined;
 
+const PLACE_COLUMNS = ['region_code', 'province', 'town_code'] as const;
+type PlaceColumn = (typeof PLACE_COLUMNS)[number];
+
+/** Codes of different levels never collide: towns have six digits, regions two digits, and provinces two letters. */
+export function getPlaceColumn(code: string): PlaceColumn {
+  if (code.length === 6) return 'town_code';
+  return /^\d/.test(code) ? 'region_code' : 'province';
+}
+
+/** Groups codes by the column that holds them, from regions down to towns. No group is empty. */
+export function groupPlaceCodes(codes: string[]): { column: PlaceColumn; codes: string[] }[] {
+  return PLACE_COLUMNS.map((column) => ({
+    column,
+    codes: codes.filter((code) => getPlaceColumn(code) === column),
+  })).filter((group) => group.codes.length > 0);
+}
+
 const castToList = (value: Sql): Sql => sql`${value}::text[]`;
 const castToNumber = (value: Sql): Sql => sql`${value}::double precision`;
 
@@ -38,7 +55,7 @@ const OPERAND_CONVERTERS: Record<CriterionName, (value: Sql) => Sql> = {
 };
 
 /** Defines what it means for the search_entry row `entry` to match a search. Every kind of search goes through here. */
-function buildCondition(getOperand: GetOperand): Sql {
+function buildCondition(getOperand: GetOperand, placeColumns: readonly PlaceColumn[]): Sql {
   // An operand that is null at run time does not filter. PostgreSQL folds that test away for a bound parameter.
   function filterBy(name: CriterionName, buildTest: (operand: Sql) => Sql): Sql[] {
     const operand = getOperand(name);
@@ -47,7 +64,7 @@ function buildCondition(getOperand: GetOperand): Sql {
 
   return sql.join(
     [
-      buildLocationCondition(getOperand),
+      buildLocationCondition(getOperand, placeColumns),
       ...filterBy('categories', (values) => sql`entry.category = any(${values})`),
       ...filterBy('subtypes', (values) => sql`entry.subtype = any(${values})`),
       ...filterBy('courts', (values) => sql`entry.court = any(${values})`),
@@ -75,28 +92,24 @@ function buildCondition(getOperand: GetOperand): Sql {
 }
 
 /** The places and the radius of a search are alternatives. */
-function buildLocationCondition(getOperand: GetOperand): Sql {
+function buildLocationCondition(getOperand: GetOperand, placeColumns: readonly PlaceColumn[]): Sql {
   const codes = getOperand('place_codes');
   const point = getOperand('near_point');
   const radius = getOperand('near_radius_m');
 
   const alternatives = [sql`(${codes ?? sql`null`} is null and ${point ?? sql`null`} is null)`];
-  if (codes) {
-    // Codes of different levels never collide: towns have six digits, provinces two letters, regions two digits.
-    alternatives.push(
-      sql`entry.town_code = any(${codes})`,
-      sql`entry.province = any(${codes})`,
-      sql`entry.region_code = any(${codes})`,
-    );
-  }
+  if (codes) alternatives.push(...placeColumns.map((column) => sql`entry.${sql.id(column)} = any(${codes})`));
   if (point && radius) alternatives.push(sql`ST_DWithin(entry.location, ${point}, ${radius})`);
   return sql`(${sql.join(alternatives, sql` or `)})`;
 }
 
 /** Builds the condition on `entry` for one search, with its values as bound parameters. */
 export function buildMatchCondition(criteria: Criteria): Sql {
-  return buildCondition((name) =>
-    criteria[name] === undefined ? undefined : OPERAND_CONVERTERS[name](sql.val(criteria[name])),
+  // An OR across columns rules out an index-only scan, so only the columns that can hold one of the codes are tested.
+  const placeColumns = groupPlaceCodes(criteria.place_codes ?? []).map(({ column }) => column);
+  return buildCondition(
+    (name) => (criteria[name] === undefined ? undefined : OPERAND_CONVERTERS[name](sql.val(criteria[name]))),
+    placeColumns,
   );
 }
 
@@ -116,7 +129,7 @@ export function buildOperandColumns(criteria: Sql): Sql {
 
 /** Builds the condition on `entry` for the rows of `table`, which has the columns of buildOperandColumns. */
 export function buildStoredMatchCondition(table: string): Sql {
-  return buildCondition((name) => sql.id(table, name));
+  return buildCondition((name) => sql.id(table, name), PLACE_COLUMNS);
 }
 
 /** Builds the condition that `entry` is scheduled and not yet past at `instant`. */

@@ -1,14 +1,18 @@
 import { getMapPoints, PAGE_SIZE, searchProperties } from '@aste/domain/api/search';
-import { sql } from 'kysely';
 import type { Api } from '../http/api.ts';
 import type { Services } from '../services.ts';
 import { buildCriteria } from './criteria.ts';
 import { decodeCursor } from './cursor.ts';
 import { listResults } from './list-results.ts';
 import { findMapPoints } from './map-points.ts';
-import { buildMatchCondition, buildUpcomingCondition } from './match-condition.ts';
+import { createSearchCache, type SearchCache } from './search-cache.ts';
 
-export function registerSearchRoutes(api: Api, { db, now }: Pick<Services, 'db' | 'now'>): void {
+export function registerSearchRoutes(
+  api: Api,
+  services: Pick<Services, 'db' | 'pool' | 'now'> & { searchCache?: SearchCache },
+): void {
+  const { db, pool, now, searchCache = createSearchCache(pool) } = services;
+
   api.route({
     ...searchProperties,
     handler(request) {
@@ -16,8 +20,8 @@ export function registerSearchRoutes(api: Api, { db, now }: Pick<Services, 'db' 
       const sort = body.sort ?? 'auction_date';
       const showPast = body.filters?.show_past ?? false;
       const cursor = body.cursor == null ? undefined : decodeCursor(body.cursor, sort);
-      return listResults(db, {
-        matchCondition: buildMatchCondition(buildCriteria(body)),
+      return listResults(services, searchCache, {
+        criteria: buildCriteria(body),
         showPast,
         sort,
         // A sale that ends between two pages must not come back among the past ones.
@@ -30,12 +34,9 @@ export function registerSearchRoutes(api: Api, { db, now }: Pick<Services, 'db' 
 
   api.route({
     ...getMapPoints,
-    handler({ body }) {
-      const matchCondition = buildMatchCondition(buildCriteria(body));
-      const condition = body.filters?.show_past
-        ? matchCondition
-        : sql`${matchCondition} and ${buildUpcomingCondition(now())}`;
-      return findMapPoints(db, condition, body.bbox);
+    handler({ body: { bbox, ...search } }) {
+      const scope = { criteria: buildCriteria(search), showPast: search.filters?.show_past ?? false, asOf: now() };
+      return findMapPoints(db, searchCache, scope, bbox);
     },
   });
 }

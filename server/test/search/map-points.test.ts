@@ -1,5 +1,6 @@
 import { getMapPoints, searchProperties } from '@aste/domain/api/search';
 import { ITALY_BOUNDS } from '@aste/domain/geometry';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createTestContext } from '../support/test-context.ts';
 
@@ -71,4 +72,38 @@ test('the bounds of a cell list its lots, even when all of them are on one spot'
   const { total } = await call(searchProperties, { body: { bbox: cell.bbox } });
 
   expect(total).toBe(520);
+});
+
+test('cells clipped from the cache equal those computed for the viewport', async () => {
+  const cached = await createTestContext();
+  const searchCache = { createReader: () => ({ getIfFrequent: async () => undefined }) };
+  const uncached = await createTestContext({ sharedDatabaseUrl: cached.databaseUrl, searchCache });
+  // Multiples of 1/16 sum without rounding, and put lots exactly on the edges of cells and viewports.
+  const createDegrees = (min, max) => fc.integer({ min: min * 16, max: max * 16 }).map((steps) => steps / 16);
+  const lot = fc.record({
+    lng: createDegrees(9, 13),
+    lat: createDegrees(42, 46),
+    starting_price_eur: fc.integer({ min: 1, max: 100 }),
+    status: fc.constantFrom('scheduled', 'scheduled', 'scheduled', 'sold'),
+  });
+  await cached.addLots(await fc.sample(fc.noBias(lot), 2000));
+  const bboxArbitrary = fc.tuple(
+    createDegrees(8, 10),
+    createDegrees(41, 43),
+    createDegrees(12, 14),
+    createDegrees(45, 47),
+  );
+  const filtersArbitrary = fc.constantFrom({}, { price_min: 20 }, { show_past: true });
+
+  async function fetchPoints({ call }, body) {
+    const { points } = await call(getMapPoints, { body });
+    return points.map((point) => JSON.stringify(point)).sort();
+  }
+
+  await fc.assert(
+    fc.asyncProperty(fc.record({ bbox: bboxArbitrary, filters: filtersArbitrary }), async (body) => {
+      expect(await fetchPoints(cached, body)).toEqual(await fetchPoints(uncached, body));
+    }),
+    { numRuns: 60 },
+  );
 });

@@ -1,0 +1,48 @@
+import { PAGE_SIZE } from '@aste/domain/api/search';
+import type { Database } from '../db/database.ts';
+import { countMatches } from './count-matches.ts';
+import { getPlaceColumn } from './match-condition.ts';
+import { readSegment, type ListQuery, type PageKey } from './read-segment.ts';
+
+/** Up to this many matches, sorting them all is cheaper than scanning the sort key's index for a page of them. */
+const MAX_SORTED_MATCH_COUNT = 500;
+
+/** `keys` has more than PAGE_SIZE items if another page follows. */
+interface CountedKeys {
+  keys: PageKey[];
+  total: number;
+}
+
+/** Counting the matches of words, an area or provinces reads the same rows as sorting them, so one query does both. */
+function canCountWhileSorting({ criteria, showPast, cursor, offset }: ListQuery): boolean {
+  if (showPast || cursor || offset > 0) return false;
+  const hasOnlyProvinces = criteria.place_codes?.every((code) => getPlaceColumn(code) === 'province');
+  return hasOnlyProvinces || criteria.words !== undefined || criteria.west !== undefined;
+}
+
+/** `getTotal` counts the matches of `query`. It is called only if the total is not a by-product of reading the keys. */
+export async function readPageKeys(
+  db: Database,
+  query: ListQuery,
+  getTotal: () => Promise<number>,
+): Promise<CountedKeys> {
+  if (canCountWhileSorting(query)) {
+    const { keys, matchCount = 0 } = await readSegment(db, query, 'upcoming', { shouldSortAll: true });
+    return { keys, total: matchCount };
+  }
+
+  const total = query.cursor?.total ?? (await getTotal());
+  if (query.offset >= total) return { keys: [], total };
+  // The planner overestimates filters that rarely hold together, and would scan a whole index for their few matches.
+  const plan = { shouldSortAll: total <= MAX_SORTED_MATCH_COUNT };
+
+  const keys = query.cursor?.segment === 'past' ? [] : (await readSegment(db, query, 'upcoming', plan)).keys;
+  if (!query.showPast || keys.length > PAGE_SIZE) return { keys, total };
+
+  const skipsAllUpcoming = query.offset > 0 && keys.length === 0;
+  const offset = skipsAllUpcoming
+    ? Math.max(0, query.offset - (await countMatches(db, { ...query, showPast: false })))
+    : 0;
+  const past = await readSegment(db, { ...query, offset }, 'past', plan);
+  return { keys: [...keys, ...past.keys], total };
+}
