@@ -1,9 +1,8 @@
 import { RATES } from './costs/rates.ts';
 import { getCountdown } from './countdown.ts';
 import type { Auction, PropertySummary } from './property.ts';
-import { getRomeDay } from './rome-time.ts';
+import { addDays, getRomeDay } from './rome-time.ts';
 
-const DAY_MS = 86_400_000;
 const SUNDAY = 0;
 const SATURDAY = 6;
 
@@ -29,14 +28,6 @@ export interface DatedStep {
 }
 
 type SaleDates = Pick<Auction, 'auction_at' | 'offer_deadline_at'>;
-
-export function addDays(day: string, dayCount: number): string {
-  return new Date(Date.parse(day) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
-
-export function countDaysBetween(firstDay: string, secondDay: string): number {
-  return (Date.parse(secondDay) - Date.parse(firstDay)) / DAY_MS;
-}
 
 /** Banks and custodians do not work at weekends. */
 function moveBackToWeekday(day: string): string {

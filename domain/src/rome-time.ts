@@ -1,6 +1,7 @@
 import type { Language } from './language.ts';
 
 export const ROME_TIME_ZONE = 'Europe/Rome';
+const DAY_MS = 86_400_000;
 
 // Only format() is used: Hermes on iOS has no reliable formatToParts().
 function createFormats(options: Intl.DateTimeFormatOptions): Record<Language, Intl.DateTimeFormat> {
@@ -26,6 +27,14 @@ type Instant = string | number | Date;
 /** Returns the Rome calendar day of `instant` as YYYY-MM-DD. */
 export function getRomeDay(instant: Instant): string {
   return numericDateFormats.en.format(new Date(instant)).split('/').reverse().join('-');
+}
+
+export function addDays(day: string, dayCount: number): string {
+  return new Date(Date.parse(day) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(firstDay: string, secondDay: string): number {
+  return (Date.parse(secondDay) - Date.parse(firstDay)) / DAY_MS;
 }
 
 export function formatRomeTime(instant: Instant, language: Language): string {

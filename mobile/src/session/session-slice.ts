@@ -1,9 +1,15 @@
 import type { Account } from '@aste/domain/api/account';
+import type { PlanStep } from '@aste/domain/plan';
 import type { PropertySummary } from '@aste/domain/property';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** The action that asked for a sign-in. It runs once afterwards. */
-export type Intent = { type: 'favourite'; lot: PropertySummary } | { type: 'saveSearch' } | { type: 'contact' };
+export type Intent =
+  | { type: 'favourite'; lot: PropertySummary }
+  | { type: 'saveSearch' }
+  | { type: 'contact' }
+  | { type: 'saveLimit' }
+  | { type: 'planStep'; step: PlanStep };
 
 export interface SessionState {
   account: Account | null;

@@ -1,5 +1,6 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
 import { api } from '../api/api.ts';
+import { costFormSlice } from '../features/costs/cost-form-slice.ts';
 import { openedLotSlice } from '../features/lot/opened-lot-slice.ts';
 import { searchSlice } from '../features/search/search-slice.ts';
 import { offlineSlice } from '../offline/offline-slice.ts';
@@ -9,7 +10,7 @@ import type { Services } from './thunk.ts';
 
 export function createStore(services: Services): Store {
   const store = configureStore({
-    reducer: combineSlices(api, searchSlice, openedLotSlice, sessionSlice, offlineSlice),
+    reducer: combineSlices(api, searchSlice, openedLotSlice, costFormSlice, sessionSlice, offlineSlice),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

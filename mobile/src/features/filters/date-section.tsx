@@ -1,3 +1,4 @@
+import { addDays } from '@aste/domain/rome-time';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../clock/use-clock.ts';
@@ -11,12 +12,7 @@ import { SwitchRow } from '../../ui/switch-row.tsx';
 import type { FilterSectionProps } from './filter-draft.ts';
 import { filterTexts } from './texts.ts';
 
-const DAY_MS = 86_400_000;
 const NO_DATES = { date_from: null, date_to: null };
-
-function addDays(day: string, dayCount: number): string {
-  return new Date(Date.parse(day) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
 
 export function DateSection({ draft, errors, onChange }: FilterSectionProps): ReactNode {
   const { t } = useTexts(filterTexts);

@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDateFormatter } from '../../clock/use-date-formatter.ts';
 import { useTexts } from '../../i18n/texts.ts';
+import { Badge } from '../../ui/badge.tsx';
 import { joinFacts } from '../../ui/join-facts.ts';
 import { LabelledValue } from '../../ui/labelled-value.tsx';
 import { SkeletonLines } from '../../ui/skeleton-lines.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
+import { historyTexts } from '../history/texts.ts';
 import { CountdownChip } from './countdown-chip.tsx';
 import { formatHeadline } from './lot-format.ts';
 import { LotLink } from './lot-link.tsx';
@@ -20,6 +22,7 @@ import { useAreOffersClosed, useCountdownPhase } from './use-countdown.ts';
 
 export function LotCard({ lot }: { lot: PropertySummary }): ReactNode {
   const { t, language } = useTexts(lotTexts);
+  const history = useTexts(historyTexts);
   const styles = useStyles();
   const formatDate = useDateFormatter();
   const areOffersClosed = useAreOffersClosed(lot);
@@ -31,7 +34,12 @@ export function LotCard({ lot }: { lot: PropertySummary }): ReactNode {
 
   return (
     <LotLink lot={lot} style={styles.card}>
-      <LotPhoto lot={lot} size="card" style={styles.photo} />
+      <View>
+        <LotPhoto lot={lot} size="card" style={styles.photo} />
+        {lot.round_number !== null && lot.round_number > 1 && (
+          <Badge label={history.t('round', { number: lot.round_number })} tone="surface" style={styles.roundBadge} />
+        )}
+      </View>
       <CountdownChip lot={lot} style={styles.chip} />
       <View style={styles.body}>
         <StartingPrice lot={lot} variant="price" />
@@ -88,6 +96,7 @@ const useStyles = createStyles((colors) => ({
   },
   photo: { aspectRatio: 3 / 2, backgroundColor: colors.sunken },
   chip: { position: 'absolute', top: SPACE.md, left: SPACE.md },
+  roundBadge: { position: 'absolute', left: SPACE.md, bottom: SPACE.md },
   body: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   dates: {
     flexDirection: 'row',

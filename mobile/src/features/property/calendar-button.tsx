@@ -12,7 +12,7 @@ import { useToast } from '../../ui/toast.tsx';
 import { propertyTexts } from './texts.ts';
 import { useCalendarEvents } from './use-calendar-events.ts';
 
-export function CalendarButton({ lot }: { lot: PropertySummary }): ReactNode {
+export function CalendarButton({ lot, isPrimary }: { lot: PropertySummary; isPrimary?: boolean }): ReactNode {
   const { t } = useTexts(propertyTexts);
   const styles = useStyles();
   const { addCalendarEvents } = useDevice();
@@ -37,11 +37,11 @@ export function CalendarButton({ lot }: { lot: PropertySummary }): ReactNode {
     <>
       <Button
         label={t('addToCalendar')}
-        variant="text"
+        variant={isPrimary ? 'filled' : 'text'}
         icon={CalendarPlusIcon}
         disabled={state === 'pending'}
         onPress={() => void addEvents()}
-        style={styles.button}
+        style={!isPrimary && styles.button}
       />
       {state === 'denied' && (
         <Dialog title={t('calendarDenied')} onClose={() => setState('idle')}>

@@ -1,9 +1,11 @@
+import { convertToEuros } from '@aste/domain/costs/cents';
+import { getMinimumOffer } from '@aste/domain/costs/offer';
 import { formatEuro } from '@aste/domain/numbers';
 import type { PropertySummary } from '@aste/domain/property';
 import InfoIcon from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTexts } from '../../i18n/texts.ts';
+import { defineTexts, useTexts } from '../../i18n/texts.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { LabelledValue } from '../../ui/labelled-value.tsx';
@@ -14,24 +16,50 @@ import { Touchable } from '../../ui/touchable.tsx';
 import { StartingPrice } from '../lot/starting-price.tsx';
 import { propertyTexts } from './texts.ts';
 
+const { explain, unknown, minimumOffer, minimumOfferExplanation, appraisedValue, appraisedValueExplanation } =
+  propertyTexts.entries;
+
+const priceTexts = defineTexts('prices', {
+  explain,
+  unknown,
+  minimumOffer,
+  minimumOfferExplanation,
+  appraisedValue,
+  appraisedValueExplanation,
+  estimatedMinimum: { it: 'Minima stimata', en: 'Estimated minimum' },
+  estimatedMinimumExplanation: {
+    it: 'L’annuncio non riporta l’offerta minima, quindi la stimiamo: per legge è di norma il 75% del prezzo base. Al di sotto, l’offerta non vale. Controlla la cifra sull’avviso di vendita.',
+    en: 'The listing states no minimum offer, so this is an estimate: by law it is usually 75% of the starting price. Anything less is void. Check the figure in the sale notice.',
+  },
+});
+
 /** A longer amount gets a smaller font, so that it does not wrap in the middle of its digits. */
 const MAX_LARGE_VALUE_LENGTH = 12;
 
 export function Prices({ lot }: { lot: PropertySummary }): ReactNode {
   const styles = useStyles();
+  const minimum = getMinimumOffer(lot);
   return (
     <View style={styles.prices}>
       <StartingPrice lot={lot} variant="display" />
       <View style={layoutStyles.grid}>
-        <PriceTile term="minimumOffer" amount={lot.minimum_offer_eur} />
+        <PriceTile
+          term={minimum?.isEstimate ? 'estimatedMinimum' : 'minimumOffer'}
+          amount={minimum && convertToEuros(minimum.cents)}
+        />
         <PriceTile term="appraisedValue" amount={lot.appraised_value_eur} />
       </View>
     </View>
   );
 }
 
-function PriceTile({ term, amount }: { term: 'minimumOffer' | 'appraisedValue'; amount: number | null }) {
-  const { t, language } = useTexts(propertyTexts);
+interface PriceTileProps {
+  term: 'minimumOffer' | 'estimatedMinimum' | 'appraisedValue';
+  amount: number | null;
+}
+
+function PriceTile({ term, amount }: PriceTileProps) {
+  const { t, language } = useTexts(priceTexts);
   const styles = useStyles();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   const value = amount === null ? t('unknown') : formatEuro(amount, language);

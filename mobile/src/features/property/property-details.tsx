@@ -7,8 +7,10 @@ import { LoadingRegion } from '../../ui/loading-region.tsx';
 import { RetryRow } from '../../ui/retry-row.tsx';
 import { SkeletonLines } from '../../ui/skeleton-lines.tsx';
 import { Text } from '../../ui/text.tsx';
+import { BiddingTools } from '../costs/bidding-tools.tsx';
+import { AuctionHistory } from '../history/auction-history.tsx';
+import { NearbyPrices } from '../nearby/nearby-prices.tsx';
 import { CatalogueStatus } from '../search/catalogue-status.tsx';
-import { AuctionHistory } from './auction-history.tsx';
 import { CourtCase } from './court-case.tsx';
 import { Description } from './description.tsx';
 import { Documents } from './documents.tsx';
@@ -27,6 +29,7 @@ export function PropertyDetails({ lot, property, error, onRetry }: PropertyDetai
   const { t } = useTexts(propertyTexts);
   return (
     <>
+      <BiddingTools lot={lot} />
       {error && <RetryRow error={error} onRetry={onRetry} />}
       {!property && !error && (
         <LoadingRegion>
@@ -37,7 +40,8 @@ export function PropertyDetails({ lot, property, error, onRetry }: PropertyDetai
         <>
           {property.description ? <Description text={property.description} /> : null}
           <MissingDataNotice lot={lot} isRedacted={property.is_redacted} />
-          {property.auctions.length > 1 && <AuctionHistory property={property} />}
+          <AuctionHistory property={property} />
+          <NearbyPrices lot={lot} />
           {!property.is_redacted && <Documents property={property} />}
         </>
       )}

@@ -69,11 +69,7 @@ export const propertyTexts = defineTexts('property', {
   readMore: { it: 'Leggi tutto', en: 'Read more' },
   readLess: { it: 'Mostra meno', en: 'Show less' },
 
-  history: { it: 'Storico delle aste', en: 'Auction history' },
-  priceCut: { it: 'Ribasso {{percent}}%', en: '{{percent}}% price cut' },
   round: { it: '{{number}}ª asta', en: 'Round {{number}}' },
-  awaitingOutcome: { it: 'In attesa di esito', en: 'Awaiting outcome' },
-  unknownOutcome: { it: 'Esito non noto', en: 'Outcome unknown' },
   soldFor: { it: 'Aggiudicato a {{amount}}', en: 'Sold for {{amount}}' },
 
   documents: { it: 'Documenti', en: 'Documents' },

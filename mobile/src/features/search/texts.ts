@@ -11,7 +11,6 @@ export const searchTexts = defineTexts('search', {
   refreshedAt: { it: 'Ultimo aggiornamento {{date}}', en: 'Updated {{date}}' },
 
   sortTitle: { it: 'Ordina per', en: 'Sort by' },
-  sortedBy: { it: 'Ordina per: {{sort}}', en: 'Sort by: {{sort}}' },
   auction_date: { it: 'Data più vicina', en: 'Soonest first' },
   price_asc: { it: 'Prezzo più basso', en: 'Lowest price' },
   price_desc: { it: 'Prezzo più alto', en: 'Highest price' },

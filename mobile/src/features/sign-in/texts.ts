@@ -11,6 +11,8 @@ export const signInTexts = defineTexts('signIn', {
   favourite: { it: 'Tieni d’occhio questo immobile', en: 'Keep an eye on this property' },
   saveSearch: { it: 'Ricevi le nuove aste per e-mail', en: 'Get new auctions by e-mail' },
   contact: { it: 'Un ultimo passo per inviare', en: 'One last step to send it' },
+  saveLimit: { it: 'Salva il tuo limite', en: 'Save your limit' },
+  planStep: { it: 'Tieni traccia del tuo piano', en: 'Keep track of your plan' },
   expired: { it: 'La sessione è scaduta', en: 'Your session has expired' },
   benefits: {
     it: 'Con un account gratuito salvi preferiti e ricerche, e scrivi ai nostri specialisti.',

@@ -1,0 +1,120 @@
+import { PLAN_STEPS, type DatedStep } from '@aste/domain/plan';
+import { countDaysBetween, formatRomeDateTime } from '@aste/domain/rome-time';
+import CheckIcon from 'lucide-react-native/icons/check';
+import LandmarkIcon from 'lucide-react-native/icons/landmark';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useToday } from '../../clock/use-clock.ts';
+import { useDateFormatter } from '../../clock/use-date-formatter.ts';
+import { useTexts } from '../../i18n/texts.ts';
+import { Badge } from '../../ui/badge.tsx';
+import { Icon } from '../../ui/icon.tsx';
+import { joinFacts } from '../../ui/join-facts.ts';
+import { layoutStyles } from '../../ui/layout.ts';
+import { Text } from '../../ui/text.tsx';
+import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
+import { Touchable } from '../../ui/touchable.tsx';
+import { planTexts } from './texts.ts';
+
+const DATE_COLUMN_WIDTH = 32;
+
+interface StepRowProps extends DatedStep {
+  hint: string;
+  isDone: boolean;
+  isNext: boolean;
+  onToggle: () => void;
+}
+
+export function StepRow({ step, day, origin, hint, isDone, isNext, onToggle }: StepRowProps): ReactNode {
+  const { t } = useTexts(planTexts);
+  const styles = useStyles();
+  const formatDate = useDateFormatter('long');
+  const isCourtDate = origin === 'court';
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isDone}
+      label={joinFacts([t(step), day && formatDate(day, false), isCourtDate && t('courtDate'), hint])}
+      onPress={onToggle}
+      style={[styles.row, isNext && styles.nextRow]}
+    >
+      <StepDate day={day} isDone={isDone} />
+      <View style={styles.timeline}>
+        <View
+          style={[
+            styles.upperLine,
+            step !== PLAN_STEPS[0] && styles.line,
+            isDone && step !== PLAN_STEPS[0] && styles.doneLine,
+          ]}
+        />
+        <View style={[styles.circle, isNext && styles.nextCircle, isDone && styles.doneCircle]}>
+          {isDone && <Icon source={CheckIcon} size={14} color="onBrand" />}
+        </View>
+        {step !== 'balance' && <View style={[layoutStyles.fill, styles.line, isDone && styles.doneLine]} />}
+      </View>
+      <View style={styles.body}>
+        <View style={layoutStyles.wrappingRow}>
+          <Text weight={isDone ? 'regular' : 'semibold'} color={isDone ? 'muted' : 'ink'} style={layoutStyles.shrink}>
+            {t(step)}
+          </Text>
+          {isCourtDate && <Icon source={LandmarkIcon} size={16} color="brand" />}
+          {isNext && day && <DueBadge day={day} />}
+        </View>
+        <Text variant="caption" weight="regular" color="muted">
+          {hint}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+function StepDate({ day, isDone }: { day: string | null; isDone: boolean }) {
+  const { language } = useTexts(planTexts);
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const date = day ? formatRomeDateTime(day, { language, style: 'short', hasTime: false, now: day }) : '–';
+  const [dayOfMonth, month] = date.split(/\s/);
+  return (
+    <View style={[styles.date, { width: DATE_COLUMN_WIDTH * fontScale }]}>
+      <Text variant="section" color={isDone || !day ? 'muted' : 'ink'}>
+        {dayOfMonth}
+      </Text>
+      <Text variant="caption" color="muted">
+        {month}
+      </Text>
+    </View>
+  );
+}
+
+function DueBadge({ day }: { day: string }) {
+  const { t } = useTexts(planTexts);
+  const styles = useStyles();
+  const count = countDaysBetween(useToday(), day);
+  const label = count > 0 ? t('daysLeft', { count }) : t(count === 0 ? 'today' : 'overdue');
+  return <Badge label={label} tone={count > 0 ? 'surface' : 'urgent'} style={styles.badge} />;
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.sm, borderRadius: RADIUS.control },
+  nextRow: { backgroundColor: colors.brandTint },
+  date: { alignItems: 'center', paddingVertical: 9 },
+  timeline: { alignItems: 'center' },
+  upperLine: { height: 17 },
+  line: { width: 2, backgroundColor: colors.hairline },
+  doneLine: { backgroundColor: colors.brand },
+  circle: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surface,
+  },
+  nextCircle: { borderWidth: 2, borderColor: colors.brand },
+  doneCircle: { borderColor: colors.brand, backgroundColor: colors.brand },
+  body: { flex: 1, paddingVertical: 9 },
+  badge: { marginLeft: 'auto' },
+}));
