@@ -33,8 +33,14 @@ export const ENGLISH_ISSUE_TEXTS = {
   // The row is rejected if the field is required. Otherwise the value is dropped, with a warning.
   missing_value: 'No value is given',
   invalid_value: 'Unreadable value {{value}}',
+  invalid_date: 'Unreadable date {{value}} (write one date, day first: 14/03/2028 or 14/03/2028 10:30)',
+  invalid_time: 'Unreadable time {{value}} (write it as 10:30)',
+  invalid_amount: 'Unreadable amount {{value}} (write one amount in euros, in figures: 121.500,50)',
+  invalid_area: 'Unreadable area {{value}} (write one area: 74,5 mq or ha 2.05.30)',
+  invalid_url: 'Unreadable link {{value}} (the text of the cell must be the whole address, from https://)',
   impossible_year: 'The year {{year}} is impossible',
   unknown_town: 'No Italian town has this name',
+  no_town_in_address: 'No town is given, and the address does not end with one, as in "Via Po 3, Rho (MI)"',
   town_outside_province: 'The town is {{towns}}, which is not in the stated province',
   ambiguous_town: 'The name fits several towns: {{towns}}. Add the province',
   malformed_quotes: 'A quotation mark is misplaced or never closed',
@@ -61,5 +67,7 @@ export const ENGLISH_ISSUE_TEXTS = {
   text_truncated: 'The text was cut to {{limit}} characters',
   conflicting_deadlines: 'Row {{other_row}} has the same id and another offer deadline; the earlier one is used',
   conflicting_values: "Row {{other_row}} has the same id and another value; this row's is used",
+  corrected_date_kept:
+    'The source moves the sale of {{id}} to {{day}}, but the date that staff corrected stays; check the notice',
   warnings_omitted: '{{count}} more warnings of the kinds above are not listed',
 };

@@ -32,8 +32,14 @@ export const ITALIAN_ISSUE_TEXTS: typeof ENGLISH_ISSUE_TEXTS = {
 
   missing_value: 'Manca il valore',
   invalid_value: 'Valore illeggibile {{value}}',
+  invalid_date: 'Data illeggibile {{value}} (scrivi una sola data, dal giorno: 14/03/2028 o 14/03/2028 10:30)',
+  invalid_time: 'Ora illeggibile {{value}} (scrivila come 10:30)',
+  invalid_amount: 'Importo illeggibile {{value}} (scrivi un solo importo in euro, in cifre: 121.500,50)',
+  invalid_area: 'Superficie illeggibile {{value}} (scrivi una sola superficie: 74,5 mq o ha 2.05.30)',
+  invalid_url: 'Link illeggibile {{value}} (il testo della cella deve essere l’indirizzo intero, da https://)',
   impossible_year: 'L’anno {{year}} è impossibile',
   unknown_town: 'Nessun comune italiano ha questo nome',
+  no_town_in_address: 'Manca il comune, e l’indirizzo non termina con un comune, come in "Via Po 3, Rho (MI)"',
   town_outside_province: 'Il comune è {{towns}}, che non è nella provincia indicata',
   ambiguous_town: 'Il nome corrisponde a più comuni: {{towns}}. Aggiungi la provincia',
   malformed_quotes: 'Virgolette fuori posto o mai chiuse',
@@ -59,5 +65,7 @@ export const ITALIAN_ISSUE_TEXTS: typeof ENGLISH_ISSUE_TEXTS = {
   conflicting_deadlines:
     'La riga {{other_row}} ha lo stesso codice e un altro termine delle offerte; vale il più vicino',
   conflicting_values: 'La riga {{other_row}} ha lo stesso codice e un altro valore; vale quello di questa riga',
+  corrected_date_kept:
+    'La fonte sposta la vendita di {{id}} al {{day}}, ma resta la data corretta dallo staff; controlla l’avviso',
   warnings_omitted: 'Altri {{count}} avvisi degli stessi tipi non sono elencati',
 };

@@ -27,7 +27,10 @@ export interface ImportIssue extends IssueLocation {
 }
 
 function formatReason(code: IssueCode, params: IssueParams, language: Language): string {
-  return TEXTS[language].issues[code].replace(/{{(\w+)}}/g, (_, name: string) => String(params[name])).trimEnd();
+  return TEXTS[language].issues[code]
+    .replace(/{{(\w+)}}/g, (_, name: string) => String(params[name]))
+    .replaceAll('  ', ' ')
+    .trimEnd();
 }
 
 export function createIssue(

@@ -20,6 +20,18 @@ describe('area', () => {
     ['Terreno agricolo di ha 1.10.40.', 'farmland', 11_040],
     ['Trilocale, al secondo piano di un edificio con ascensore, di circa 90 mq.', 'apartment', 90],
     ['Box auto di 15 m².', 'garage', 15],
+    ['Lotto 2: diritto di piena proprietà su alloggio di 77 mq.', 'apartment', 77],
+    ['Piena ed esclusiva proprietà di un alloggio di 77 mq.', 'apartment', 77],
+    ['Alloggio composto da ingresso, cucina, due camere e bagno, della superficie di mq 102.', 'apartment', 102],
+    ['Alloggio composto da tre vani e accessori per complessivi mq 88.', 'apartment', 88],
+    ['Alloggio con cantina, al secondo piano di una palazzina, di circa 84 mq.', 'apartment', 84],
+    ['Alloggio di mq commerciali 96.', 'apartment', 96],
+    ['Negozio di 85 mq 15 metri di vetrine.', 'shop', 85],
+    ['Villetta su due livelli di mq 140 con giardino di mq 200.', 'villa', 140],
+    ['Posto auto scoperto di mq 12.', 'parking_space', 12],
+    ['Terreno di ettari 2 are 35 centiare 10.', 'land', 23_510],
+    ['Terreno di 12 050 mq.', 'land', 12_050],
+    ['Fabbricato industriale di 1.800 mq.', 'factory', 1800],
   ])('"%s" gives the area of the lot', (text, subtype, expected) => expect(extractArea(text, subtype)).toBe(expected));
 
   test.each([
@@ -40,6 +52,18 @@ describe('area', () => {
     ['Terreno con fabbricato di 40 mq.', 'land'],
     ['Terreno su cui insiste un rudere di 40 mq.', 'land'],
     ['Capannone della superficie complessiva di mq 1.2...', 'factory'],
+    ['Alloggio al piano primo. Autorimessa interrata. Superficie commerciale 18 mq.', 'apartment'],
+    ['Alloggio con autorimessa, al piano interrato, di 60 mq.', 'apartment'],
+    ['Alloggio con cucina e soggiorno, di 30 mq.', 'apartment'],
+    ['Alloggio con terrazzo, di 60 mq.', 'apartment'],
+    ['Alloggio di 70 mq e negozio al piano terra.', 'apartment'],
+    ['Alloggio di 80-90 mq.', 'apartment'],
+    ['Negozio in via Po 5 120 mq.', 'shop'],
+    ['Terreno di 2 ettari e mezzo.', 'land'],
+    ['Alloggio in villa di 400 mq.', 'apartment'],
+    ['Ufficio al piano primo di un capannone di 900 mq.', 'office'],
+    ['Laboratorio in fabbricato industriale di 1.800 mq.', 'workshop'],
+    ['Abitazione al piano terra di 60 mq e al primo di 55.', 'dwelling'],
   ])('"%s" gives none', (text, subtype) => expect(extractArea(text, subtype)).toBeNull());
 });
 
@@ -67,6 +91,20 @@ describe('right sold', () => {
     ['Piena proprietà di appartamento al secondo piano con due balconi e quota di 1/2 di garage.', null],
     ['Piena proprietà di casa gravata da diritto di abitazione.', null],
     ['Appartamento, procedura 12/2024, in Via Roma 2/4.', null],
+    ['Piena proprietà dei 2/3 di alloggio.', 'share'],
+    ['Piena proprietà limitatamente a 1/4 di alloggio.', 'share'],
+    ['Piena proprietà nella misura del 50% di alloggio.', 'share'],
+    ['Piena proprietà pro quota di alloggio.', 'share'],
+    ['Piena proprietà di un nono di alloggio.', 'share'],
+    ['Vendita di 1/2 di alloggio in piena proprietà.', 'share'],
+    ['Lotto 1: 1/3 di terreno.', 'share'],
+    ['Intera proprietà superficiaria di alloggio.', 'surface_right'],
+    ["Piena proprietà di alloggio gravato da diritto d'abitazione.", null],
+    ['Alloggio gravato da diritto di usufrutto.', null],
+    ["Alloggio libero; l'usufrutto è estinto.", null],
+    ['Alloggio. Millesimi di proprietà: 45,30/1000.', null],
+    ['Alloggio; quota di 1/8 di posto auto.', null],
+    ['50% di un negozio.', 'share'],
   ])('"%s" is %s', (text, expected) => expect(extractRight(text)).toBe(expected));
 });
 
@@ -81,6 +119,16 @@ describe('personal names', () => {
     'Beni di proprietà di Evelina Zampirone.',
     'occupato dal debitore zampirone mario',
     'Esecutato: E. Zampirone',
+    'Esecutato:\nZampirone',
+    'Esecuzione contro Zampirone Evelina.',
+    'Procedura in danno di Evelina De Zampironi.',
+    'Liquidazione giudiziale Evelina Zampirone: capannone.',
+    'OCCUPATO DA ZAMPIRONE MARIO',
+    '1/1 di piena proprietà (ZAMPIRONE MARIO)',
+    'Eredità giacente di Zampirone.',
+    'Intestatario: Zampirone',
+    'Zampirone Evelina, n. a Lodi il 3.2.1960.',
+    'Zampirone Evelina nata Lodi 03/02/1960.',
   ])('"%s" names a person', (text) => expect(namesPerson(text)).toBe(true));
 
   test.each([
@@ -97,5 +145,13 @@ describe('personal names', () => {
     'IL COMPENDIO ESECUTATO COMPRENDE DUE VANI',
     'Palazzo Signorile Ottocentesco',
     'Piazza dei Signori Padova',
+    "Occupato dall'esecutato. Immobile in buono stato.",
+    'OCCUPATO DAGLI ESECUTATI COMPOSTO DA TRE VANI',
+    'Occupato dal debitore (Art. 560 c.p.c.)',
+    'Occupato dal debitore, corso Giuseppe Garibaldi.',
+    'OCCUPATO DA INQUILINO MOROSO',
+    'Fallimento Alfa Edile S.r.l.',
+    'Piena proprietà Capannone Industriale',
+    'Edificio nato a fine Ottocento.',
   ])('"%s" names nobody', (text) => expect(namesPerson(text)).toBe(false));
 });

@@ -56,6 +56,12 @@ test.each([
   ['UTF-16', 'a.csv', Buffer.from(`\ufeff${CSV}`, 'utf16le'), { encoding: 'utf-16le' }],
   ['a JSON list', 'a.json', JSON.stringify(RECORDS)],
   ['a JSON list under a key', 'a.json', JSON.stringify({ total: 4, tags: ['x'], aste: RECORDS })],
+  [
+    'a separator after every data row',
+    'a.csv',
+    TABLE.map((cells, index) => Papa.unparse([cells]) + (index > 0 ? ',' : '')).join('\n'),
+  ],
+  ['a JSON list beside another list', 'a.json', JSON.stringify({ errors: [{ page: 3 }], aste: RECORDS })],
   ['JSON Lines', 'a.jsonl', JSON_LINES],
   ['JSON Lines named .json', 'a.json', JSON_LINES],
   ['a later sheet of a workbook', 'a.xlsx', buildWorkbook({ Note: [['Legenda']], Aste: [['Elenco'], [], ...TABLE] })],
@@ -86,6 +92,12 @@ test.each([
 
 test.each([
   ['an unquoted separator', 'a.csv', `${HEADER}K1;Como;9;000;1/3/2028;x\n`, 'cell_count_mismatch'],
+  [
+    'a comma in an unquoted price',
+    'a.csv',
+    'id,comune,data,prezzo,note\nK1,Como,1/3/2028,900,\nK2,Como,1/3/2028,85,000,\n',
+    'cell_count_mismatch',
+  ],
   ['a truncated last row', 'a.csv', `${HEADER}K1;Como;9000;1/3/20`, 'cell_count_mismatch'],
   ['an unclosed quote', 'a.csv', `${HEADER}K1;Como;9000;1/3/2028;"Casa co`, 'malformed_quotes'],
   ['a truncated JSON line', 'a.jsonl', JSON_LINES.slice(0, -5), 'invalid_json'],
@@ -117,6 +129,10 @@ test.each([
   ['N° R.G.E.', 'case_code'],
   ['Città', 'city'],
   ['Foto 2', 'photos'],
+  ['Prezzo base (in euro, IVA esclusa)', 'starting_price_eur'],
+  ['Area (sq m)', 'area_m2'],
+  ['Comune (Prov.)', 'city'],
+  ['Prezzo base (asta precedente)', null],
   ['Prezzo (€/mq)', null],
   ['Prezzo (migliaia di €)', null],
   ['Data pubblicazione', null],
@@ -131,6 +147,14 @@ test('numbered photo columns and named document columns are collected', async ()
 
   expect(listing.lot.source_photos).toEqual(['/1.jpg', '/2.jpg']);
   expect(listing.sale.documents).toEqual([{ kind: 'appraisal', url: 'https://a.example/p.pdf' }]);
+});
+
+test('a JSON object takes its sale date from the key that is not null', async () => {
+  const record = { id: 1, comune: 'Como', prezzo: 9000, dataVendita: null, dataInizioGara: '2028-07-14T10:20' };
+
+  const [{ listing }] = await readListings('a.json', JSON.stringify([record]));
+
+  expect(listing.sale.auction_at).toBe('2028-07-14T08:20:00.000Z');
 });
 
 test('a file over the size limit is refused before it is read', async () => {

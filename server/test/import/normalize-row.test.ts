@@ -81,21 +81,47 @@ test.each([
     { description: 'Casa & orto\naltezza < 3 m' },
   ],
   [{ id: '', official_url: 'https://aste.example/7' }, { id: 'https://aste.example/7' }],
+  [{ city: '', address: 'Via Po 3, Rho, Milano' }, { city: 'Rho' }],
+  [{ city: '', address: 'Via Po 3, Tivoli - Roma' }, { city: 'Tivoli' }],
+  [{ city: '', address: 'Via Po 3, Rho, Lombardia, Italia' }, { city: 'Rho' }],
+  [{ city: '', address: 'Via Po s.n.c. Rho (MI).' }, { city: 'Rho' }],
+  [{ city: 'Castro, Lecce' }, { province: 'LE' }],
+  [{ city: 'Sant&#39;Angelo Lodigiano' }, { province: 'LO' }],
+  [{ lat: 45.59, lng: 9.28, position: 'comune' }, { position: 'town' }],
+  [{ case_code: 'Esecuzione post legge 80 n. 88/2024' }, { case_code: 'RGE 88/2024' }],
+  [{ occupancy: 'Non risulta occupato' }, { occupancy: 'vacant' }],
+  [{ ownership_share: 0.5 }, { right_sold: 'share' }],
+  [{ documents: [{ label: 'Perizia 1', url: '/1.pdf' }] }, { documents: [{ kind: 'appraisal' }] }],
+  [
+    { subtype: '', description: 'Piena proprietà di terreno di Ha 2.35.10' },
+    { subtype: 'land', area_m2: 23_510 },
+  ],
+  [{ subtype: '', description: 'Lotto 1 - Unità immobiliare ad uso ufficio.' }, { subtype: 'office' }],
+  [{ subtype: '', description: 'Terreno con sovrastante villa.' }, { subtype: null }],
+  [{ subtype: '', city: 'Casale Monferrato', title: 'Casale Monferrato, negozio' }, { subtype: 'shop' }],
+  [{ subtype: '', description: 'Fabbricato di civile abitazione su due piani.' }, { subtype: 'dwelling' }],
+  [{ title: 'Via Inventata, 11' }, { title: 'Appartamento a Monza' }],
 ])('%j reads as %j', (fields, expected) => {
   expect(readListing(fields)).toMatchObject(expected);
   expect(normalizeFields(fields).warnings).toEqual([]);
 });
 
 test.each([
-  [{ area_m2: 'ampia' }, 'invalid_value', { area_m2: null }],
+  [{ area_m2: 'ampia' }, 'invalid_area', { area_m2: null }],
   [{ area_m2: '74.500' }, 'implausible_area', { area_m2: null }],
   [{ lat: 9.28, lng: 45.59 }, 'coordinates_swapped', { lat: 45.59, position: 'exact' }],
   [{ lat: 41.9, lng: 12.5 }, 'coordinates_outside_town', { position: 'town' }],
   [{ minimum_offer_eur: 110_000 }, 'minimum_offer_dropped', { minimum_offer_eur: null }],
   [{ offer_deadline_at: '21/04/2027' }, 'deadline_dropped', { offer_deadline_at: null }],
-  [{ official_url: 'javascript:alert(1)' }, 'invalid_value', { official_url: null }],
+  [{ official_url: 'javascript:alert(1)' }, 'invalid_url', { official_url: null }],
   [{ case_code: 'lug-22' }, 'invalid_value', { case_code: null }],
   [{ right_sold: 'Piena proprietà', ownership_share: '01-feb' }, 'invalid_value', { right_sold: null }],
+  [{ status: 'Non ancora aggiudicato' }, 'invalid_value', { status: 'scheduled' }],
+  [
+    { auction_at: '20/04/2027 10:00', offer_deadline_at: '20/04/2027 13:00' },
+    'deadline_dropped',
+    { offer_deadline_at: null },
+  ],
 ])('%j loads with the warning %s', (fields, code, expected) => {
   expect(readListing(fields)).toMatchObject(expected);
   expect(normalizeFields(fields).warnings).toMatchObject([{ code }]);
@@ -108,10 +134,11 @@ test.each([
   [{ city: 'Borgo Inventato' }, 'city', 'unknown_town'],
   [{ city: 'None', province: 'None' }, 'city', 'missing_value'],
   [{ province: 'PA' }, 'city', 'town_outside_province'],
-  [{ city: '', address: 'Via Roma' }, 'city', 'missing_value'],
+  [{ city: '', address: 'Via Roma' }, 'city', 'no_town_in_address'],
   [{ starting_price_eur: '1' }, 'starting_price_eur', 'missing_value'],
-  [{ starting_price_eur: 'trattabile' }, 'starting_price_eur', 'invalid_value'],
+  [{ starting_price_eur: 'trattabile' }, 'starting_price_eur', 'invalid_amount'],
   [{ auction_at: '20/04/2207' }, 'auction_at', 'impossible_year'],
+  [{ auction_at: 'vedi avviso' }, 'auction_at', 'invalid_date'],
 ])('%j is rejected for %s: %s', (fields, field, code) => {
   expect(normalizeFields(fields)).toMatchObject({ outcome: 'rejected', issue: { field, code } });
 });

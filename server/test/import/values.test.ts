@@ -21,6 +21,9 @@ describe('amounts', () => {
     ['7.250²', 7250],
     ['51230.109999999', 51_230.11],
     ['1.480000E+06', 1_480_000],
+    ['Prezzo base: € 85.000', 85_000],
+    ['85.000,00 oltre IVA', 85_000],
+    ['€&nbsp;85.000', 85_000],
   ])('%s is %d euros', (text, expected) => expect(parseMoney(text)).toBe(expected));
 
   test.each(['1,48E+06', '120 mila', '-5000', '$ 5000', '80.000 - 90.000', '1.23.456', '99999999999999'])(
@@ -49,6 +52,10 @@ describe('areas', () => {
     ['1,5 ettari', 15_000],
     ['1,250 ha', 12_500],
     ['2 ha 05 a 30 ca', 20_530],
+    ['1 ha, 20 are e 50 ca', 12_050],
+    ['ha 2 are 05 ca 30', 20_530],
+    ['are 12.40', 1240],
+    ['85 mq commerciali', 85],
     ['80 + 15', null],
     ['900 sq ft', null],
   ])('%s is %s m²', (text, expected) => expect(parseArea(text)).toBe(expected));
@@ -72,6 +79,10 @@ describe('dates', () => {
     'July 14th, 2028 10:30 AM',
     '14/07/2028 - 10:30',
     '14/07/2028 dalle 10:30 alle 12:00',
+    '14/07/2028 10:30-12:00',
+    '14/07/2028 10:30:00-12:00',
+    '14/07/2028 ore 10:30 e seguenti.',
+    'ore 10:30 del 14/07/2028',
     '46948.4375',
   ])('%s is 10:30 in Rome', (text) => {
     expect(parseDate(text)).toEqual({ day: '2028-07-14', instant: '2028-07-14T08:30:00.000Z', hasTime: true });

@@ -1,19 +1,28 @@
 import { normalizeText } from '@aste/domain/text';
 
 /** Digits in a tax code may be replaced by the letters L to V, to tell apart two people with the same code. */
-const TAX_CODE = /\b[a-z]{3} ?[a-z]{3} ?\d[\dlmnp-v][abcdehlmprst][\dlmnp-v]{2} ?[a-z][\dlmnp-v]{3} ?[a-z]\b/i;
-const BIRTH = /\bnat[oa] (?:(?:ad?|in) (?!seguito|uso|origine|destinazione|servizio|scopo)[a-z]|il \d)/i;
+const TAX_CODE = /\b(?:cf)?[a-z]{3} ?[a-z]{3} ?\d[\dlmnp-v][abcdehlmprst][\dlmnp-v]{2} ?[a-z][\dlmnp-v]{3} ?[a-z]\b/i;
+const BIRTH =
+  /\bnat[oa](?:\/a)? (?:(?:ad?|in) (?!seguito|uso|origine|destinazione|servizio|scopo|fine|inizio|epoca)[a-z]|(?:il|\p{L}+(?: il)?(?= \d\d?[./-]\d)) \d)|\bn\. ad? [\p{L}' ]{2,30} il \d/iu;
 /** A word that introduces a party, then the next two words after any initial. */
 const PARTY =
-  /\b(?:(?<!(?:ben[ei]|immobil[ei]|compendio|unità|fabbricato|terreno) )esecutat[oaie]|debit(?:or[ei]|ric[ei])|fallit[oa]|(?<!piazza dei )sig(?:\.r[ai]|\.na|g?\.|g\.ri|ra|nor[ai]?)?|coniugi|eredi(?: di)?|defunt[oa]|de cuius|intestat[oaie] a|propriet(?:ari[oa]|(?<=(?<!diritt[oi] |quot[ae] )(?:di|in) propriet)(?:à|a') di))(?:(?<=\.)|[:,]?[ (]|:)(?=[ ("“]*(?:\p{L}\. ?)?([\p{L}'’]+)(?: ([\p{L}'’]+))?)/giu;
+  /\b(?:(?<!(?:ben[ei]|immobil[ei]|compendio|unità|fabbricato|terreno) )esecutat[oaie]|debit(?:or[ei]|ric[ei])|fallit[oa]|(?<!piazza dei )sig(?:\.r[ai]|\.na|g?\.|g\.ri|ra|nor[ai]?)?|(?<!via )coniugi|eredi(?: di)?|eredit(?:à|a') giacente(?: di)?|intestatari[oa]?|defunt[oa]|de cuius|intestat[oaie] a|propriet(?:ari[oa]?|(?<=(?<!diritt[oi] |quot[ae] )(?:di|in) propriet)(?:à|a') di))(?:(?<=\.)|:\n|[:,]?[ (]|:)(?=[ ("“]*(?:\p{L}\. ?)?([\p{L}'’]+)(?: ([\p{L}'’]+))?)/giu;
+/** Words that introduce a person as often as a firm or a thing, then the next two words unless a legal form follows. */
+const POSSIBLE_PARTY =
+  /\b(contro|c\/|(?:danno|danni|carico|confronti|favore) di|(?:fallimento|liquidazione (?:giudiziale|controllata))(?: di)?|(?:occup|abit)at[oaie] da|(?:locat|affittat|assegnat)[oaie] ad?|in capo ad?|condutt(?:ore|rice)|inquilin[oa]|ditta(?: catastale| individuale)?|esecutat[oaie]|debit(?:ore|rice)|propriet(?:à|a'))[-–:(\s]+(?=(?:(?:de|di|del|della|la|lo) )?([\p{L}'’]+) (?:(?:de|di|del|della|la|lo) )?([\p{L}'’]+))(?![^,;:]{0,40} s\.?(?:r\.?l|p\.?a)\b)/giu;
 
-/** A quick test that spares most texts the slower pattern above. */
+/** A quick test that spares most texts the slower `PARTY`. */
 const PARTY_HINT = /esecutat|debit|fallit|\bsig|coniugi|eredi|defunt|cuius|intestat|proprietari|(?:di|in) propriet/i;
 
 const SURNAME_PARTICLES = new Set(['de', 'di', 'del', 'della', 'dal', 'dalla', 'da', 'la', 'lo']);
 const COMMON_FIRST_NAMES = new Set(
-  `alessandro andrea angela angelo anna antonio carlo carmela francesca francesco franco giovanna giovanni giulia giuseppe
-  giuseppina laura luca lucia luigi marco maria mario michele paola paolo pietro roberto salvatore stefano teresa vincenzo`.split(
+  `alberto aldo alessandra alessandro alfredo andrea angela angelo anna antonella antonietta antonino antonio barbara
+  bruno carla carlo carmela carmelo carmine caterina chiara ciro claudia claudio concetta cristina daniela daniele davide
+  domenico elena elisabetta emanuele enrico fabio fabrizio federica federico filippo franca francesca francesco franco
+  gabriele gabriella gaetano gennaro giacomo gianluca gianni giorgio giovanna giovanni giulia giulio giuseppe giuseppina
+  laura lorenzo luca lucia luciano luigi luisa marco margherita maria mario massimo matteo maurizio mauro michele mohamed
+  monica nicola paola paolo pasquale patrizia pietro raffaele renato riccardo rita roberta roberto rocco rosa rosaria
+  rosario salvatore sara sergio silvia simona simone stefania stefano teresa valentina vincenzo vito vittorio`.split(
     /\s+/,
   ),
 );
@@ -26,12 +35,16 @@ const ORDINARY_WORDS = new Set(
   residente residenti risulta risultano risiede occupa abita vive comune condominio societa ditta srl spa stato
   abitazione appartamento immobile immobili bene beni lotto unita terreno fabbricato box garage cantina locale negozio villa
   piano piena nuda quota diritto diritti proprieta prezzo offerta base valore vendita asta data classe categoria catasto
-  foglio dati superficie identificato censito sito sita libero occupato via piazza confini vedi`.split(/\s+/),
+  foglio dati superficie identificato censito sito sita libero occupato via viale corso largo piazza confini vedi san santa
+  santo banca banco poste agenzia ente istituto tribunale giudice custode art ape conformita buono buone ottimo discreto
+  privo priva composto composta costituito costituita ubicato ubicata posto posta adibito adibita dotato dotata`.split(
+    /\s+/,
+  ),
 );
 
 function isOrdinaryWord(word: string): boolean {
   const [key = ''] = normalizeText(word).split(' ');
-  return ORDINARY_WORDS.has(key) || key.endsWith('mente');
+  return ORDINARY_WORDS.has(key) || /(?<!^cle)mente$|zion[ei]$/.test(key);
 }
 
 function isNameWord(word: string): boolean {
@@ -40,13 +53,22 @@ function isNameWord(word: string): boolean {
 
 function isName(firstWord: string, secondWord: string): boolean {
   if (isNameWord(firstWord) || COMMON_FIRST_NAMES.has(firstWord.toLowerCase())) return true;
-  if (COMMON_FIRST_NAMES.has(secondWord.toLowerCase())) return !/^(via|piazza)$/i.test(firstWord);
+  if (COMMON_FIRST_NAMES.has(secondWord.toLowerCase()))
+    return !/^(via|viale|corso|largo|piazza|san|santa|santo)$/i.test(firstWord);
   return /^\p{Lu}/u.test(firstWord) && SURNAME_PARTICLES.has(firstWord.toLowerCase()) && isNameWord(secondWord);
+}
+
+function isFullName(cue: string, words: string[]): boolean {
+  if (!words.every(isNameWord)) return false;
+  if (words.some((word) => COMMON_FIRST_NAMES.has(word.toLowerCase()))) return true;
+  // Capitals prove nothing in upper-case text, or in a heading such as "Piena proprietà Capannone Industriale".
+  return !/^propriet/i.test(cue) && words.every((word) => word !== word.toUpperCase());
 }
 
 /** True if `text` seems to name a person. It errs towards true, since staff review what is held. */
 export function namesPerson(text: string): boolean {
   if (TAX_CODE.test(text) || BIRTH.test(text)) return true;
+  if (text.matchAll(POSSIBLE_PARTY).some(([, cue = '', ...words]) => isFullName(cue, words))) return true;
   return (
     PARTY_HINT.test(text) &&
     text.matchAll(PARTY).some(([, firstWord = '', secondWord = '']) => isName(firstWord, secondWord))

@@ -1,34 +1,41 @@
 import type { RightSold } from '@aste/domain/property';
+import { parseDecimal } from './parse-numbers.ts';
 import { createTermParser } from './parse-terms.ts';
 
 const OWNERSHIP = "propriet[àa]['’]?";
-const FRACTION = String.raw`(?<![\d/])\d{1,6}(?:[.,]\d{1,3})? ?/ ?\d{1,6}(?:\.\d{3})?(?![\d/])|\d{1,3}(?:,\d+)? ?%|(?:un|due|tre) (?:mezzo|terz[oi]|quart[oi]|quint[oi]|sest[oi]|ottav[oi])|met[àa](?![a-z])`;
+const FRACTION = String.raw`(?<![\d/])\d{1,6}(?:[.,]\d{1,3})? ?/ ?\d{1,6}(?:\.\d{3})?(?![\d/])|\d{1,3}(?:,\d+)? ?%|(?:un|due|tre|quattro|cinque) (?:mezz|terz|quart|quint|sest|settim|ottav|non|decim|[a-z]+esim)[oi]|met[àa](?![a-z])`;
 /** A fraction is a share only beside words of ownership: "Via Verdi 1/3" is an address. */
 const SHARE = new RegExp(
-  String.raw`(?:\bquot[ae]|${OWNERSHIP}|usufrutto|diritti|in ragione|\bper(?= \d+/))[ ,:(]+(?:(?:indivis[ae]|ideale|complessiva|pari|a|ad|al|alla|di|del|della|per|la|il|i) ){0,4}(${FRACTION})` +
+  String.raw`(?:\bquot[ae]|${OWNERSHIP}|usufrutto|diritti|in ragione|\bper(?= \d+/))[ ,:(]+(?:(?:indivis[ae]|ideale|complessiva|pari|a|ad|al|alla|di|del|della|dei|per|la|il|i|limitatamente|nella|misura) ){0,4}(${FRACTION})` +
     String.raw`|(${FRACTION}) (?:indivis[oai]|(?=(?:(?:di|della|del diritto di|dell['’]) ?)?(?:(?:piena|nuda|intera) )?propriet))` +
-    String.raw`|(?:^|\bquot[ae] [^.;\d]{0,40}?)(${FRACTION})|\bquot[ae] indivis[ae]|\bquota (?=di (?:com|piena |nuda )?propriet[àa]['’]? (?:di|su|del)[a-z]* \D)`,
+    String.raw`|(?:^(?:lotto \w+ ?[-–:.] )?(?:vendita d(?:i|el|ei) )?|\bquot[ae] [^.;\d]{0,40}?)(${FRACTION})|(?<!com)${OWNERSHIP} pro.quota|\bquot[ae] indivis[ae]|\bquota (?=di (?:com|piena |nuda )?propriet[àa]['’]? (?:di|su|del)[a-z]* \D)`,
   'g',
 );
 const RIGHT_PATTERNS: [RightSold, RegExp][] = [
   [
     'whole',
-    new RegExp(`(?:piena|intera)(?: ed? [a-z]+)? ${OWNERSHIP}|(?<!nuda )${OWNERSHIP} (?:piena|per l['’]intero)`, 'g'),
+    new RegExp(
+      `(?:piena|intera)(?: ed? [a-z]+)? ${OWNERSHIP}(?!['’]? superficiaria)|(?<!nuda )${OWNERSHIP} (?:piena|per l['’]intero)`,
+      'g',
+    ),
   ],
   ['bare_ownership', /nuda propriet/g],
   ['usufruct', /usufrutto/g],
   ['surface_right', new RegExp(`diritto di superficie|${OWNERSHIP} superficiaria`, 'g')],
 ];
-const ANY_RIGHT = /propriet|quot[ae]|usufrutto|diritt|indivis|\d ?\/ ?\d+ d/;
+const ANY_RIGHT = /propriet|quot[ae]|usufrutto|diritt|indivis|\d ?\/ ?\d+ d|% d(?:i un|el)/;
 
 /** A right over an accessory or over common parts says nothing of the right over the lot. */
 const ACCESSORY_BEFORE =
-  /\b(?:oltre|nonch[eé]|unitamente|compres[aoe]|con|annessa|relativa|proporzionale)['’]? (?:(?:a|al|alla|la|il|una|della|quota|di|diritto) ){0,4}$/;
+  /\b(?:oltre|nonch[eé]|unitamente|compres[aoe]|con|annessa|relativa|proporzionale|millesimi)['’]? (?:(?:a|al|alla|la|il|una|della|quota|di|diritto) ){0,4}$/;
 const ACCESSORY_AFTER =
   /^[ )]*(?:(?:su|sul|sull[ae]?|sugli|del|dell[ae]?|degli|di|una?|piena|indivis[ao]|(?:com)?propriet[àa])['’ ]+){0,6}(?:millesim|parti comuni|enti comuni|corte|cortile|strad|area (?:comune|urbana)|vano scal|passaggio|bene comune)/;
+/** A later item of a list that concerns only a garage or cellar: "Alloggio; quota di 1/8 di posto auto". */
+const LISTED_ACCESSORY = /^[;+] [^.;,]{0,40}\d d(?:i|el|ella) (?:una? )?(?:post[oi] auto|garage|box|cantina)/;
 const COMMON_PARTS = /comuni|condomin|millesim|corte|cortile|strad/;
-const ENCUMBRANCE = /gravat[oaie] da(?:l diritto di)? usufrutto|riserva di usufrutto/;
-const OTHER_LIMITED_RIGHT = /enfiteu|livellari|diritto di abitazione/;
+const ENCUMBRANCE =
+  /\b(?:grava|riserva|soggett)[^.;]{0,30}usufrutto|usufrutto[^.;]{0,30}(?:favore|estint|cancella|rinunci)/;
+const OTHER_LIMITED_RIGHT = /enfiteu|livellari|diritto d(?:i |['’])abitazione/;
 /** A fraction further than this from "piena proprietà" may be of another asset. */
 const MAX_QUALIFIER_DISTANCE = 45;
 
@@ -70,7 +77,8 @@ export function extractRight(description: string): RightSold | null {
     const mayAddUp =
       /ciascun|cadaun/.test(text) || shares.reduce((sum, { fraction }) => sum + (fraction ?? 0), 0) > 0.999;
     const qualifiesLot = shares.some(({ index }) => {
-      const isOfAnotherAsset = / ed? (?:la |una )?$/.test(text.slice(0, index));
+      const isOfAnotherAsset =
+        / ed? (?:la |una )?$/.test(text.slice(0, index)) || LISTED_ACCESSORY.test(text.slice(Math.max(0, index - 2)));
       return !isOfAnotherAsset && (!whole || Math.abs(index - whole.index) <= MAX_QUALIFIER_DISTANCE);
     });
     return qualifiesLot && !mayAddUp && !fullShare ? 'share' : null;
@@ -93,11 +101,12 @@ const parseRightName = createTermParser<RightSold>([
 
 /** Parses a cell that holds only a fraction, such as "1/2" or "100%". */
 export function parseShare(text: string): 'whole' | 'share' | null {
-  const fraction = parseFraction(text);
-  if (!fraction || fraction > 1) return null;
+  // A spreadsheet stores 50% as 0.5.
+  const fraction = parseFraction(text) ?? parseDecimal(text);
+  if (!fraction || fraction < 0 || fraction > 1) return null;
   return fraction === 1 ? 'whole' : 'share';
 }
 
 export function parseRight(text: string): RightSold | null {
-  return parseRightName(text) ?? parseShare(text) ?? extractRight(text);
+  return parseRightName(text) ?? extractRight(text);
 }

@@ -3,11 +3,9 @@ import { SUBTYPE_CATEGORIES, type Subtype } from '@aste/domain/property';
 import type { LotFacts } from '../listing.ts';
 import { extractArea } from './extract-area.ts';
 import { extractRight } from './extract-right.ts';
-import { parseSubtype } from './parse-subtype.ts';
+import { extractSubtype } from './parse-subtype.ts';
 
 const INFERABLE_FIELDS = ['title', 'subtype', 'category', 'area_m2', 'right_sold'] as const;
-/** What follows these words in a title is a place or an accessory: "Immobile a Villa Literno", "Lotto con box". */
-const TITLE_COMPLEMENT = / (?:a|ad|in|con|via|with) |,| - /i;
 
 export type CompleteLotFacts = LotFacts & { title: string; inferred_fields: string[] };
 
@@ -20,7 +18,8 @@ export function inferFacts(lot: LotFacts): CompleteLotFacts {
   const { description } = lot;
   const subtype =
     lot.subtype ??
-    parseSubtype(lot.title?.split(TITLE_COMPLEMENT)[0] ?? '') ??
+    extractSubtype(lot.title ?? '', lot.city) ??
+    extractSubtype(description ?? '', lot.city) ??
     (lot.category === 'land' ? 'land' : null);
   const facts = {
     subtype,

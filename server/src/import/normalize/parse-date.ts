@@ -28,6 +28,11 @@ const MONTH_NAMES = [
 
 const LEADING_WORDS =
   /^'?(entro )?(il )?((lun|mar(?!z|ch|\.? \d{1,2},? \d{4})|mer|gio|ven|sab|dom|mon|tue|wed|thu|fri|sat|sun)[a-zì']*\.?,? )?/;
+/** A closing full stop, "e seguenti" or a weekday. */
+const TRAILING_WORDS = /( e (seguenti|segg?|ss)| \((lun|mar|mer|gio|ven|sab|dom)[a-zì']*\))?\.?$/;
+const TIME_BEFORE_DATE = /^(?:(?:alle|le) )?(ore [\d:.,]+) del (?:giorno )?(.+)/;
+/** Outside ISO 8601, "10:30-12:00" is a period rather than a time with an offset. */
+const END_TIME = /(?<=^(?!\d{4}).* \d\d?[:.]\d\d(?::\d\d)?) ?[-–] ?\d{1,2}[:.]\d\d$/;
 const DATE_PATTERNS = [
   /^(?<year>\d{4})[-/.](?<month>\d{1,2})[-/.](?<day>\d{1,2})(?!\d)/,
   /^(?<day>\d{1,2}) ?[-/. ] ?(?<month>\d{1,2}) ?[-/. ] ?(?<year>\d{4}|\d{2}(?![:.]\d))(?!\d)/,
@@ -43,6 +48,16 @@ const MINUTES_PER_DAY = 1440;
 
 function parseMonth(text: string): number {
   return Number(text) || MONTH_NAMES.findIndex((names) => names.some((name) => name.startsWith(text))) + 1;
+}
+
+function simplifyDateText(text: string): string {
+  return removeFootnoteMark(text)
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(LEADING_WORDS, '')
+    .replace(TRAILING_WORDS, '')
+    .replace(TIME_BEFORE_DATE, '$2 $1')
+    .replace(END_TIME, '');
 }
 
 /** Throws a RangeError for a day or time that does not exist. */
@@ -73,9 +88,7 @@ function parseDateTime(text: string): { wallTime: Temporal.PlainDateTime; offset
 /** Parses a date in figures or words, day first, with an optional time. A time with no offset is Rome's. */
 export const parseDate = memoize((text): RomeDate | null => {
   try {
-    const parsed = parseDateTime(
-      removeFootnoteMark(text).toLowerCase().replace(/\s+/g, ' ').replace(LEADING_WORDS, ''),
-    );
+    const parsed = parseDateTime(simplifyDateText(text));
     if (!parsed) return null;
     // No sale starts at midnight: it is how programs write a day with no time, in whatever zone they run.
     const timeZone = parsed.wallTime.toPlainTime().equals('00:00') ? ROME_TIME_ZONE : (parsed.offset ?? ROME_TIME_ZONE);

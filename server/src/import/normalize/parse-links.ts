@@ -38,7 +38,8 @@ export function parseLinks(cell: unknown): { links: AuctionDocument[]; hasInvali
     .filter((item) => isJsonObject(item) || !isNoValue(getCellText(item)))
     .slice(0, MAX_LINK_COUNT)
     .map((item) => {
-      if (isJsonObject(item)) return parseLink(getCellText(item.kind), getCellText(item.url));
+      if (isJsonObject(item))
+        return parseLink(getCellText(item.kind ?? item.label ?? item.tipo ?? item.nome), getCellText(item.url));
       const text = getCellText(item);
       const [, label = '', target = text] = LABELLED_LINK.exec(text) ?? [];
       return parseLink(label, target);

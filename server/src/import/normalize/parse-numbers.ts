@@ -1,20 +1,27 @@
 import { parseAmount } from '@aste/domain/numbers';
-import { removeFootnoteMark } from './cell-text.ts';
+import { removeFootnoteMark, toPlainText } from './cell-text.ts';
 
 /** Below the capacity of numeric(14, 2), and far above any real price or area. */
 const MAX_AMOUNT = 1e10;
 const MAX_ROOM_COUNT = 999;
 const SQUARE_METRES_PER_HECTARE = 10_000;
+const SQUARE_METRES_PER_ARE = 100;
 
 const CURRENCY = /€\.?|(?<![a-z])euro?(?![a-z])\.?|[.,]?[-=]{1,2}$|^'/gi;
+const PRICE_LABEL = /^(prezzo base|base)( d['’]asta)?:?|(\+|oltre( ad?)?|più) ?(i\.?v\.?a|oneri|imposte)\D*$/gi;
 /** More than two decimals, where the separator cannot be one of thousands: "46037.109999" or "34527,8325". */
 const LONG_DECIMAL = /^(\d+[.,]\d{4,}|(\d{4,}|0)[.,]\d{3})$/;
 const SCIENTIFIC_NOTATION = /^\d[.,](\d+)e\+?(\d+)$/i;
 const SQUARE_METRE_UNIT = /m\.?q\.?|m\^?2(?![\d.,])|m²|sq\.? ?m|metri quadr(at)?i/gi;
 const HECTARE_UNIT = /(?<![a-z])(ha|ettar[io]|hectares?)(?![a-z])\.?/i;
-const APPROXIMATION = /circa|about|approx\.?|c\.?a\b\.?|~/gi;
+const AREA_QUALIFIER = /circa|about|approx\.?|c\.?a\b\.?|~|commerciali|catastali|complessivi|totali|lordi/gi;
 /** The land registry's hectares, ares and centiares: "1.20.50" or "1 ha 20 a 50 ca". */
-const CADASTRAL_AREA = /^(\d+)(?:[. ]|\s*are\s*)\s*(\d{2})(?:[. ]|\s*(?:a|are|ca)\s*)(\d{2})(?:\s*ca)?$/i;
+const CADASTRAL_AREA = /^(\d+)[. ]\s*(\d{2})(?:[. ]|\s*a\s*)(\d{2})(?:\s*ca)?$/i;
+/** The same units in words, before or after their numbers: "ettari 1 are 20 ca 50", "20 are e 50 centiare". */
+const WORDED_CADASTRAL_AREAS = [
+  /(?<![\d.,])(?:(\d+) ?(?:ha|ettar[io]),? (?:e )?)?(\d+) ?are\b(?:,? (?:e )?(\d\d?) ?(?:ca|centiare)\b)?(?! ?\d)/gi,
+  /\b(?:(?:ha|ettari)\.? ?(\d+),? (?:e )?)?are ?(\d+)(?:(?:[.,](?=\d\d)|,? (?:e )?(?:ca|centiare)\.? ?)(\d\d?))?(?![., ]?\d)/gi,
+];
 
 function roundToCents(value: number | null): number | null {
   return value !== null && value >= 0 && value < MAX_AMOUNT ? Math.round(Number((value * 100).toFixed(4))) / 100 : null;
@@ -42,7 +49,10 @@ export function parseCount(text: string): number | null {
 }
 
 export function parseMoney(text: string, cell?: unknown): number | null {
-  return parseQuantity(removeFootnoteMark(text).replace(CURRENCY, ''), cell);
+  return parseQuantity(
+    removeFootnoteMark(toPlainText(text)).replace(PRICE_LABEL, '').trim().replace(CURRENCY, ''),
+    cell,
+  );
 }
 
 /** Returns square metres. */
@@ -50,15 +60,23 @@ export function parseHectares(text: string): number | null {
   const digits = text.replace(HECTARE_UNIT, '').trim();
   const [, hectares, ares, centiares] = CADASTRAL_AREA.exec(digits) ?? [];
   if (hectares !== undefined) return roundToCents(Number(`${hectares}${ares}${centiares}`));
-  const value = parseDecimal(digits.replace(APPROXIMATION, '').trim());
+  const value = parseDecimal(digits.replace(AREA_QUALIFIER, '').trim());
   return value === null ? null : roundToCents(value * SQUARE_METRES_PER_HECTARE);
+}
+
+/** Rewrites each area that `text` gives in ares as square metres. */
+export function convertAres(text: string): string {
+  if (!/(?<![a-z])are(?![a-z])/i.test(text)) return text;
+  const formatArea = (_match: string, hectares = '0', ares = '0', centiares = '0'): string =>
+    `mq ${Number(hectares) * SQUARE_METRES_PER_HECTARE + Number(ares) * SQUARE_METRES_PER_ARE + Number(centiares)}`;
+  return WORDED_CADASTRAL_AREAS.reduce((result, pattern) => result.replace(pattern, formatArea), text);
 }
 
 /** Returns square metres, which is also the unit of a bare number. */
 export function parseArea(text: string, cell?: unknown): number | null {
-  const area = removeFootnoteMark(text);
+  const area = convertAres(removeFootnoteMark(text));
   if (HECTARE_UNIT.test(area)) return parseHectares(area);
-  return parseQuantity(area.replace(SQUARE_METRE_UNIT, '').replace(APPROXIMATION, ''), cell);
+  return parseQuantity(area.replace(SQUARE_METRE_UNIT, '').replace(AREA_QUALIFIER, ''), cell);
 }
 
 export function parseRooms(text: string): number | null {

@@ -15,7 +15,7 @@ const SUBTYPE_PATTERNS: [Subtype, RegExp][] = [
     'house',
     /\b((casa|abitazione) (indipendente|singola|a schiera|[a-z]+familiare)|terratetto|(detached |terraced )?house)/,
   ],
-  ['dwelling', /\b(abitazion|unita abitativ|casa\b(?! di (cura|riposo))|castelli|home\b)|^a ?(0?[1-59]|11)\b/],
+  ['dwelling', /\b(abitazion|abitativ[ao]|casa\b(?! di (cura|riposo))|castelli|home\b)|^a ?(0?[1-59]|11)\b/],
   ['parking_space', /\b(post[oi] (auto|moto|macchina)|parcheggi|parking)/],
   ['garage', /\b(garage|box\b|autorimess|stalle scuderie|rimess[ae])|^c ?0?6\b/],
   ['cellar', /\b(cantin[ae]|soffitta|cellar)/],
@@ -31,7 +31,7 @@ const SUBTYPE_PATTERNS: [Subtype, RegExp][] = [
     'factory',
     /\b(opifici|capannon|stabiliment|fabbricat[oi] (industrial|costruiti per esigenze ind)|industrial building)|^d ?0?[17]\b/,
   ],
-  ['workshop', /\blaborator|^c ?0?3\b/],
+  ['workshop', /\b(laborator|officin[ae])|^c ?0?3\b/],
   ['farm_building', /\b(fabbricat[oi] agricol|stalla|fienile)|^d ?10\b/],
   ['building', /\b(fabbricat[oi]|edifici|palazz(o|ina)|building)/],
 ];
@@ -49,6 +49,14 @@ const ACCESSORY_RANKS: Partial<Record<Subtype, number>> = {
   land: 5,
 };
 
+/** Words that precede the asset in a title or description: "Lotto 2: piena proprietà per 1/1 di un locale ad uso". */
+const PREAMBLE =
+  /^(?:(?:\d+|lotto|unico|n|vendita|si vende|si tratta|trattasi|(?:compost|costituit)o da|diritt[oi]|quota|indivisa|piena|nuda|inter[oa]|esclusiva|proprieta|superficiaria|usufrutto|pari ad?|per|ed?|di|del|della|dell|su|sul|sull|il|la|l|un[ao]?|porzione|civile|fabbricato(?= (?:di civile|(?:ad )?uso|destinato|adibito))|immobile|unita|immobiliare|locale(?! commerciale)|(?:ad? )?(?:uso|destinazione)|(?:adibit|destinat)[oa] ad?) )*/;
+/** What follows these words is a place or an accessory: "Immobile a Villa Literno", "Lotto con box". */
+const COMPLEMENT = /\b(?:a|ad|al|in|nel|con|via|with|comune|localita|sit[oa])\b(?! schiera)/;
+const MAX_ASSET_WORD_COUNT = 3;
+const OPENING_LENGTH = 200;
+
 function getAccessoryRank(subtype: Subtype | null): number {
   return subtype === null ? 1 : (ACCESSORY_RANKS[subtype] ?? 0);
 }
@@ -63,6 +71,23 @@ export const parseSubtype = memoize((text): Subtype | null => {
     matches.filter(({ index }) => index >= 0).sort((first, second) => first.index - second.index)[0]?.subtype ?? null
   );
 });
+
+/** Returns the subtype of the asset that a title or description opens with, for a lot in `city`. */
+export function extractSubtype(text: string, city: string): Subtype | null {
+  // The name of a town, such as Casale Monferrato, is not an asset.
+  const words = ` ${normalizeText(text.slice(0, OPENING_LENGTH))} `
+    .replaceAll(` ${normalizeText(city)} `, ' ')
+    .trim()
+    .replace(PREAMBLE, '');
+  const [asset = ''] = words.split(COMPLEMENT, 1);
+  const subtype = parseSubtype(asset.split(' ', MAX_ASSET_WORD_COUNT).join(' '));
+  if (subtype === null || getAccessoryRank(subtype) === 0) return subtype;
+  // "Terreno con sovrastante villa" is not a plot.
+  const namesMainAsset = SUBTYPE_PATTERNS.some(
+    ([other, pattern]) => getAccessoryRank(other) === 0 && pattern.test(words),
+  );
+  return namesMainAsset ? null : subtype;
+}
 
 /** Returns the subtype of the main asset in a cell that lists one or several, preferring those of the lot's category. */
 export function parseMainSubtype(cell: unknown, category: Category | null): Subtype | null {

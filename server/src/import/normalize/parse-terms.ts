@@ -12,7 +12,9 @@ import { memoize } from '../memoize.ts';
 import { getCellText } from './cell-text.ts';
 
 /** Creates a parser that returns the first value whose pattern matches `normalizeText` of the text. */
-export function createTermParser<Value extends string>(patterns: [Value, RegExp][]): (text: string) => Value | null {
+export function createTermParser<Value extends string>(
+  patterns: [Value | null, RegExp][],
+): (text: string) => Value | null {
   return memoize((text) => {
     const words = normalizeText(text);
     return patterns.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
@@ -31,9 +33,12 @@ const parseOneOccupancy = createTermParser<Occupancy>([
   ['occupied_without_title', /^occst$|senza (alcun )?titolo|sine titulo|without title/],
   [
     'vacant',
-    /^(immobile )?(liber[oai]?( da persone.*| e disponibile| subito)?|non occupat[oa]|disabitat[oa]|vacant|free|unoccupied|not occupied)$/,
+    /^(immobile )?(liber[oai]?( da persone.*| e disponibile| subito)?|non (risulta )?occupat[oa]|disabitat[oa]|vacant|free|unoccupied|not occupied)$/,
   ],
-  ['occupied', /(?<!\bnon )\b(occup(at[oaie]|ied)?|locat[oa]|affittat[oa]|abitat[oa]|rented|tenanted)\b|^non libero$/],
+  [
+    'occupied',
+    /(?<!\bnon (\w+ )?)\b(occup(at[oaie]|ied)?|locat[oa]|affittat[oa]|abitat[oa]|rented|tenanted)\b|^non libero$/,
+  ],
 ]);
 
 /** A lot with several assets is as hard to take over as its most occupied one. */
@@ -44,6 +49,8 @@ export function parseOccupancy(text: string, cell?: unknown): Occupancy | null {
 
 export const parseStatus = createTermParser<AuctionStatus>([
   ['deserted', /^asdes$|desert|non (aggiudicat|vendut)|invendut|nessuna offerta|no (offers|bids)|unsold|not sold/],
+  // Any other negation, such as "non ancora aggiudicato", states no outcome.
+  [null, /\bno[nt]\b/],
   ['suspended', /^sospe$|sospes|suspended|rinviat|postponed/],
   ['withdrawn', /revocat|ritirat|annullat|estint|withdrawn|cancell?(ed|at)/],
   ['sold', /^aggiu$|aggiudicat|vendut|\bsold\b|awarded/],

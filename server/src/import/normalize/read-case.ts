@@ -10,6 +10,8 @@ const YEAR = String.raw`(?:19|20)\d{2}|\d{2}`;
 const CASE_PATTERNS = [
   new RegExp(String.raw`^\D*?0*(?<number>\d{1,6})(?:\.0|\s*(?:[-/\\_]|del|anno)\s*(?<year>${YEAR}))?\D*$`, 'i'),
   /^\D*(?<year>(?:19|20)\d{2})\s*\/\s*0*(?<number>\d{1,6})$/,
+  // The name of the procedure may hold a number of its own: "post legge 80 n. 12/2021".
+  /^\D*legge \d+\D+0*(?<number>\d{1,6}) ?\/ ?(?<year>(?:19|20)\d{2})\D*$/i,
 ];
 /** A spreadsheet turns the case 7/2022 into the month "lug-22". */
 const MONTH_AND_YEAR = /^(?!rge)[a-z]{3}-\d{2}$/i;

@@ -13,6 +13,7 @@ import type { RowReader } from './row-reader.ts';
 
 const MAX_STATED_APARTMENT_AREA_M2 = 20_000;
 const MAX_TEXT_LENGTHS = { title: 300, description: 20_000, address: 300 };
+const STREET = /^(via|viale|vicolo|corso|piazza|piazzale|largo|strada|contrada) /i;
 
 function readFreeText(reader: RowReader, field: keyof typeof MAX_TEXT_LENGTHS): string | null {
   const text = toPlainText(reader.getText(field) ?? '');
@@ -55,10 +56,13 @@ function readArea(reader: RowReader, subtype: Subtype | null): number | null {
 export function readLot(reader: RowReader, town: Town): LotFacts {
   const assetType = readAssetType(reader);
   const position = readPosition(reader, town);
+  const title = readFreeText(reader, 'title');
+  // Some portals title a lot with its street address, which is not public.
+  const street = STREET.test(title ?? '') ? title : null;
   return {
-    title: readFreeText(reader, 'title'),
+    title: street === null ? title : null,
     description: readFreeText(reader, 'description'),
-    address: readFreeText(reader, 'address'),
+    address: readFreeText(reader, 'address') ?? street,
     town_code: town.code,
     city: town.name,
     province: town.province,

@@ -3,7 +3,7 @@ import type { Town } from '@aste/domain/places/place';
 import { findTownByCode } from '@aste/domain/places/place-list';
 import { findPlacesByName, findTowns } from '@aste/domain/places/resolve-place';
 import { memoize } from '../memoize.ts';
-import { getCellText, isNoValue, removeFootnoteMark } from './cell-text.ts';
+import { getCellText, isNoValue, removeFootnoteMark, toPlainText } from './cell-text.ts';
 import { parseDecimal } from './parse-numbers.ts';
 import type { RowReader } from './row-reader.ts';
 
@@ -11,11 +11,12 @@ import type { RowReader } from './row-reader.ts';
 const MAX_TOWN_RADIUS_M = 27_000;
 const MAX_NAME_LENGTH = 200;
 
-const COUNTRY_SUFFIX = /(,| -) ?ital(ia|y)$/i;
+const COUNTRY_SUFFIX = /((,| -) ?ital(ia|y)| \(ital(ia|y)\))?\.?$/i;
 const PROVINCE_SUFFIX = /(?: ?\(([^()]+)\)|(?:, ?| - | )([A-Z]{2}))$/;
 const POSTCODE_SUFFIX = /,? \d{5}$/;
 const HAMLET_SEPARATOR = /,| [-–] | \(?(?:fraz|frazione|loc|localit[àa])[. ]/i;
-const ADDRESS_SEPARATOR = /,|\d(?:\/?[a-z]\b)?|\bsnc\b/i;
+const DASH = / [-–] /;
+const ADDRESS_SEPARATOR = /,|\d(?:\/?[a-z]\b)?|\bs\.?n\.?c\b\.?/i;
 
 const findTownsByKey = memoize((key) => {
   const [name = '', province] = key.split('\0');
@@ -26,14 +27,31 @@ function findNamedTowns(name: string, province: string): Town[] {
   return findTownsByKey(`${name}\0${province}`);
 }
 
+function isTownName(name: string): boolean {
+  return findNamedTowns(name, '').length > 0;
+}
+
+function splitAddress(address: string): string[] {
+  // A dash usually ends the street, but can be part of a town's name.
+  const splitAtDash = (part: string): string[] => (DASH.test(part) && !isTownName(part) ? part.split(DASH) : [part]);
+  return address
+    .split(ADDRESS_SEPARATOR)
+    .flatMap(splitAtDash)
+    .map((part) => part.trim());
+}
+
 /** Returns "Monza (MB)" for "Via Roma 1, 20900 Monza MB, Italia". For "Via Roma" it returns "Via Roma", not a town. */
 function extractTownName(address: string): string {
   const text = address.replace(/\s+/g, ' ').replace(COUNTRY_SUFFIX, '').replace(POSTCODE_SUFFIX, '');
   const suffix = PROVINCE_SUFFIX.exec(text);
-  const tail = text.slice(0, suffix?.index).replace(POSTCODE_SUFFIX, '').split(ADDRESS_SEPARATOR).at(-1) ?? '';
-  // A dash usually ends the street, but can be part of a town's name.
-  const name = findNamedTowns(tail, '').length > 0 ? tail : tail.replace(/^.* [-–] /, '');
-  return suffix ? `${name.trim()} (${suffix[1] ?? suffix[2]})` : name.trim();
+  const parts = splitAddress(text.slice(0, suffix?.index).replace(POSTCODE_SUFFIX, ''));
+  let name = parts.pop() ?? '';
+  if (!isTownName(name) && findPlacesByName('region', name).length > 0) name = parts.pop() ?? '';
+  // In "Rho, Milano" the last name is the province.
+  const previousName = parts.at(-1) ?? '';
+  if (name !== '' && previousName !== '' && findNamedTowns(previousName, name).length > 0)
+    return `${previousName} (${name})`;
+  return suffix ? `${name} (${suffix[1] ?? suffix[2]})` : name;
 }
 
 function formatTowns(towns: Town[]): string {
@@ -41,7 +59,7 @@ function formatTowns(towns: Town[]): string {
 }
 
 function readPlaceName(reader: RowReader, field: 'city' | 'province'): string {
-  const text = getCellText(reader.values[field]).slice(0, MAX_NAME_LENGTH);
+  const text = toPlainText(getCellText(reader.values[field]).slice(0, MAX_NAME_LENGTH));
   // "NA" is Napoli, and "None" is a town unless the row also writes it for a missing province.
   const isRealName =
     field === 'province' ? /^na$/i.test(text) : /^none$/i.test(text) && reader.values.province !== text;
@@ -51,8 +69,10 @@ function readPlaceName(reader: RowReader, field: 'city' | 'province'): string {
 /** A town cell may add a hamlet or a street on either side: "Monza - San Rocco", "Via Roma 1, Monza". */
 function listCandidateNames(city: string, address: string): string[] {
   if (city === '') return [extractTownName(address.slice(-MAX_NAME_LENGTH))];
-  if (findNamedTowns(city, '').length > 0) return [city];
-  return [city.split(HAMLET_SEPARATOR)[0] ?? '', extractTownName(city)];
+  if (isTownName(city)) return [city];
+  const [firstName = ''] = city.split(HAMLET_SEPARATOR);
+  const lastName = extractTownName(city);
+  return lastName.startsWith(`${firstName} (`) && isTownName(lastName) ? [lastName] : [firstName, lastName];
 }
 
 function narrowByRegion(towns: Town[], reader: RowReader): Town[] {
@@ -74,7 +94,8 @@ export function readTown(reader: RowReader): Town | null {
   if (towns.length > 1) return reader.reject('city', 'ambiguous_town', { towns: formatTowns(towns) });
   if (towns[0]) return towns[0];
   if (namesakes.length > 0) return reader.reject('city', 'town_outside_province', { towns: formatTowns(namesakes) });
-  return reader.reject('city', city === '' ? 'missing_value' : 'unknown_town');
+  if (city !== '') return reader.reject('city', 'unknown_town');
+  return reader.reject('city', reader.getText('address') === null ? 'missing_value' : 'no_town_in_address');
 }
 
 function parseCoordinatePair(text: string): Point | null {
@@ -84,7 +105,7 @@ function parseCoordinatePair(text: string): Point | null {
 
 /** Returns the exact position of the lot, or null if it has none that lies near its town. */
 export function readPosition(reader: RowReader, town: Town): Point | null {
-  if (reader.getText('position') === 'town') return null;
+  if (/^(town|comune)$/i.test(reader.getText('position') ?? '')) return null;
   const [lng, lat] = reader.readOptional('coordinates', parseCoordinatePair) ?? [
     reader.readOptional('lng', parseDecimal),
     reader.readOptional('lat', parseDecimal),

@@ -49,10 +49,11 @@ export function readSaleDate(reader: RowReader, now: Date): RomeDate | null {
 function readDeadline(reader: RowReader, saleDate: RomeDate): RomeDate | null {
   const date = reader.readOptional('offer_deadline_at', parseDate);
   if (!date) return null;
-  if (date.day > saleDate.day) return reader.warn('offer_deadline_at', 'deadline_dropped');
   if (getYear(date) < getYear(saleDate) - 1)
     return reader.warn('offer_deadline_at', 'impossible_year', { year: getYear(date) });
-  return readTime(reader, 'offer_deadline_time', date);
+  const deadline = readTime(reader, 'offer_deadline_time', date);
+  const isAfterSale = saleDate.hasTime ? deadline.instant > saleDate.instant : deadline.day > saleDate.day;
+  return isAfterSale ? reader.warn('offer_deadline_at', 'deadline_dropped') : deadline;
 }
 
 function readRoundNumber(reader: RowReader): number | null {

@@ -44,7 +44,7 @@ export class RowReader {
     if (text === null) return null;
     const value = text.length <= MAX_VALUE_LENGTH ? parse(text, this.values[field]) : null;
     if (value !== null || OTHER_VALUE.test(text)) return value;
-    return this.warn(field, 'invalid_value', describeValue(text));
+    return this.warn(field, getInvalidValueCode(field), describeValue(text));
   }
 
   /** A missing or unreadable value rejects the row. */
@@ -52,8 +52,17 @@ export class RowReader {
     const text = this.getText(field);
     if (text === null) return this.reject(field, 'missing_value');
     const value = text.length <= MAX_VALUE_LENGTH ? parse(text, this.values[field]) : null;
-    return value ?? this.reject(field, 'invalid_value', describeValue(text));
+    return value ?? this.reject(field, getInvalidValueCode(field), describeValue(text));
   }
+}
+
+/** Returns the code whose message shows the form that `field` takes. */
+function getInvalidValueCode(field: ImportField): IssueCode {
+  if (field.endsWith('_at')) return 'invalid_date';
+  if (field.endsWith('_time')) return 'invalid_time';
+  if (field.endsWith('_eur')) return 'invalid_amount';
+  if (field.startsWith('area_')) return 'invalid_area';
+  return field === 'official_url' ? 'invalid_url' : 'invalid_value';
 }
 
 function describeValue(text: string): IssueParams {

@@ -9,9 +9,13 @@ import type { RowValues } from './source-row.ts';
 
 const FILLER_WORDS = /\b(di|del|dell|della|delle|dei|il|la|e|ed|in|of|the|and)\b|\bd\b(?= )/g;
 const NUMBER_WORDS = /\b(numero|num|nr|no|nro|number)\b/g;
-const UNIT_SUFFIX = / (eur|euro|mq|m2|sqm|gg mm aa(aa)?( hh mm)?|dd mm yy(yy)?( hh mm)?|yyyy mm dd|hh mm|wgs84)$/;
+/** Notes that leave a column's meaning as it is. Any other, such as "(migliaia)" or "(precedente)", may change it. */
+const NOTE_WORDS =
+  / (iva esclusa|oltre iva|circa|approx|ctu|ora (locale|italiana)|local time|obbligatorio|required)\b/g;
+const UNIT_SUFFIX =
+  / (eur|euro|mq|m2|sq ?m|metri quadr(at)?i|gg mm aa(aa)?( hh mm)?|dd mm yy(yy)?( hh mm)?|yyyy mm dd|hh mm|wgs84)$/;
 /** "Prezzo €/mq" and "Prezzo (mq)" are rates, not prices. */
-const PRICE_PER_AREA = /\b(prezzo|price|valore|base|stima)\b.* (mq|m2|sqm)$/;
+const PRICE_PER_AREA = /\b(prezzo|price|valore|base|stima)\b.* (mq|m2|sq ?m|metri quadr(at)?i)$/;
 /** Fields that can take several columns, such as "Foto 1" and "Foto 2". */
 const LIST_FIELDS = new Set<ImportField | null>(['photos', 'documents']);
 
@@ -29,7 +33,7 @@ const getHeaderKey = memoize((header) => {
       .replace(/\b(\p{L})\.(?=\p{L}\b)/gu, '$1')
       .replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')
       .replace(/\(\d\)|\[\d\]/g, ''),
-  );
+  ).replace(NOTE_WORDS, '');
   const name = PRICE_PER_AREA.test(words) ? words : words.replace(UNIT_SUFFIX, '');
   return name.replace(FILLER_WORDS, '').replace(NUMBER_WORDS, 'n').replaceAll(' ', '');
 });

@@ -24,13 +24,30 @@ interface CsvRecord {
   isUnterminated: boolean;
 }
 
+interface CsvHeader extends TableHeader {
+  delimiter: string;
+  /** The most cells that a row may have, empty ones included. */
+  maxCellCount: number;
+}
+
+/**
+ * An unquoted "85,000" adds a cell, which is an empty one if the last column is. So with commas, empty cells beyond
+ * the header are accepted only where every row has them.
+ */
+function getMaxCellCount(rows: string[][], header: TableHeader, delimiter: string): number {
+  if (delimiter !== ',') return Infinity;
+  const cellCounts = rows.filter((cells, index) => isDataRow(cells, index, header)).map((cells) => cells.length);
+  return Math.min(...cellCounts.filter((count) => count >= header.columns.length));
+}
+
 /** The delimiter is the one that yields the best header. Counting separators fails on titles and decimal commas. */
-async function findCsvHeader(filePath: string, context: ReadContext): Promise<TableHeader & { delimiter: string }> {
+async function findCsvHeader(filePath: string, context: ReadContext): Promise<CsvHeader> {
   for await (const text of readText(filePath, context.encoding)) {
     if (text.trim() === '') break;
     return DELIMITERS.map((delimiter) => {
       const { data } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT });
-      return { delimiter, ...findHeader(data, context.columnMapping) };
+      const header = findHeader(data, context.columnMapping);
+      return { ...header, delimiter, maxCellCount: getMaxCellCount(data, header, delimiter) };
     }).reduce((best, header) => (compareHeaders(header, best) < 0 ? header : best));
   }
   throw new ImportError('empty_file');
@@ -87,7 +104,7 @@ export async function* readCsv(filePath: string, context: ReadContext): AsyncGen
       const hasConsumedLaterRows = cells.some((cell) => cell.trimEnd().includes('\n'));
       if (hasConsumedLaterRows) throw new ImportError('malformed_quotes', {}, { row: sourceRow.row });
       sourceRow.fault = createIssue('malformed_quotes');
-    } else if (isTruncated || !cells.slice(columnCount).every(isBlankCell)) {
+    } else if (isTruncated || cells.length > header.maxCellCount || !cells.slice(columnCount).every(isBlankCell)) {
       sourceRow.fault = createIssue('cell_count_mismatch', { cell_count: cells.length, column_count: columnCount });
     }
     yield sourceRow;

@@ -10,6 +10,8 @@ import type { ReadContext, SourceRow } from './source-row.ts';
 const MAX_NESTING_DEPTH = 3;
 /** Keys whose object describes where the lot is. Other nested objects, such as a custodian, have their own address. */
 const LOCATION_KEY = /^(address|indirizzo|location|ubicazione|coordinates?|geo|position|posizione)$/i;
+/** A portal may have one date key for each sale mode, and leave the others null. */
+const SALE_DATE_KEY = /^data_?(ora_?)?(vendita|asta|inizio_?gara|udienza)$/i;
 
 type NumberedRecord = [row: number, record: unknown];
 
@@ -19,6 +21,11 @@ function listEntries(record: JsonObject, depth = 1): [string, unknown][] {
       ? listEntries(value, depth + 1)
       : [[key, value]],
   );
+}
+
+function omitNullSaleDates(entries: [string, unknown][]): [string, unknown][] {
+  const hasSaleDate = entries.some(([key, value]) => value !== null && SALE_DATE_KEY.test(key));
+  return hasSaleDate ? entries.filter(([key, value]) => value !== null || !SALE_DATE_KEY.test(key)) : entries;
 }
 
 function findLists(value: unknown, depth = 0): unknown[][] {
@@ -36,13 +43,19 @@ function unwrapSearchReply(value: unknown, context: ReadContext): unknown[] | nu
   return content as unknown[];
 }
 
+function isListing(record: JsonObject, { columnMapping }: ReadContext): boolean {
+  return listMissingColumns(mapColumns(Object.keys(record), columnMapping)).length <= 1 || readPvpRow(record) !== null;
+}
+
 function findRecords(document: unknown, context: ReadContext): unknown[] {
   const sales = unwrapSearchReply(document, context);
   if (sales) return sales;
   const record = toJsonObject(document);
-  const isListing = listMissingColumns(mapColumns(Object.keys(record), context.columnMapping)).length <= 1;
-  if (isListing || readPvpRow(record)) return [record];
-  const [list, otherList] = findLists(document);
+  if (isListing(record, context)) return [record];
+  const lists = findLists(document);
+  // An export may also list its errors or filters.
+  const [list, otherList] =
+    lists.length > 1 ? lists.filter((items) => items.some((item) => isListing(toJsonObject(item), context))) : lists;
   if (!list || otherList) throw new ImportError('no_listings');
   return list.flatMap((item) => unwrapSearchReply(item, context) ?? [item]);
 }
@@ -66,7 +79,7 @@ async function* readRecords(
       yield { row, ...pvpRow };
       continue;
     }
-    const entries = listEntries(record);
+    const entries = omitNullSaleDates(listEntries(record));
     if (entries.length !== columns.length || entries.some(([key], index) => key.trim() !== columns[index]?.header)) {
       columns = mapColumns(
         entries.map(([key]) => key),
