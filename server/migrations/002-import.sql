@@ -26,6 +26,7 @@ create table imported_file (
   content_hash text not null,
   -- Hash of the encoding and column mapping. With other options the same bytes are read as a new file.
   options_hash text not null,
+  modified_at timestamptz(3) not null,
   run_id integer not null references import_run,
   primary key (source_id, content_hash)
 );

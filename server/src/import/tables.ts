@@ -59,7 +59,6 @@ export interface ImportTables {
   property: PropertyColumns;
   auction: AuctionColumns;
   import_run: ImportRunTable;
-  imported_file: { source_id: number; content_hash: string; options_hash: string; run_id: number };
   delivered_file: { source_id: number; fingerprint: string };
   held_listing: HeldListingTable;
   rejected_row: { run_id: number; ordinal: number; issue: ImportIssue; cells: RowValues };

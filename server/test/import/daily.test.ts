@@ -101,6 +101,20 @@ test('an address is loaded only when its content changes', async () => {
   expect(await listTable('import_run')).toMatchObject([{ report: { created: 2 } }, { status: 'no_file' }]);
 });
 
+test('an address that goes back to earlier content is loaded again', async () => {
+  const prices = [100_000, 10_000, 100_000];
+  const { origin } = await startHttpServer((_request, response) =>
+    response.end(formatCsv([createRow({ starting_price_eur: prices.shift() })])),
+  );
+  const { services, getLot } = await createDailyContext({ location: `${origin}/lots.csv` });
+  await importSources(services);
+  await importSources(services);
+
+  await importSources(services);
+
+  expect(await getLot()).toMatchObject({ starting_price_eur: 100_000 });
+});
+
 test('a failing address is reported, and the next source still loads', async () => {
   const { origin } = await startHttpServer((_request, response) => response.writeHead(503).end());
   const { services, db, deliverFile, listTable, mailbox } = await createDailyContext();

@@ -1,4 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { getProperty } from '@aste/domain/api/catalogue';
@@ -37,9 +37,11 @@ export async function createTemporaryDirectory() {
   return directory;
 }
 
-export async function writeTemporaryFile(fileName, content) {
+/** With the default `modifiedAt`, equal content stands for the same file. */
+export async function writeTemporaryFile(fileName, content, modifiedAt = new Date('2027-02-01')) {
   const filePath = path.join(await createTemporaryDirectory(), fileName);
   await writeFile(filePath, content);
+  await utimes(filePath, modifiedAt, modifiedAt);
   return filePath;
 }
 
@@ -47,9 +49,9 @@ export async function writeTemporaryFile(fileName, content) {
 export async function createImportContext(overrides = {}) {
   const context = await createTestContext(overrides);
 
-  async function importContents(contentsByName, options = {}) {
+  async function importContents(contentsByName, { modifiedAt, ...options } = {}) {
     const filePaths = await Promise.all(
-      Object.entries(contentsByName).map(([name, content]) => writeTemporaryFile(name, content)),
+      Object.entries(contentsByName).map(([name, content]) => writeTemporaryFile(name, content, modifiedAt)),
     );
     return importFiles(context.services, { filePaths, sourceName: 'portal', ...options });
   }

@@ -43,6 +43,27 @@ describe('under one id', () => {
     expect(listSaleDays(await getLot())).toEqual([LATER_DAY]);
   });
 
+  test('a file that is sent again takes back a later change', async () => {
+    const { importRows, getLot } = await createImportContext();
+    await importRows([createRow({ starting_price_eur: 100_000 })]);
+    await importRows([createRow({ starting_price_eur: 10_000 })]);
+
+    await importRows([createRow({ starting_price_eur: 100_000 })], { modifiedAt: new Date('2027-02-15') });
+
+    expect(await getLot()).toMatchObject({ starting_price_eur: 100_000 });
+  });
+
+  test('a file that is sent again does not undo a later round', async () => {
+    const { importRows, getLot, setTime } = await createImportContext();
+    await importRows([createRow()]);
+    setTime('2027-05-01');
+    await importRows([createRow({ auction_at: LATER_DAY, starting_price_eur: 75_000 })]);
+
+    await importRows([createRow()], { modifiedAt: new Date('2027-05-01') });
+
+    expect(await getLot()).toMatchObject({ starting_price_eur: 75_000, auctions: { length: 2 } });
+  });
+
   test('an older file loaded again beside a new one does not move the sale back', async () => {
     const { importRows, importContents, getLot } = await createImportContext();
     await importRows([createRow()]);

@@ -31,6 +31,10 @@ async function findNewDeliveries(
 }
 
 async function markDeliveriesTaken({ db }: DailyServices, source: Source, deliveries: Delivery[]): Promise<void> {
+  // An address may go back to content that it served before, so only its latest download counts as taken.
+  if (source.location && !path.isAbsolute(source.location)) {
+    await db.deleteFrom('delivered_file').where('source_id', '=', source.id).execute();
+  }
   await sql`
     insert into delivered_file (source_id, fingerprint)
     select ${source.id}, unnest(${deliveries.map((delivery) => delivery.fingerprint)}::text[])

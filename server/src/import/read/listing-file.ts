@@ -26,6 +26,7 @@ const FORMATS_BY_EXTENSION = new Map([
 export interface ListingFile {
   name: string;
   contentHash: string;
+  modifiedAt: Date;
   lineCount: number;
   readRows: (context: ReadContext) => AsyncGenerator<SourceRow>;
 }
@@ -49,12 +50,12 @@ export async function openListingFile(filePath: string): Promise<ListingFile> {
   const name = path.basename(filePath);
   const extension = path.extname(name).toLowerCase();
   try {
-    const { size } = await stat(filePath);
+    const { size, mtime: modifiedAt } = await stat(filePath);
     const format = FORMATS_BY_EXTENSION.get(extension || '.csv');
     if (!format) throw new ImportError('unsupported_format', { extension });
     if (size === 0) throw new ImportError('empty_file');
     if (size > format.limitMb * 1e6) throw new ImportError('file_too_large', { limit_mb: format.limitMb });
-    return { name, ...(await scanFile(filePath)), readRows: (context) => format.read(filePath, context) };
+    return { name, modifiedAt, ...(await scanFile(filePath)), readRows: (context) => format.read(filePath, context) };
   } catch (error) {
     throw attachFileName(error, name);
   }
