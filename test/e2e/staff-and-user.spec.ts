@@ -1,19 +1,12 @@
 import { addFavourite } from '@aste/domain/api/favourites';
 import { expect } from '@playwright/test';
+import { signIn } from '../support/account-page.ts';
 import { clickButton, submitDialog, test } from '../support/staff-page.ts';
 
 const GREY_BADGE_COLOR = 'rgb(238, 235, 229)';
 
-async function signInToApp(page, { email, password }) {
-  await page.goto('/sign-in');
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.keyboard.press('Enter');
-  await expect(page).not.toHaveURL(/sign-in/);
-}
-
 test('a user sends a request, staff take it and reply, and the user reads the reply', async ({ page, server }) => {
-  await signInToApp(page, await server.addUser());
+  await signIn(page, await server.addUser());
   await page.goto('/contact');
   await page.getByRole('textbox', { name: 'Message' }).fill('How do I pay the deposit?');
   await clickButton(page, 'Send request');
@@ -26,6 +19,9 @@ test('a user sends a request, staff take it and reply, and the user reads the re
   await page.getByLabel('Your reply').fill('By bank transfer, before the deadline.');
   await clickButton(page, 'Send reply');
   await expect(page.getByLabel('Your reply')).toHaveValue('');
+  await page.getByRole('link', { name: 'Back' }).click();
+  await clickButton(page, 'Answered');
+  await expect(page.getByRole('link', { name: 'General question' })).toBeVisible();
 
   await page.goto('/requests');
   await page.getByRole('link', { name: /Answered/ }).click();
@@ -36,7 +32,7 @@ test('a user sends a request, staff take it and reply, and the user reads the re
 test('a lot that staff mark as sold turns grey in Favourites', async ({ page, server }) => {
   const [user, { id }] = [await server.addUser(), await server.addLot()];
   await user.call(addFavourite, { params: { id } });
-  await signInToApp(page, user);
+  await signIn(page, user);
 
   await page.goto(`/staff/lots/${id}`);
   await clickButton(page, 'Record outcome');

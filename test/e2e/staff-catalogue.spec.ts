@@ -77,9 +77,10 @@ test('leaving an edited lot asks first', async ({ page, server }) => {
 });
 
 test('a lot is found and deleted', async ({ page, server }) => {
-  await server.addLots([{ city: 'Lecco' }, { city: 'Monza' }]);
+  await server.addLots([{ city: 'Lecco' }, { city: 'Lecco', status: 'sold' }, { city: 'Monza' }]);
   await page.goto('/staff/lots');
   await page.getByRole('searchbox').fill('lecco');
+  await clickButton(page, 'On sale');
   await expect(page.getByRole('link', { name: /^Appartamento/ })).toHaveText(['Appartamento a Lecco']);
   await page.getByRole('link', { name: 'Appartamento a Lecco' }).click();
 

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sendContactRequest } from '@aste/domain/api/contact-requests';
 import { listHeldRows } from '@aste/domain/api/staff/held-rows';
 import { replyToRequest } from '@aste/domain/api/staff/requests';
-import { confirmUpload } from '@aste/domain/api/staff/uploads';
-import { previewFile, waitForUpload } from '@aste/server/test/support/staff';
+import { confirmFile, previewFile } from '@aste/server/test/support/staff';
 import { expect } from '@playwright/test';
 import { expectAccessible, test } from '../support/staff-page.ts';
 
@@ -23,11 +22,7 @@ async function addRecords(server, member) {
       .fill({ city: 'Como' })
       .map((fields, index) => ({ ...fields, lot_number: String(index + 1) })),
   ]);
-  const { id: uploadId } = await previewFile(member, CSV);
-  const { run_id } = await waitForUpload(
-    member,
-    await member.call(confirmUpload, { params: { id: uploadId }, body: { should_alert: false } }),
-  );
+  const { run_id } = await confirmFile(member, await previewFile(member, CSV));
   await server.db.updateTable('source').set({ location: '/srv/deliveries' }).execute();
   const preview = await previewFile(member, CSV.replace('135000', '120000'));
   const [heldRow] = (await member.call(listHeldRows)).items;

@@ -29,14 +29,14 @@ export function LotList(): ReactNode {
           </Button>
         }
       >
-        <Stack direction="row" spacing={2} flexWrap="wrap">
-          <Box flex="1 1 280px" maxWidth={520}>
-            <FilterLiveForm>
+        <FilterLiveForm debounce={200}>
+          <Stack direction="row" spacing={2} flexWrap="wrap">
+            <Box flex="1 1 280px" maxWidth={520}>
               <PlainInput source="q" type="search" label={translate('lots.search')} />
-            </FilterLiveForm>
-          </Box>
-          <FilterChips name="period" choices={PERIODS.map((id) => ({ id, name: translate(`lots.${id}`) }))} />
-        </Stack>
+            </Box>
+            <FilterChips name="period" choices={PERIODS.map((id) => ({ id, name: translate(`lots.${id}`) }))} />
+          </Stack>
+        </FilterLiveForm>
         <ListTable emptyText={translate('lots.empty')}>
           <Column label="lots.lot" sx={{ minWidth: 280 }} render={(lot) => <LotHeading lot={lot} />} />
           <Column

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { callApi } from '../api/call-api.ts';
 import { LocalizedError, useI18n } from '../i18n/use-i18n.ts';
+import { INPUT_MUTATION_KEY } from '../ui/api-form.tsx';
 import { DropZone } from '../ui/drop-zone.tsx';
 import { Notice } from '../ui/notice.tsx';
 import { LoadingBar } from '../ui/query-state.tsx';
@@ -28,6 +29,7 @@ export function PhotosInput(): ReactNode {
   }
 
   const upload = useMutation({
+    mutationKey: INPUT_MUTATION_KEY,
     async mutationFn(files: File[]) {
       const failures: string[] = [];
       for (const file of files)

@@ -1,6 +1,6 @@
 import { INBOX_STATUSES, type InboxItem } from '@aste/domain/api/staff/requests';
 import type { ReactNode } from 'react';
-import { DataTable, ListBase } from 'react-admin';
+import { DataTable, FilterLiveForm, ListBase } from 'react-admin';
 import { formatAge } from '../i18n/format-age.ts';
 import { useI18n } from '../i18n/use-i18n.ts';
 import { Hint } from '../ui/hint.tsx';
@@ -14,7 +14,9 @@ export function RequestList(): ReactNode {
   return (
     <ListBase perPage={25} queryOptions={{ refetchOnWindowFocus: true }}>
       <Page title={translate('inbox.title')} subtitle={translate('inbox.subtitle')}>
-        <FilterChips name="status" choices={INBOX_STATUSES.map((id) => ({ id, name: translate(`inbox.${id}`) }))} />
+        <FilterLiveForm debounce={false}>
+          <FilterChips name="status" choices={INBOX_STATUSES.map((id) => ({ id, name: translate(`inbox.${id}`) }))} />
+        </FilterLiveForm>
         <ListTable emptyText={translate('inbox.empty')}>
           <Column
             label="inbox.request"

@@ -1,11 +1,14 @@
 import { Button, Stack } from '@mui/material';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Form, useTranslate } from 'react-admin';
 import { get, set, useFormContext, type FieldValues } from 'react-hook-form';
 import { ApiError } from '../api/call-api.ts';
 import { useI18n } from '../i18n/use-i18n.ts';
 import { Notice } from './notice.tsx';
+
+/** The key of a mutation that an input runs, and that its form waits for. */
+export const INPUT_MUTATION_KEY = ['form-input'];
 
 const RESET_OPTIONS = { keepDirtyValues: true };
 const STICKY_STYLE = { position: 'sticky', bottom: 0, zIndex: 2, py: 2, mt: -2, bgcolor: 'background.default' };
@@ -39,6 +42,7 @@ export function ApiForm<Values, Result>(props: ApiFormProps<Values, Result>): Re
   const { explainError } = useI18n();
   const queryClient = useQueryClient();
   const mutation = useMutation({ mutationFn: save, gcTime: 0 });
+  const isInputBusy = useIsMutating({ mutationKey: INPUT_MUTATION_KEY }) > 0;
   const [saved, setSaved] = useState<{ result: Result } | null>(null);
   const [saveCount, setSaveCount] = useState(0);
 
@@ -71,7 +75,6 @@ export function ApiForm<Values, Result>(props: ApiFormProps<Values, Result>): Re
   return (
     <Form
       key={saveCount}
-      noValidate
       disableInvalidFormNotification
       record={defaultValues ?? {}}
       resetOptions={RESET_OPTIONS}
@@ -89,7 +92,7 @@ export function ApiForm<Values, Result>(props: ApiFormProps<Values, Result>): Re
               type="submit"
               variant="contained"
               color={isDestructive ? 'error' : 'primary'}
-              loading={mutation.isPending || saved !== null}
+              loading={mutation.isPending || isInputBusy || saved !== null}
             >
               {submitLabel}
             </Button>

@@ -2,6 +2,7 @@ import { Box, Card, Chip, Link, Stack, Typography } from '@mui/material';
 import { ListChecks } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { DataTable, Pagination, useListContext } from 'react-admin';
+import { useController } from 'react-hook-form';
 import { Link as RouterLink } from 'react-router-dom';
 import { LoadError, LoadingBar } from './query-state.tsx';
 
@@ -69,14 +70,13 @@ export function Excerpt({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Sets the filter `name` of the enclosing list. The first choice is the server's default. */
+/** An input for the filter `name` inside a FilterLiveForm. The first choice is the server's default. */
 export function FilterChips({ name, choices }: { name: string; choices: { id: string; name: string }[] }): ReactNode {
-  const list = useListContext();
-  const filters = list.filterValues as Record<string, string>;
+  const { field } = useController<Record<string, string>>({ name });
   return (
     <Stack direction="row" spacing={1} flexWrap="wrap">
       {choices.map((choice) => {
-        const isSelected = choice.id === (filters[name] ?? choices[0]?.id);
+        const isSelected = choice.id === (field.value || choices[0]?.id);
         return (
           <Chip
             key={choice.id}
@@ -84,7 +84,7 @@ export function FilterChips({ name, choices }: { name: string; choices: { id: st
             aria-pressed={isSelected}
             color={isSelected ? 'primary' : 'default'}
             variant={isSelected ? 'filled' : 'outlined'}
-            onClick={() => list.setFilters({ ...filters, [name]: choice.id })}
+            onClick={() => field.onChange(choice.id)}
             sx={{ height: 40, px: 0.5, borderRadius: 5, fontSize: '0.875rem', fontWeight: 500 }}
           />
         );

@@ -43,7 +43,7 @@ export function Navigation({ onNavigate }: { onNavigate?: () => void }): ReactNo
   const notify = useNotify();
   const logOut = useLogout();
   const onError = (): void => notify('error.network', { type: 'error' });
-  const signOut = useMutation({ mutationFn: async () => logOut({}, undefined, false), onError });
+  const signOut = useMutation({ mutationFn: () => logOut({}, undefined, false) as Promise<void>, onError });
   const saveLanguage = useMutation({
     mutationFn: (language: Language) => callApi(updateProfile, { body: { language } }),
     onError,

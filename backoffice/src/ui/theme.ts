@@ -66,7 +66,7 @@ function createThemeOptions(mode: 'light' | 'dark', colors: typeof LIGHT_COLORS)
       MuiCssBaseline: {
         styleOverrides: {
           // Keeps a focused field clear of a form's sticky buttons.
-          html: { scrollPaddingBottom: 200 },
+          'section :is(input, textarea, button, [role=combobox])': { scrollMarginBottom: 160 },
           'a:focus-visible': focusRing,
           '.lucide': { width: 20, height: 20, flex: 'none' },
         },
@@ -88,6 +88,8 @@ function createThemeOptions(mode: 'light' | 'dark', colors: typeof LIGHT_COLORS)
         styleOverrides: { paper: { borderRadius: 24, backgroundImage: 'none' } },
       },
       MuiLink: { defaultProps: { underline: 'hover' }, styleOverrides: { root: { fontWeight: 600 } } },
+      MuiSwitch: { styleOverrides: { switchBase: { color: colors.outline } } },
+      RaNotification: { defaultProps: { anchorOrigin: { vertical: 'bottom', horizontal: 'right' } } },
       MuiStack: { defaultProps: { useFlexGap: true } },
       MuiTextField: { defaultProps: { variant: 'outlined', fullWidth: true, size: 'small' } },
       MuiAutocomplete: { defaultProps: { fullWidth: true } },

@@ -58,6 +58,16 @@ test('a corrected date stays the only round while the source keeps its old one',
   expect((await getLot()).auctions).toMatchObject([{ auction_at: `${LATER_DAY}T08:00:00.000Z` }]);
 });
 
+test('an import warns only when the source moves a corrected date to a new day', async () => {
+  const { importLot, importRows, editRound } = await createStaffContext();
+  await editRound(await importLot(createRow()), { sale_day: '2027-04-21' });
+
+  expect((await importRows([createRow({ rooms: 4 })])).warnings).toEqual([]);
+  expect((await importRows([createRow({ auction_at: LATER_DAY })])).warnings).toMatchObject([
+    { code: 'corrected_date_kept' },
+  ]);
+});
+
 test("a corrected town does not get the source's position in the old town", async () => {
   const { importLot, editLot, getLot } = await createStaffContext();
   await editLot(await importLot(createRow()), { town_code: '058091' });

@@ -13,7 +13,7 @@ import { mapColumns } from '../../src/import/read/map-columns.ts';
 import { saveSource } from '../../src/import/sources.ts';
 import { buildWorkbook } from '../import/build-workbook.ts';
 import { createRow, createRows, createTemporaryDirectory, formatCsv } from '../import/import-context.ts';
-import { previewFile, waitForUpload } from '../support/staff.ts';
+import { confirmFile, previewFile, waitForUpload } from '../support/staff.ts';
 import { createStaffContext } from './staff-context.ts';
 
 const UNFAMILIAR_CSV = 'Elenco di aprile\nPratica,Dove,Quanto,Quando\nP1,Forlì,85000,20/04/2027\n';
@@ -21,10 +21,6 @@ const MAPPING = { Pratica: 'id', Dove: 'city', Quanto: 'starting_price_eur', Qua
 
 async function changeSettings(member, { id, settings }, changes) {
   return waitForUpload(member, await member.call(previewUpload, { params: { id }, body: { ...settings, ...changes } }));
-}
-
-async function confirmFile(member, { id }) {
-  return waitForUpload(member, await member.call(confirmUpload, { params: { id }, body: { should_alert: true } }));
 }
 
 async function downloadLastRejectedRows(member) {

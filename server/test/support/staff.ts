@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { acceptInvitation, openInvitation } from '@aste/domain/api/staff/auth';
-import { getUpload, uploadFile } from '@aste/domain/api/staff/uploads';
+import { confirmUpload, getUpload, uploadFile } from '@aste/domain/api/staff/uploads';
 import { URI } from 'otpauth';
 import { createInvitationLink } from '../../src/staff/access/invitations.ts';
 import { addMember } from '../../src/staff/access/members.ts';
@@ -57,4 +57,9 @@ export async function previewFile(member, content, { file_name = 'lots.csv', sou
     member,
     await member.call(uploadFile, { querystring: { file_name, source_name }, body: Buffer.from(content) }),
   );
+}
+
+/** Confirms a previewed upload and waits for its import. */
+export async function confirmFile(member, { id }) {
+  return waitForUpload(member, await member.call(confirmUpload, { params: { id }, body: { should_alert: true } }));
 }

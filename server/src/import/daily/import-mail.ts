@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { formatIssue, type ImportIssue } from '@aste/domain/import-issues';
+import type { ImportIssue } from '@aste/domain/import-issues';
+import { explainIssue } from '@aste/domain/import-labels';
 import { sendMail } from '../../mail/send-mail.ts';
 import { listStaffRecipients } from '../../mail/staff-recipients.ts';
 import type { Services } from '../../services.ts';
@@ -31,7 +32,10 @@ export async function sendImportMail(
       action: { label: texts.action, url: `${services.site.public_url}/staff/imports` },
       subject: `${texts.heading}: ${[...problems.keys()].join(', ')}`,
       paragraphs: [...problems].flatMap(([sourceName, issues]) =>
-        issues.map((issue) => `${sourceName} – ${formatIssue(issue, recipient.language)}.`),
+        issues.map(
+          (issue) =>
+            `${sourceName} – ${issue.file ? `${issue.file}: ` : ''}${explainIssue(issue, recipient.language)}.`,
+        ),
       ),
     };
     const mail = { id: randomUUID(), recipient, content };

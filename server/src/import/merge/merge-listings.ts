@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
+import { createIssue } from '@aste/domain/import-issues';
 import { getRomeDay } from '@aste/domain/rome-time';
 import type { ImportContext } from '../import-context.ts';
-import type { LocatedListing } from '../listing.ts';
+import type { Listing, LocatedListing } from '../listing.ts';
 import { applyListing, createLot } from './apply-listing.ts';
 import { combineRepeats } from './combine-repeats.ts';
 import { linkLots } from './link-lots.ts';
@@ -64,6 +65,12 @@ function countAuctions(context: ImportContext, lot: Lot, restoredAuctionIds: Set
   }
 }
 
+/** A date that no round has, or had, was blocked by a staff correction, and may be a real postponement. */
+function warnIfDateIgnored({ report }: ImportContext, lot: Lot, { source_key: id, sale_day: day }: Listing): void {
+  if (lot.rounds.some((round) => round.day === day || round.previousDays.includes(day))) return;
+  report.addWarning(createIssue('corrected_date_kept', { id, day }));
+}
+
 /** Merges listings into the catalogue, links new ids to their lots, and counts the result. */
 export async function mergeListings(
   context: ImportContext,
@@ -84,6 +91,7 @@ export async function mergeListings(
     const knownLot = lotsByKey.get(listing.source_key);
     if (knownLot) {
       applyListing(knownLot, listing, sourceId, clock);
+      warnIfDateIgnored(context, knownLot, listing);
     } else {
       const lot = createLot(listing, sourceId);
       lotsByKey.set(listing.source_key, lot);
