@@ -144,13 +144,15 @@ create index on search_entry (town_code) include (ends_at, is_live, region_code,
 create index on search_entry (lat, lng)
   include (ends_at, auction_at, starting_price_eur, property_id, is_live, has_exact_position, category, mercator);
 create index on search_entry (court);
+create index on search_entry (subtype);
 create index on search_entry using gin (words);
 
--- Map cells, which read most of the country.
+-- The narrowest indexes for what scans most of the country: map cells, deep pages and nationwide counts.
 create index on search_entry_live (lat, lng) include (ends_at, starting_price_eur, category) where is_live;
-
--- Nationwide counts. Their few distinct values make these indexes tiny.
+create index on search_entry_live (auction_at, property_id) include (ends_at) where is_live;
+create index on search_entry_live (starting_price_eur) include (ends_at) where is_live;
 create index on search_entry_live (ends_at, category) where is_live;
+create index on search_entry (starting_price_eur);
 create index on search_entry (category);
 
 -- One row, which changes in the same transaction as any table that a search reads. Cached results are stored under it.

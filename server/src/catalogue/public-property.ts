@@ -56,6 +56,7 @@ const FIND_SUMMARIES_STATEMENT = {
 
 /** Returns the summaries of the given lots, in that order. Unknown and deleted ids are left out. */
 export async function findPropertySummaries(pool: Pool, propertyIds: string[]): Promise<PropertySummary[]> {
+  if (propertyIds.length === 0) return [];
   const { rows } = await pool.query<{ summaries: PropertySummary[] }>({
     ...FIND_SUMMARIES_STATEMENT,
     values: [propertyIds],

@@ -91,6 +91,14 @@ function buildCondition(getOperand: GetOperand, placeColumns: readonly PlaceColu
   );
 }
 
+/** A box that contains the circle. Up to 200 km north of Italy, a degree is longer than these divisors, in metres. */
+function buildCircleBoxCondition(point: Sql, radius: Sql): Sql {
+  const [lng, lat] = [sql`ST_X(${point}::geometry)`, sql`ST_Y(${point}::geometry)`];
+  return sql`
+    entry.lat between ${lat} - ${radius} / 110000 and ${lat} + ${radius} / 110000
+    and entry.lng between ${lng} - ${radius} / 72000 and ${lng} + ${radius} / 72000`;
+}
+
 /** The places and the radius of a search are alternatives. */
 function buildLocationCondition(getOperand: GetOperand, placeColumns: readonly PlaceColumn[]): Sql {
   const codes = getOperand('place_codes');
@@ -99,7 +107,11 @@ function buildLocationCondition(getOperand: GetOperand, placeColumns: readonly P
 
   const alternatives = [sql`(${codes ?? sql`null`} is null and ${point ?? sql`null`} is null)`];
   if (codes) alternatives.push(...placeColumns.map((column) => sql`entry.${sql.id(column)} = any(${codes})`));
-  if (point && radius) alternatives.push(sql`ST_DWithin(entry.location, ${point}, ${radius})`);
+  if (point && radius) {
+    // Beside places, the criteria have no bounds of their own to spare most lots the distance test.
+    const isInsideBox = codes ? buildCircleBoxCondition(point, radius) : sql`true`;
+    alternatives.push(sql`(${isInsideBox} and ST_DWithin(entry.location, ${point}, ${radius}))`);
+  }
   return sql`(${sql.join(alternatives, sql` or `)})`;
 }
 

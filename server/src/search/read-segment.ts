@@ -3,7 +3,7 @@ import type { Sort } from '@aste/domain/search';
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { Cursor } from './cursor.ts';
-import { buildMatchCondition, buildUpcomingCondition, getPlaceColumn } from './match-condition.ts';
+import { buildMatchCondition, buildUpcomingCondition } from './match-condition.ts';
 import type { SearchScope } from './search-scope.ts';
 
 /** Results are the upcoming sales, followed by all other lots when show_past is on. */

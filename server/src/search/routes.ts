@@ -9,10 +9,13 @@ import { createSearchCache, type SearchCache } from './search-cache.ts';
 
 export function registerSearchRoutes(
   api: Api,
-  services: Pick<Services, 'db' | 'pool' | 'now'> & { searchCache?: SearchCache },
+  {
+    db,
+    pool,
+    now,
+    searchCache = createSearchCache(pool),
+  }: Pick<Services, 'db' | 'pool' | 'now'> & { searchCache?: SearchCache },
 ): void {
-  const { db, pool, now, searchCache = createSearchCache(pool) } = services;
-
   api.route({
     ...searchProperties,
     handler(request) {
@@ -20,7 +23,7 @@ export function registerSearchRoutes(
       const sort = body.sort ?? 'auction_date';
       const showPast = body.filters?.show_past ?? false;
       const cursor = body.cursor == null ? undefined : decodeCursor(body.cursor, sort);
-      return listResults(services, searchCache, {
+      return listResults(db, searchCache, {
         criteria: buildCriteria(body),
         showPast,
         sort,

@@ -1,12 +1,15 @@
 import { hash } from 'node:crypto';
+import type { PropertySummary } from '@aste/domain/property';
 import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
+import { findPropertySummaries } from '../catalogue/public-property.ts';
 
-/** A search that is asked for fewer times costs no memory and no check of the catalogue's state. */
+/** Keeps one-off searches from evicting frequent ones, and from computing the map cells of the whole country. */
 export const MIN_REQUEST_COUNT = 3;
 const MAX_KEY_COUNT = 20_000;
-/** The values' total length as JSON. They take about twice as many bytes in memory. */
-const MAX_TOTAL_LENGTH = 8_000_000;
+// Sizes are lengths as JSON. A character stands for one or two bytes of memory.
+const MAX_VALUES_LENGTH = 8_000_000;
+const MAX_SUMMARIES_LENGTH = 24_000_000;
 
 export type CacheValue = number | object;
 
@@ -19,6 +22,8 @@ export interface CacheReader {
     key: unknown[],
     compute: () => Promise<Value>,
   ) => Promise<Value | undefined>;
+  /** Gives the result of findPropertySummaries, and reads only the lots that are not cached. */
+  getSummaries: (propertyIds: string[]) => Promise<PropertySummary[]>;
 }
 
 export interface SearchCache {
@@ -44,26 +49,44 @@ export function createSearchCache(pool: Pool): SearchCache {
   // Concurrent requests for a missing value share one computation.
   const values = new LRUCache<string, CacheValue, () => Promise<CacheValue>>({
     max: MAX_KEY_COUNT,
-    maxSize: MAX_TOTAL_LENGTH,
+    maxSize: MAX_VALUES_LENGTH,
     sizeCalculation: (value) => JSON.stringify(value).length,
     fetchMethod: (_key, _staleValue, { context: compute }) => compute(),
     // Eviction must not fail the requests that wait for the computation.
     ignoreFetchAbort: true,
   });
+  const summaries = new LRUCache<string, { catalogueState: string; summary: PropertySummary }>({
+    maxSize: MAX_SUMMARIES_LENGTH,
+    sizeCalculation: ({ summary }) => JSON.stringify(summary).length,
+  });
+
+  async function getSummaries(propertyIds: string[], catalogueState: string): Promise<PropertySummary[]> {
+    const summariesById = new Map<string, PropertySummary>();
+    for (const id of propertyIds) {
+      const cached = summaries.get(id);
+      if (cached?.catalogueState === catalogueState) summariesById.set(id, cached.summary);
+    }
+    const missingIds = propertyIds.filter((id) => !summariesById.has(id));
+    for (const summary of await findPropertySummaries(pool, missingIds)) {
+      summariesById.set(summary.id, summary);
+      summaries.set(summary.id, { catalogueState, summary });
+    }
+    return propertyIds.flatMap((id) => summariesById.get(id) ?? []);
+  }
 
   function createReader(asOf: Date): CacheReader {
+    // The state is read before any value, so a value is never older than the state that it is stored under.
     let catalogueState: string | undefined;
+    const getCatalogueState = async (): Promise<string> => (catalogueState ??= await readCatalogueState(pool, asOf));
     return {
       async getIfFrequent<Value extends CacheValue>(key: unknown[], compute: () => Promise<Value>) {
         const keyHash = hash('sha256', JSON.stringify(key), 'base64');
         const requestCount = (requestCounts.get(keyHash) ?? 0) + 1;
         requestCounts.set(keyHash, requestCount);
         if (requestCount < MIN_REQUEST_COUNT) return undefined;
-
-        // The state is read first, so a value is never older than the state that it is stored under.
-        catalogueState ??= await readCatalogueState(pool, asOf);
-        return (await values.forceFetch(catalogueState + keyHash, { context: compute })) as Value;
+        return (await values.forceFetch((await getCatalogueState()) + keyHash, { context: compute })) as Value;
       },
+      getSummaries: async (propertyIds) => getSummaries(propertyIds, await getCatalogueState()),
     };
   }
   return { createReader };
