@@ -8,7 +8,7 @@ import { registerCalendarFeedRoute } from './calendar/feed-route.ts';
 import { registerCatalogueRoutes } from './catalogue/routes.ts';
 import { registerFavouriteRoutes } from './favourites/routes.ts';
 import type { Api } from './http/api.ts';
-import { compressReply } from './http/compression.ts';
+import { registerCompression } from './http/compression.ts';
 import { rejectUnknownRoute, sendProblem } from './http/error-handler.ts';
 import { registerHealthRoute } from './http/health-route.ts';
 import { registerOpenApi } from './http/openapi.ts';
@@ -62,9 +62,9 @@ export async function createApp({
   await registerPhotoRoutes(app, services);
 
   await app.register(
-    (api: Api, _options, done) => {
+    async (api: Api) => {
+      await registerCompression(api);
       api.addHook('onRequest', createAddressRateLimitHook(publicRateLimit));
-      api.addHook('onSend', compressReply);
       registerAccessHook(api, services);
       registerSearchRoutes(api, services);
       registerCatalogueRoutes(api, services);
@@ -76,7 +76,6 @@ export async function createApp({
       registerUnsubscribeRoutes(api, services);
       registerRequestRoutes(api, services);
       registerStaffRoutes(api, services, publicRateLimit);
-      done();
     },
     { prefix: API_PREFIX },
   );

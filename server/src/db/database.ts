@@ -39,7 +39,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
     // PostGIS functions declare high costs, which trigger JIT compilation that takes longer than the query.
-    options: '-c jit=off',
+    // Starting parallel workers also costs more than these queries take.
+    options: '-c jit=off -c max_parallel_workers_per_gather=0',
   });
   // An 'error' event with no listener ends the process. The pool listens only while a connection is idle.
   pool.on('connect', (client) =>
