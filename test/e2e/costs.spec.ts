@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { goOffline } from '../support/account-page.ts';
 import { fillField, MID_FEBRUARY, MONZA_FLAT, selectFirstHome } from '../support/bidding.ts';
 import { test } from '../support/fixtures.ts';
 
@@ -80,4 +81,19 @@ test('a plan with no stated deadline links to the notice and dates no advice', a
   await expect(page.getByRole('checkbox', { name: /February|March/ })).toHaveAccessibleName(
     /^Take part in the auction/,
   );
+});
+
+test.describe('on an offline touch screen', () => {
+  test.use({ serviceWorkers: 'allow', hasTouch: true });
+
+  test('a lot that was opened before still gets its costs', async ({ page, server }) => {
+    const screen = await openLotScreen({ page, server }, 'property');
+    await expect(screen).toContainText('Auction history');
+    await goOffline(page);
+
+    await page.getByRole('link', { name: 'What will it really cost?' }).tap();
+    await page.getByRole('slider').tap({ position: { x: 47, y: 24 } });
+
+    await expect(screen).toContainText('Price offered€101,250.00');
+  });
 });

@@ -25,17 +25,25 @@ export async function saveFavouriteDetails(
     .execute();
 }
 
-/** Starts the retention period of a removed favourite's details, or cancels it when `removedAt` is null. */
-export async function setDetailsRemovedAt(db: Database, key: FavouriteKey, removedAt: Date | null): Promise<void> {
+/** Starts the retention period of a removed favourite's details. */
+export async function markDetailsRemoved(db: Database, key: FavouriteKey, now: Date): Promise<void> {
   await db
     .updateTable('favourite_details')
-    .set({ removed_at: removedAt })
+    .set({ removed_at: now })
     .where((query) => query.and(key))
     .execute();
 }
 
+/** True for a favourite_details row whose lot is not a favourite at present. */
+export const HAS_NO_FAVOURITE = sql<boolean>`not exists (
+  select from favourite
+  where (favourite.user_id, favourite.property_id) = (favourite_details.user_id, favourite_details.property_id)
+)`;
+
 export async function pruneRemovedDetails({ db, now }: Pick<Services, 'db' | 'now'>): Promise<void> {
-  await sql`delete from favourite_details where removed_at < ${now()}::timestamptz - interval '7 days'`.execute(db);
+  await sql`
+    delete from favourite_details
+    where removed_at < ${now()}::timestamptz - interval '7 days' and ${HAS_NO_FAVOURITE}`.execute(db);
 }
 
 /**
@@ -55,5 +63,5 @@ export async function mergeFavouriteDetails(trx: Database, lotId: string, duplic
       plan_ticks = kept.plan_ticks || coalesce(
         (select jsonb_object_agg(key, value) from jsonb_each(excluded.plan_ticks) where value = 'true'), '{}'
       ),
-      removed_at = case when excluded.removed_at is not null then kept.removed_at end`.execute(trx);
+      removed_at = greatest(kept.removed_at, excluded.removed_at)`.execute(trx);
 }

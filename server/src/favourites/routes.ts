@@ -13,7 +13,7 @@ import { NotFoundError, ProblemError } from '../http/problem.ts';
 import { sendCsv } from '../http/send-csv.ts';
 import type { Services } from '../services.ts';
 import { assertPropertyExists } from './assert-property-exists.ts';
-import { saveFavouriteDetails, setDetailsRemovedAt, type FavouriteKey } from './favourite-details.ts';
+import { markDetailsRemoved, saveFavouriteDetails, type FavouriteKey } from './favourite-details.ts';
 import { buildFavouriteRows } from './favourites-csv.ts';
 import { findFavourites } from './find-favourites.ts';
 import { initializeKnownState } from './lot-state.ts';
@@ -45,7 +45,6 @@ async function ensureFavourite(trx: Database, key: FavouriteKey, now: Date): Pro
     throw new ProblemError(409, 'favourite_limit_reached', `A user has at most ${MAX_FAVOURITES} favourites`);
   }
   await initializeKnownState(trx, key);
-  await setDetailsRemovedAt(trx, key, null);
 }
 
 export function registerFavouriteRoutes(api: Api, services: Pick<Services, 'db' | 'now' | 'site' | 'appSecret'>): void {
@@ -85,7 +84,7 @@ export function registerFavouriteRoutes(api: Api, services: Pick<Services, 'db' 
           .deleteFrom('favourite')
           .where((query) => query.and(key))
           .execute();
-        await setDetailsRemovedAt(trx, key, now());
+        await markDetailsRemoved(trx, key, now());
       });
       return reply.code(204).send();
     },

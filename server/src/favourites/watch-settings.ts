@@ -10,6 +10,7 @@ import { buildCalendarUrl } from '../calendar/feed-route.ts';
 import type { Database } from '../db/database.ts';
 import type { Api } from '../http/api.ts';
 import type { Services } from '../services.ts';
+import { HAS_NO_FAVOURITE } from './favourite-details.ts';
 
 type WatchServices = Pick<Services, 'db' | 'site' | 'appSecret'>;
 
@@ -32,7 +33,7 @@ export async function exportWatchData(db: Database, userId: string): Promise<Wat
       .selectFrom('favourite_details')
       .selectAll()
       .where('user_id', '=', userId)
-      .where('removed_at', 'is not', null)
+      .where(HAS_NO_FAVOURITE)
       .execute(),
   };
 }

@@ -1,11 +1,9 @@
 import { updateWatchSettings } from '@aste/domain/api/watch-settings';
 import { expect, test } from 'vitest';
-import { createFavouriteContext } from '../favourites/favourite-context.ts';
+import { addFavouriteUser, createFavouriteContext } from '../favourites/favourite-context.ts';
+import { createImportContext, createRow } from '../import/import-context.ts';
 
-const DATES = { auction_at: '2027-03-18T09:30:00Z', offer_deadline_at: '2027-03-16T12:00:00Z' };
-
-async function createFeedContext(lotFields = DATES) {
-  const context = await createFavouriteContext(lotFields);
+async function addFeed(context) {
   const switchFeed = async (isOn) =>
     (await context.user.call(updateWatchSettings, { body: { calendar_on: isOn } })).calendar_url;
   const feedUrl = await switchFeed(true);
@@ -13,16 +11,22 @@ async function createFeedContext(lotFields = DATES) {
   return { ...context, switchFeed, feedUrl, readFeed };
 }
 
+async function createFeedContext(lotFields) {
+  return addFeed(await createFavouriteContext(lotFields));
+}
+
 function listLines(feed, name) {
   return feed.split('\r\n').filter((line) => line.startsWith(name));
 }
 
 test('a moved sale keeps its event ids and gets the new times and a higher sequence', async () => {
-  const { readFeed, changeLot, setTime } = await createFeedContext();
+  const server = await createImportContext();
+  await server.importRows([createRow({ offer_deadline_at: '2027-04-19 13:00' })]);
+  const { readFeed } = await addFeed(await addFavouriteUser(server, await server.getLot()));
   const feedBefore = await readFeed();
 
-  setTime('2027-02-15T08:01:00Z');
-  await changeLot({ auction_at: '2027-06-17T08:30:00Z', offer_deadline_at: '2027-06-16T11:00:00Z' });
+  server.setTime('2027-02-15T08:01:00Z');
+  await server.importRows([createRow({ auction_at: '2027-06-17 10:30', offer_deadline_at: '2027-06-16 13:00' })]);
 
   const feed = await readFeed();
   expect(listLines(feed, 'UID')).toEqual(listLines(feedBefore, 'UID'));

@@ -30,6 +30,7 @@ export const costFormSlice = createSlice({
       }
     },
   },
+  selectors: { selectCostForm: (state) => state },
   extraReducers: (builder) =>
     builder.addCase(sessionSlice.actions.setAccount, (state, { payload }) => (payload ? state : initialState)),
 });

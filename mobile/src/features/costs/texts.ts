@@ -5,7 +5,14 @@ export const costTexts = defineTexts('costs', {
   trueCost: { it: 'Quanto costa', en: 'True cost' },
   highestOffer: { it: 'Offerta massima', en: 'Highest offer' },
   closed: { it: 'Per questa asta non si può più offrire', en: 'This round takes no more offers' },
-  closedHint: { it: 'Date e importi valgono solo come riferimento.', en: 'Dates and amounts are for reference only.' },
+  closedHint: {
+    it: 'Se hai già offerto, le date successive restano valide.',
+    en: 'If you have made an offer, the later dates still apply.',
+  },
+  unscheduledHint: {
+    it: 'Date e importi valgono solo come riferimento.',
+    en: 'Dates and amounts are for reference only.',
+  },
 
   yourOffer: { it: 'La tua offerta', en: 'Your offer' },
   minimum: { it: 'Minima', en: 'Minimum' },
@@ -60,8 +67,8 @@ export const costTexts = defineTexts('costs', {
   },
   outOfReach: { it: 'Questo lotto è fuori portata', en: 'This lot is out of reach' },
   outOfReachHint: {
-    it: 'Per offrire {{offer}} servono {{cash}} in contanti: ti mancano {{shortfall}}.',
-    en: 'An offer of {{offer}} needs {{cash}} in cash: you are {{shortfall}} short.',
+    it: 'Per offrire {{offer}} servono almeno {{cash}} in contanti: ti mancano {{shortfall}}.',
+    en: 'An offer of {{offer}} needs at least {{cash}} in cash: you are {{shortfall}} short.',
   },
   unknownMinimumHint: {
     it: 'Controlla se l’avviso ammette offerte più basse.',

@@ -29,7 +29,7 @@ export interface CostForm {
 export function useCostForm(lot: PropertySummary): CostForm {
   const { language } = useTexts(costTexts);
   const dispatch = useDispatch();
-  const { budget, valuesByLot } = useSelector(costFormSlice.selectSlice);
+  const { budget, valuesByLot } = useSelector(costFormSlice.selectors.selectCostForm);
   const values = {
     offer: formatNumber(lot.starting_price_eur, language),
     interestPercent: formatNumber(EXAMPLE_INTEREST_PERCENT, language),

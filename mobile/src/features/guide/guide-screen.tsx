@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
+import { Button } from '../../ui/button.tsx';
 import { Notice } from '../../ui/notice.tsx';
 import { PageScreen } from '../../ui/page-screen.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -39,6 +40,7 @@ export function GuideScreen(): ReactNode {
         </View>
       ))}
       <Notice title={t('independent')} message={t('independentHint')} />
+      <Button label={t('askExpert')} variant="outlined" href="/contact" />
     </PageScreen>
   );
 }

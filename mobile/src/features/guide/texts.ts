@@ -22,6 +22,7 @@ export const guideTexts = defineTexts('guide', {
     it: 'Il *saldo* è il prezzo meno la cauzione. Va versato entro il termine dell’*ordinanza* del giudice, al massimo 120 giorni; poi ci sono imposte e spese. Se non paghi perdi la cauzione.',
     en: "The *balance* is the price less the deposit. It is due within the term in the judge's *order*, 120 days at most; taxes and fees come on top. If you do not pay, you lose the deposit.",
   },
+  askExpert: { it: 'Hai un dubbio? Chiedi a un esperto', en: 'In doubt? Ask an expert' },
   independent: { it: 'Puoi partecipare senza intermediari', en: 'You can bid without an intermediary' },
   independentHint: {
     it: 'Aste non è il tribunale e non riceve offerte. Fa sempre fede l’avviso di vendita.',

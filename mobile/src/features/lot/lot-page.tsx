@@ -11,7 +11,7 @@ import { usePropertyQuery } from '../property/property-api.ts';
 import { formatTown } from './lot-format.ts';
 
 export function formatLotSubtitle(lot: PropertySummary): string {
-  return joinFacts([lot.title, formatTown(lot)]);
+  return joinFacts([lot.title, !lot.title.includes(lot.city) && formatTown(lot)]);
 }
 
 /** Loads the lot that the route names, and then renders `Content`. */

@@ -1,7 +1,7 @@
 import type { PriceComparison } from '@aste/domain/api/nearby-prices';
 import type { Language } from '@aste/domain/language';
 import { formatEuro } from '@aste/domain/numbers';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { useTexts } from '../../i18n/texts.ts';
@@ -16,6 +16,7 @@ const MAX_BAR_HEIGHT = 62;
 const MIN_BAR_HEIGHT = 2;
 const BAR_GAP_RATIO = 0.008;
 const PIN_Y = 28;
+const LABEL_WIDTHS = { median: 130, lot: 84 };
 /** Keeps a marker whole when its price lies at or beyond an end of the axis. */
 const EDGE_RATIO = 0.015;
 /** Land can cost a few euros per m², so small prices keep their cents. */
@@ -35,6 +36,7 @@ function getLabelPosition(ratio: number, otherRatio: number, widthRatio: number)
 export function PriceHistogram({ comparison }: { comparison: PriceComparison }): ReactNode {
   const { t, language } = useTexts(nearbyTexts);
   const colors = useColors();
+  const [width, setWidth] = useState(Infinity);
   const { bin_counts: binCounts, axis_min_eur_per_m2: axisMin, axis_max_eur_per_m2: axisMax } = comparison;
   const getRatio = (price: number) =>
     Math.min(1 - EDGE_RATIO, Math.max(EDGE_RATIO, (price - axisMin) / (axisMax - axisMin)));
@@ -65,7 +67,13 @@ export function PriceHistogram({ comparison }: { comparison: PriceComparison }):
   }
 
   return (
-    <View accessible role="img" aria-label={t('chart', labels)} style={styles.chart}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('chart', labels)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.chart}
+    >
       <Svg width="100%" height={HEIGHT}>
         {binCounts.map(renderBar)}
         <Line
@@ -80,7 +88,11 @@ export function PriceHistogram({ comparison }: { comparison: PriceComparison }):
         <Line x1={lotX} x2={lotX} y1={PIN_Y} y2={HEIGHT} stroke={colors.brand} strokeWidth={2} />
         <Circle cx={lotX} cy={PIN_Y} r={4} fill={colors.brand} />
       </Svg>
-      <Text variant="caption" color="muted" style={[styles.label, getLabelPosition(medianRatio, lotRatio, 0.5)]}>
+      <Text
+        variant="caption"
+        color="muted"
+        style={[styles.label, getLabelPosition(medianRatio, lotRatio, LABEL_WIDTHS.median / width)]}
+      >
         {t('median', { amount: labels.median })}
       </Text>
       <Text
@@ -91,14 +103,18 @@ export function PriceHistogram({ comparison }: { comparison: PriceComparison }):
           styles.label,
           styles.lotLabel,
           { backgroundColor: colors.surface },
-          getLabelPosition(lotRatio, medianRatio, 0.3),
+          getLabelPosition(lotRatio, medianRatio, LABEL_WIDTHS.lot / width),
         ]}
       >
         {t('thisLot')}
       </Text>
       <View style={[layoutStyles.row, layoutStyles.spaceBetween]}>
-        <Text variant="caption" color="muted">{`≤ ${labels.min}`}</Text>
-        <Text variant="caption" color="muted">{`≥ ${labels.max}`}</Text>
+        <Text variant="caption" color="muted">
+          {t('axisMin', labels)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t('axisMax', labels)}
+        </Text>
       </View>
     </View>
   );

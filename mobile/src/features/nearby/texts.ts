@@ -4,6 +4,8 @@ export const nearbyTexts = defineTexts('nearby', {
   title: { it: 'Prezzo al m²', en: 'Price per m²' },
   thisLot: { it: 'Questo lotto', en: 'This lot' },
   median: { it: 'Mediana {{amount}}', en: 'Median {{amount}}' },
+  axisMin: { it: '{{min}} o meno', en: '{{min}} or less' },
+  axisMax: { it: '{{max}} o più', en: '{{max}} or more' },
   belowMedian: { it: '−{{percent}}% sulla mediana', en: '{{percent}}% below the median' },
   aboveMedian: { it: '+{{percent}}% sulla mediana', en: '{{percent}}% above the median' },
   chart: {

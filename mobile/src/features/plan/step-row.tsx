@@ -54,11 +54,13 @@ export function StepRow({ step, day, origin, hint, isDone, isNext, onToggle }: S
         {step !== 'balance' && <View style={[layoutStyles.fill, styles.line, isDone && styles.doneLine]} />}
       </View>
       <View style={styles.body}>
-        <View style={layoutStyles.wrappingRow}>
-          <Text weight={isDone ? 'regular' : 'semibold'} color={isDone ? 'muted' : 'ink'} style={layoutStyles.shrink}>
-            {t(step)}
-          </Text>
-          {isCourtDate && <Icon source={LandmarkIcon} size={16} color="brand" />}
+        <View style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
+          <View style={[layoutStyles.row, layoutStyles.shrink]}>
+            <Text weight={isDone ? 'regular' : 'semibold'} color={isDone ? 'muted' : 'ink'} style={layoutStyles.shrink}>
+              {t(step)}
+            </Text>
+            {isCourtDate && <Icon source={LandmarkIcon} size={16} color="brand" />}
+          </View>
           {isNext && day && <DueBadge day={day} />}
         </View>
         <Text variant="caption" weight="regular" color="muted">
@@ -89,10 +91,9 @@ function StepDate({ day, isDone }: { day: string | null; isDone: boolean }) {
 
 function DueBadge({ day }: { day: string }) {
   const { t } = useTexts(planTexts);
-  const styles = useStyles();
   const count = countDaysBetween(useToday(), day);
   const label = count > 0 ? t('daysLeft', { count }) : t(count === 0 ? 'today' : 'overdue');
-  return <Badge label={label} tone={count > 0 ? 'surface' : 'urgent'} style={styles.badge} />;
+  return <Badge label={label} tone={count > 0 ? 'surface' : 'urgent'} />;
 }
 
 const useStyles = createStyles((colors) => ({
@@ -116,5 +117,4 @@ const useStyles = createStyles((colors) => ({
   nextCircle: { borderWidth: 2, borderColor: colors.brand },
   doneCircle: { borderColor: colors.brand, backgroundColor: colors.brand },
   body: { flex: 1, paddingVertical: 9 },
-  badge: { marginLeft: 'auto' },
 }));

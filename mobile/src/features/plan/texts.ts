@@ -20,8 +20,8 @@ export const planTexts = defineTexts('plan', {
   mortgageHint: { it: 'Se ti serve, fatti dare una pre-delibera', en: 'If you need one, get it approved first' },
   signature: { it: 'Attiva PEC e firma digitale', en: 'Get PEC and a digital signature' },
   signatureHint: {
-    it: 'Per offrire online; in due serve una procura',
-    en: 'PEC is certified e-mail, for online offers',
+    it: 'La PEC è la posta certificata, per offrire online. In due serve una procura.',
+    en: 'PEC is certified e-mail, for online offers. Joint bidders need a power of attorney.',
   },
   deposit: { it: 'Versa la cauzione', en: 'Pay the deposit' },
   depositHint: {
@@ -39,7 +39,7 @@ export const planTexts = defineTexts('plan', {
   },
   offerTime: { it: 'Entro le {{time}}', en: 'By {{time}}' },
   auctionTime: { it: 'Alle {{time}}', en: 'At {{time}}' },
-  unknownTime: { it: 'Orario nell’avviso', en: 'See the notice for the time' },
+  unknownTime: { it: 'Vedi l’avviso', en: 'See the notice' },
 
   today: { it: 'Oggi', en: 'Today' },
   overdue: { it: 'Appena puoi', en: 'Do it now' },

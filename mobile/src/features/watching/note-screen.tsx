@@ -61,13 +61,16 @@ function NoteForm({ favourite: { property: lot, note, target_price_eur } }: { fa
       target_price_eur: target_price_eur === null ? '' : formatNumber(target_price_eur, language),
     },
     async onSubmit(values) {
-      const error = await dispatch(sendDetails(lot.id, values));
+      // An untouched field stays out, because another device may have changed it.
+      const changes = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyNames.includes(name)));
+      const error = await dispatch(sendDetails(lot.id, changes));
       if (error) return error;
       showToast(t('saved'));
       leaveScreen(goBack);
     },
   });
-  const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty, t('discard'));
+  const dirtyNames: string[] = Object.keys(form.formState.dirtyFields);
+  const { discardDialog, leaveScreen } = useDiscardGuard(dirtyNames.length > 0, t('discard'));
 
   return (
     <PageScreen
