@@ -163,7 +163,8 @@ export async function importFiles(
 
   if (!options.isDryRun && report.created + report.updated + report.withdrawn >= MIN_CHANGES_FOR_VACUUM) {
     // Index-only scans need a current visibility map, and autovacuum may take minutes to start.
-    await sql`vacuum (analyze) search_entry, property, auction`.execute(db);
+    const tables = ['search_entry', 'property', 'auction'];
+    await Promise.all(tables.map((table) => sql`vacuum (analyze) ${sql.table(table)}`.execute(db)));
   }
   return report;
 }

@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import type { ImportColumn } from '@aste/domain/import-fields';
 import { createIssue } from '@aste/domain/import-issues';
 import { sql } from 'kysely';
@@ -15,6 +16,8 @@ import { createStagingTable, formatStagedRow } from './staging-table.ts';
 
 const MAX_ROW_COUNT = 1_000_000;
 const ROWS_PER_WRITE = 200;
+/** The server's requests share the event loop with an import, and each needs several turns of it. */
+const ROWS_PER_EVENT_LOOP_TURN = 4;
 
 interface StageOptions extends ReadOptions {
   requireWholeFiles: boolean;
@@ -103,6 +106,7 @@ async function* generateCopyText(
         result,
         isRepeatedFile: file.earlierRunId !== null,
       });
+      if (rowCount % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
       if (rowCount % ROWS_PER_WRITE === 0) {
         context.onProgress?.({ stage: 'reading', rowCount });
         yield text;

@@ -3,7 +3,8 @@ import type { ImportContext, LoadFile } from '../import-context.ts';
 import type { Listing } from '../listing.ts';
 import { mergeListings } from './merge-listings.ts';
 
-const KEYS_PER_BATCH = 2000;
+/** Merging a batch blocks the event loop, so a larger one would delay the server's requests. */
+const KEYS_PER_BATCH = 400;
 /** Keeps a sum of row hashes exact as a JavaScript number. */
 const HASH_MODULUS = 2 ** 52;
 
