@@ -5,6 +5,7 @@ import { openJobQueue, startJobs } from '@aste/server/jobs';
 import { createLogger } from '@aste/server/logger';
 import { scheduleJob } from '@aste/server/schedule-job';
 import type { Services } from '@aste/server/services';
+import { registerLotPage } from '@aste/server/site/lot-page';
 import { BASE_MAP_STYLE_PATHS } from './base-map/base-map-routes.ts';
 import { loadDemoCatalogue } from './catalogue/load-demo-catalogue.ts';
 import { registerDemoRoutes } from './demo-routes.ts';
@@ -66,6 +67,7 @@ export async function startApiServer(options: ApiServerOptions): Promise<{ isDem
   registerMailboxRoutes(app, mailbox, services);
   registerDemoCodeRoute(app, services);
   await registerStaffDevSite(app);
+  registerLotPage(app, services, async () => (await fetch(webUrl, { headers: { accept: 'text/html' } })).text());
   await registerWebProxy(app, webUrl);
 
   await startJobs(queue, services);

@@ -22,6 +22,7 @@ import { registerSavedSearchRoutes } from './saved-searches/routes.ts';
 import { registerSearchRoutes } from './search/routes.ts';
 import type { SearchCache } from './search/search-cache.ts';
 import type { Services } from './services.ts';
+import { registerSitemapRoutes } from './site/sitemap.ts';
 import { registerStaffRoutes } from './staff/routes.ts';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -59,6 +60,7 @@ export async function createApp({
   await app.register(helmet, { contentSecurityPolicy: false });
   await registerOpenApi(app);
   registerHealthRoute(app, services);
+  registerSitemapRoutes(app, services);
   await registerPhotoRoutes(app, services);
 
   await app.register(

@@ -3,13 +3,14 @@ import path from 'node:path';
 import { createApp } from './app.ts';
 import { createDatabase, createPool } from './db/database.ts';
 import { migrateDatabase } from './db/migrate.ts';
-import { registerWebApp } from './http/web-app.ts';
 import { openJobQueue, startJobs } from './jobs.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './mail/smtp-mailer.ts';
 import { runEntryPoint } from './run-entry-point.ts';
 import type { Services } from './services.ts';
 import { buildSite, parseSettings, settingsSchema } from './settings.ts';
+import { registerAppLinkRoutes } from './site/app-links.ts';
+import { registerWebApp } from './site/web-app.ts';
 import { registerStaffSite } from './staff/site.ts';
 
 const WEB_BUILD_DIRECTORY = path.join(import.meta.dirname, '../../web/dist');
@@ -40,8 +41,9 @@ await runEntryPoint(async () => {
     publicRateLimit: settings.PUBLIC_RATE_LIMIT,
     trustedProxies: settings.TRUSTED_PROXIES,
   });
+  registerAppLinkRoutes(app, settings);
   if (existsSync(STAFF_BUILD_DIRECTORY)) await registerStaffSite(app, STAFF_BUILD_DIRECTORY);
-  if (existsSync(WEB_BUILD_DIRECTORY)) await registerWebApp(app, WEB_BUILD_DIRECTORY);
+  if (existsSync(WEB_BUILD_DIRECTORY)) await registerWebApp(app, services, WEB_BUILD_DIRECTORY);
   else logger.warn('Serving the API only: run "npm run build" to build the web app');
 
   await startJobs(queue, services);

@@ -2,6 +2,7 @@ import type { Site } from '@aste/domain/api/client-config';
 import addressparser from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 import { photoSettingsShape } from './photos/photo-settings.ts';
+import { appLinkSettingsSchema } from './site/app-links.ts';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 const SECRET_ERROR = 'Expected at least 32 random characters, such as the output of "openssl rand -base64 32"';
@@ -47,6 +48,7 @@ export const settingsSchema = z.object({
   MAP_STYLE_URL: z.url().default('https://tiles.openfreemap.org/styles/positron'),
   MAP_STYLE_DARK_URL: z.url().default('https://tiles.openfreemap.org/styles/dark'),
   ...photoSettingsShape,
+  ...appLinkSettingsSchema.shape,
 });
 
 /** The settings of a command that sends mail. */

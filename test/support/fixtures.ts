@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { registerBaseMapRoutes } from '@aste/dev/base-map/base-map-routes';
-import { registerWebApp } from '@aste/server/http/web-app';
+import { registerWebApp } from '@aste/server/site/web-app';
 import { registerStaffSite } from '@aste/server/staff/site';
 import { startTestServer } from '@aste/server/test/support/test-server';
 import { test as baseTest, expect } from '@playwright/test';
@@ -15,10 +15,10 @@ export const test = baseTest.extend({
 
   async server({ serverOptions }, provide) {
     const server = await startTestServer({
-      async extendApp(app) {
+      async extendApp(app, services) {
         registerBaseMapRoutes(app);
         await registerStaffSite(app, STAFF_BUILD_DIRECTORY);
-        await registerWebApp(app, WEB_BUILD_DIRECTORY);
+        await registerWebApp(app, services, WEB_BUILD_DIRECTORY);
       },
       ...serverOptions,
     });
