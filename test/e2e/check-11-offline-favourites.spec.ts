@@ -33,8 +33,9 @@ test('a heart set offline survives a restart and is sent on reconnection', async
 
   await page.getByRole('button', { name: 'Add to favourites' }).click();
   await expect.poll(() => listCacheKeys(page)).toContain(`heart_queue:${user.id}`);
-  await page.reload();
+  await page.goto('/');
 
+  await expect(page.getByText('Recently viewed')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Remove from favourites' })).toBeVisible();
   expect(await listFavouriteIds(user)).toEqual([]);
   await context.setOffline(false);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listContactRequests, MAX_REQUESTS_PER_HOUR, sendContactRequest } from '@aste/domain/api/contact-requests';
+import { replyToRequest } from '@aste/domain/api/staff/requests';
+import { addStaff } from '@aste/server/test/support/staff';
 import { expect } from '@playwright/test';
 import { signIn, submitCredentials } from '../support/account-page.ts';
 import { test } from '../support/fixtures.ts';
@@ -79,13 +81,13 @@ test('a sixth request in an hour shows "Too many requests" and keeps the text', 
 test("/requests shows a specialist's reply, and the user answers it", async ({ page, server }) => {
   const user = await server.addUser();
   const { id } = await addRequest(user);
-  const reply = { id: randomUUID(), request_id: id, author: 'staff', message: 'It is 10%.', created_at: new Date() };
-  await server.db.insertInto('contact_reply').values(reply).execute();
+  const member = await addStaff(server.services);
+  await member.call(replyToRequest, { params: { id, reply_id: randomUUID() }, body: { message: 'It is 10%.' } });
   await page.goto('/requests');
   await page.getByRole('link', { name: 'Sign in or register' }).click();
   await submitCredentials(page, user);
 
-  await page.getByRole('link', { name: 'General question' }).getByText('It is 10%.').click();
+  await page.getByRole('link', { name: 'General question · Answered' }).getByText('It is 10%.').click();
   await page.getByLabel('Write a message').fill('Thank you');
   await page.getByRole('button', { name: 'Send' }).click();
 

@@ -30,6 +30,7 @@ export const browserDevice: Device = {
   saveFile: downloadFile,
   addCalendarEvents: downloadCalendarFile,
   shareLink: shareBrowserLink,
+  reloadPage: () => window.location.reload(),
   setDocumentLanguage(language) {
     document.documentElement.lang = language;
   },

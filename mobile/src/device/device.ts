@@ -88,8 +88,12 @@ export interface Device {
   SwipeRow: ComponentType<SwipeRowProps>;
   /** Downloads the file in a browser, and opens the share sheet on a phone. */
   saveFile: (file: TextFile) => Promise<void>;
+  /** Phone only: deletes the temporary files of `saveFile`. */
+  deleteTemporaryFiles?: () => void;
   addCalendarEvents: (events: CalendarEvent[]) => Promise<CalendarResult>;
   shareLink: (link: SharedLink) => Promise<ShareResult>;
+  /** Browser only. */
+  reloadPage?: () => void;
   /** Browser only: selects the voice of screen readers. */
   setDocumentLanguage?: (language: Language) => void;
 }

@@ -10,7 +10,7 @@ import { PhoneDateInput } from './date-input.tsx';
 import { phoneLocation } from './location.ts';
 import { phoneMap } from './map.tsx';
 import { phoneRefreshTokenStore } from './refresh-token-store.ts';
-import { sharePhoneFile } from './save-file.ts';
+import { deleteSharedFiles, sharePhoneFile } from './save-file.ts';
 import { sharePhoneLink } from './share.ts';
 import { createSqliteStorage } from './sqlite-storage.ts';
 import { PhoneSwipeRow } from './swipe-row.tsx';
@@ -33,6 +33,7 @@ export function createPhoneDevice(apiUrl: string, db: DB): Device {
     DateInput: PhoneDateInput,
     SwipeRow: PhoneSwipeRow,
     saveFile: sharePhoneFile,
+    deleteTemporaryFiles: deleteSharedFiles,
     addCalendarEvents: addPhoneCalendarEvents,
     shareLink: sharePhoneLink,
   };

@@ -15,29 +15,31 @@ export function BottomBar({ activeTabName, onTabPress }: TabBarProps): ReactNode
   const insets = useSafeAreaInsets();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ name, href, icon }) => {
-        const isActive = name === activeTabName;
-        const color = isActive ? 'brand' : 'muted';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            label={t(name)}
-            href={href}
-            aria-selected={isActive}
-            onPress={() => onTabPress(name)}
-            style={styles.tab}
-          >
-            <View style={[styles.indicator, isActive && styles.activeIndicator]}>
-              <Icon source={icon} size={22} color={color} />
-            </View>
-            <Text variant="caption" color={color} weight={isActive ? 'semibold' : 'medium'} numberOfLines={1}>
-              {t(name)}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View role="navigation">
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {TABS.map(({ name, href, icon }) => {
+          const isActive = name === activeTabName;
+          const color = isActive ? 'brand' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={t(name)}
+              href={href}
+              aria-selected={isActive}
+              onPress={() => onTabPress(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+                <Icon source={icon} size={22} color={color} />
+              </View>
+              <Text variant="caption" color={color} weight={isActive ? 'semibold' : 'medium'} numberOfLines={1}>
+                {t(name)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }

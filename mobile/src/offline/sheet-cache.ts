@@ -16,15 +16,25 @@ export async function storeSheet(cache: Cache, sheet: CachedSheet): Promise<void
   await Promise.all([cache.write('sheet', sheet.id, sheet), ...evictedIds.map((id) => cache.remove('sheet', id))]);
 }
 
-/** Returns the newer of the viewed sheet and the user's favourite, for the property `id`. */
-export async function findSheet(
-  cache: Cache,
-  id: string,
-  userId: string | undefined,
-): Promise<CachedSheet | undefined> {
-  const sheet = await cache.read('sheet', id);
+/** Returns a function that reads the sheet of a property: the newer of its viewed copy and the user's favourite. */
+async function createSheetReader(cache: Cache, userId: string | undefined) {
   const favourites = userId ? await cache.read('favourites', userId) : undefined;
-  const favourite = favourites?.items.find(({ property_id }) => property_id === id);
-  if (!favourites || !favourite || (sheet && sheet.synced_at > favourites.synced_at)) return sheet;
-  return { ...favourite.property, synced_at: favourites.synced_at };
+  return async (id: string): Promise<CachedSheet | undefined> => {
+    const sheet = await cache.read('sheet', id);
+    const favourite = favourites?.items.find(({ property_id }) => property_id === id);
+    if (!favourites || !favourite || (sheet && sheet.synced_at > favourites.synced_at)) return sheet;
+    return { ...favourite.property, synced_at: favourites.synced_at };
+  };
+}
+
+export async function findSheet(cache: Cache, id: string, userId?: string): Promise<CachedSheet | undefined> {
+  const readSheet = await createSheetReader(cache, userId);
+  return readSheet(id);
+}
+
+/** Returns the viewed sheets, most recent first. */
+export async function listSheets(cache: Cache, userId?: string): Promise<CachedSheet[]> {
+  const ids = (await cache.read('sheet_index', 'all')) ?? [];
+  const sheets = await Promise.all(ids.map(await createSheetReader(cache, userId)));
+  return sheets.filter((sheet) => sheet !== undefined);
 }

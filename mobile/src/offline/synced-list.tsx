@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
   content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
   header: { gap: SPACE.md },
   titleRow: { marginVertical: -SPACE.md },
-  title: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  title: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: SPACE.md },
   skeleton: { padding: SPACE.lg },
 });

@@ -10,6 +10,7 @@ export const offlineTexts = defineTexts('offline', {
     it: 'Puoi aprire i preferiti e gli annunci che hai già visto.',
     en: 'You can open your favourites and the listings that you have viewed.',
   },
+  viewed: { it: 'Visti di recente', en: 'Recently viewed' },
   openFavourites: { it: 'Vai ai preferiti', en: 'Open favourites' },
   savedCopy: { it: 'Copia del {{date}} (ora italiana)', en: 'Saved on {{date}} (Rome time)' },
   savedCopyHint: { it: 'Date e prezzi potrebbero essere cambiati.', en: 'Dates and prices may have changed since.' },

@@ -32,9 +32,10 @@ export function startSession(session: Session): AppThunk {
 
 /** Removes the account, its tokens and the whole cache from the device. */
 export function clearSession(): AppThunk {
-  return async (dispatch, _getState, { cache, tokens }) => {
+  return async (dispatch, _getState, { cache, device, tokens }) => {
     dispatch(storeAccount(null));
     await Promise.all([cache.clear(), tokens.clear()]);
+    device.deleteTemporaryFiles?.();
   };
 }
 

@@ -43,5 +43,5 @@ const useStyles = createStyles((colors) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.control, backgroundColor: colors.sunken },
   target: { flexGrow: 1, minWidth: '30%', minHeight: TOUCH_TARGET, padding: 3, borderRadius: RADIUS.control },
   segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xs, borderRadius: 9 },
-  selected: { backgroundColor: colors.surface, boxShadow: `0 0 0 1px ${colors.hairline}` },
+  selected: { backgroundColor: colors.raised, boxShadow: `0 0 0 1px ${colors.hairline}` },
 }));

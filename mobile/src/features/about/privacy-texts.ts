@@ -14,18 +14,18 @@ export const privacyTexts = defineTexts('privacy', {
   },
   purposes: { it: 'Perché li usiamo', en: 'Why we use it' },
   purposesText: {
-    it: 'Per darti il servizio che chiedi: tenere ciò che salvi, inviarti gli avvisi e risponderti (art. 6.1.b del GDPR). L’indirizzo IP serve solo a limitare gli abusi, per nostro legittimo interesse (art. 6.1.f). Non prendiamo decisioni automatizzate su di te.',
-    en: 'To provide the service that you ask for: keeping what you save, sending alerts and answering you (GDPR article 6(1)(b)). Your IP address serves only to limit abuse, in our legitimate interest (article 6(1)(f)). We make no automated decisions about you.',
+    it: 'Per darti il servizio che chiedi: tenere ciò che salvi, inviarti gli avvisi su ricerche e preferiti e risponderti (art. 6.1.b del GDPR). L’indirizzo IP serve solo a limitare gli abusi, per nostro legittimo interesse (art. 6.1.f). Non prendiamo decisioni automatizzate su di te.',
+    en: 'To provide the service that you ask for: keeping what you save, sending alerts about searches and favourites, and answering you (GDPR article 6(1)(b)). Your IP address serves only to limit abuse, in our legitimate interest (article 6(1)(f)). We make no automated decisions about you.',
   },
   recipients: { it: 'Chi può vederli', en: 'Who can see it' },
   recipientsText: {
-    it: 'Il nostro personale autorizzato, e i fornitori che ospitano il servizio e recapitano le e-mail per nostro conto. Chi fornisce la mappa (Google, nell’app per telefono) o ospita le foto di un annuncio riceve il tuo indirizzo IP quando le carichi, e può trattarlo fuori dall’Unione europea secondo la propria informativa.',
-    en: 'Our authorised staff, and the suppliers that host the service and deliver e-mail on our behalf. Whoever provides the map (Google, in the phone app) or hosts the photos of a listing receives your IP address when you load them, and may process it outside the European Union under their own notice.',
+    it: 'Il nostro personale autorizzato, e i fornitori che ospitano il servizio e recapitano le e-mail per nostro conto. Chi fornisce la mappa (Google, nell’app per telefono) o ospita le foto di un annuncio riceve il tuo indirizzo IP quando le carichi, e può trattarlo fuori dall’Unione europea secondo la propria informativa. Se attivi il calendario dei preferiti, chi ne ha il link vede quelle aste finché non lo revochi.',
+    en: 'Our authorised staff, and the suppliers that host the service and deliver e-mail on our behalf. Whoever provides the map (Google, in the phone app) or hosts the photos of a listing receives your IP address when you load them, and may process it outside the European Union under their own notice. If you turn on the favourites calendar, anyone with its link sees those auctions until you revoke it.',
   },
   retention: { it: 'Per quanto tempo', en: 'How long we keep it' },
   retentionText: {
-    it: 'Finché hai un account; il registro degli avvisi per 90 giorni. Quando elimini l’account cancelliamo subito i tuoi dati. Delle richieste restano solo data, stato e immobile, senza legami con te.',
-    en: 'As long as you have an account; the alert log for 90 days. When you delete the account we erase your data at once. Of your requests only the date, status and property remain, with no link to you.',
+    it: 'Finché hai un account; il registro degli avvisi per 90 giorni; note, prezzi e piano di un preferito rimosso per 7 giorni, così puoi ripensarci. Quando elimini l’account cancelliamo subito i tuoi dati. Delle richieste restano solo data, stato e immobile, senza legami con te.',
+    en: 'As long as you have an account; the alert log for 90 days; the note, prices and plan of a removed favourite for 7 days, so that you can change your mind. When you delete the account we erase your data at once. Of your requests only the date, status and property remain, with no link to you.',
   },
   device: { it: 'Sul tuo dispositivo', en: 'On your device' },
   deviceText: {

@@ -13,6 +13,7 @@ import { MenuRow } from '../../ui/menu-row.tsx';
 import { PageScreen } from '../../ui/page-screen.tsx';
 import { useErrorToast } from '../../ui/toast.tsx';
 import { SignInPrompt } from '../sign-in/sign-in-prompt.tsx';
+import { WatchSettings } from '../watching/watch-settings.tsx';
 import { AccountSettings } from './account-settings.tsx';
 import { ConfirmationNotice } from './confirmation-notice.tsx';
 import { GeneralSettings } from './general-settings.tsx';
@@ -40,6 +41,7 @@ export function AccountScreen(): ReactNode {
       <ConfirmationNotice />
       {account && <OfflineHint message={t('offline')} />}
       {account ? <AccountSettings account={account} /> : <SignInPrompt />}
+      {account && <WatchSettings />}
       <GeneralSettings />
       {account && (
         <Card>

@@ -1,5 +1,6 @@
 import { updateAccount } from '@aste/domain/api/account-settings';
 import type { Language } from '@aste/domain/language';
+import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import InfoIcon from 'lucide-react-native/icons/info';
 import MessageCircleIcon from 'lucide-react-native/icons/message-circle';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
@@ -55,6 +56,7 @@ export function GeneralSettings(): ReactNode {
       <Section title={t('help')} isCompact>
         <Card>
           <MenuRow label={t('askExpert')} icon={MessageCircleIcon} href="/contact" />
+          <MenuRow label={t('guide')} icon={BookOpenIcon} href="/guide" />
           <MenuRow label={t('privacy')} icon={ShieldCheckIcon} href="/privacy" />
           <MenuRow label={t('about')} icon={InfoIcon} href="/about" />
         </Card>

@@ -31,6 +31,7 @@ export const accountTexts = defineTexts('account', {
   },
   help: { it: 'Aiuto e informazioni', en: 'Help and information' },
   askExpert: { it: 'Chiedi a un esperto', en: 'Ask an expert' },
+  guide: { it: 'Come funziona un’asta', en: 'How an auction works' },
   privacy: { it: 'Informativa sulla privacy', en: 'Privacy notice' },
   about: { it: 'Chi siamo', en: 'About' },
 

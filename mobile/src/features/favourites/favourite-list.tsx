@@ -8,6 +8,8 @@ import { useFavouritesSyncQuery } from '../../offline/sync-api.ts';
 import { SyncedList } from '../../offline/synced-list.tsx';
 import { Outcome } from '../../ui/outcome.tsx';
 import { ConfirmationNotice } from '../account/confirmation-notice.tsx';
+import { useSortedFavourites } from '../watching/use-sorted-favourites.tsx';
+import { WatchSettings } from '../watching/watch-settings.tsx';
 import { FavouriteCard } from './favourite-card.tsx';
 import { favouriteTexts } from './texts.ts';
 import { useFavouriteRows } from './use-favourites.ts';
@@ -15,16 +17,18 @@ import { useFavouriteRows } from './use-favourites.ts';
 export function FavouriteList({ userId }: { userId: string }): ReactNode {
   const { t } = useTexts(favouriteTexts);
   const query = useFavouritesSyncQuery(userId);
-  const rows = useFavouriteRows();
+  const { sortedRows, sortMenu } = useSortedFavourites(useFavouriteRows());
   const syncedAt = useSelector(selectLists).favourites?.synced_at;
   const unsentCount = useSelector(selectHeartQueue).length;
 
   return (
     <SyncedList
       query={query}
-      items={rows}
+      items={sortedRows}
       syncedAt={syncedAt}
-      title={t('count', { count: rows.length })}
+      title={t('count', { count: sortedRows.length })}
+      accessory={sortMenu}
+      footer={<WatchSettings />}
       getKey={({ lot }) => lot.id}
       renderItem={(row) => <FavouriteCard {...row} />}
       notices={

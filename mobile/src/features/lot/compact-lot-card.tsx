@@ -21,7 +21,7 @@ interface CompactLotCardProps {
   lot: PropertySummary;
   /** Replaces the border with a shadow, for use over the map. */
   isFloating?: boolean;
-  /** Shown beside the price of a scheduled sale. */
+  /** Shown above the price of a scheduled sale. */
   badge?: ReactNode;
   /** Shown under the link, inside the card. */
   footer?: ReactNode;
@@ -34,20 +34,24 @@ export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCar
   const areOffersClosed = useAreOffersClosed(lot);
   const isScheduled = lot.status === 'scheduled';
   const deadline = lot.offer_deadline_at && t('offersByDate', { date: formatDate(lot.offer_deadline_at, false) });
+  const topBadge = isScheduled ? badge : <Badge label={STATUS_LABELS[lot.status][language]} />;
+  const priceCaption = (
+    <Text variant="caption" color="muted">
+      {t('startingPrice')}
+    </Text>
+  );
 
   return (
     <View style={[styles.card, isFloating ? FLOATING_SHADOW : styles.bordered]}>
       <LotLink lot={lot} style={styles.link}>
         <LotPhoto lot={lot} size="thumbnail" style={[styles.photo, !isScheduled && styles.closedPhoto]} />
         <View style={layoutStyles.fill}>
-          <Text variant="caption" color="muted">
-            {t('startingPrice')}
-          </Text>
+          <View style={styles.topLine}>{topBadge ?? priceCaption}</View>
           <View style={[layoutStyles.wrappingRow, styles.priceRow]}>
             <Text variant="price" color={isScheduled ? 'ink' : 'muted'} isTabular>
               {formatEuro(lot.starting_price_eur, language)}
             </Text>
-            {isScheduled ? badge : <Badge label={STATUS_LABELS[lot.status][language]} />}
+            {topBadge && priceCaption}
           </View>
           <Text variant="label" numberOfLines={2}>
             {formatHeadline(lot, language)}
@@ -73,8 +77,9 @@ const useStyles = createStyles((colors) => ({
   card: { borderRadius: RADIUS.card, backgroundColor: colors.surface },
   link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.card },
   bordered: { borderWidth: 1, borderColor: colors.hairline },
-  photo: { width: 96, height: 96, borderRadius: RADIUS.control },
+  photo: { alignSelf: 'flex-start', width: 96, height: 96, borderRadius: RADIUS.control },
   closedPhoto: { filter: 'grayscale(1)' },
-  priceRow: { paddingRight: SPACE.xl },
+  topLine: { alignItems: 'flex-start', paddingRight: SPACE.xxl },
+  priceRow: { alignItems: 'baseline' },
   heart: { position: 'absolute', top: 0, right: 0 },
 }));

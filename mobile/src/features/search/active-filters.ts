@@ -79,3 +79,7 @@ export function listActiveFilters(filters: Filters, { t, language }: SearchTrans
   ];
   return candidates.filter(({ label }) => label !== '');
 }
+
+export function countFilters(search: CurrentSearch, translator: SearchTranslator): number {
+  return listLocationLabels(search, translator).length + listActiveFilters(search.filters, translator).length;
+}

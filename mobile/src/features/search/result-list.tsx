@@ -5,7 +5,6 @@ import SearchXIcon from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
-import { OfflineOutcome } from '../../offline/offline-outcome.tsx';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { MAX_PAGE_WIDTH, useBreakpoints } from '../../ui/layout.ts';
 import { LoadingRegion } from '../../ui/loading-region.tsx';
@@ -19,6 +18,7 @@ import { EMPTY_SEARCH } from './search-slice.ts';
 import { searchTexts } from './texts.ts';
 import { useResults, type Results } from './use-results.ts';
 import { useSearch } from './use-search.ts';
+import { ViewedLots } from './viewed-lots.tsx';
 
 const SKELETON_ROW_COUNT = 2;
 
@@ -30,7 +30,9 @@ export function ResultList(): ReactNode {
   const listRef = useRef<FlashListRef<PropertySummary>>(null);
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [search, sort]);
+  const isOnline = useIsOnline();
 
+  if (!isOnline && results.items.length === 0) return <ViewedLots />;
   return (
     <FlashList
       ref={listRef}
@@ -70,9 +72,7 @@ function EmptyResults({ results }: { results: Results }) {
   const { t } = useTexts(searchTexts);
   const { setSearch } = useSearch();
   const columnCount = useColumnCount();
-  const isOnline = useIsOnline();
 
-  if (!isOnline) return <OfflineOutcome feature="search" />;
   if (results.error) return <ErrorOutcome error={results.error} onRetry={results.retry} />;
   if (results.total !== undefined) {
     const action = { label: t('reset'), onPress: () => setSearch(EMPTY_SEARCH) };

@@ -8,14 +8,21 @@ import { RetryRow } from '../../ui/retry-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
+import { SaveSearchButton, useSaveSearchAction } from '../saved-searches/save-search-button.tsx';
+import { countFilters } from './active-filters.ts';
 import { CatalogueStatus } from './catalogue-status.tsx';
 import { FilterChips } from './filter-chips.tsx';
 import { SortMenu } from './sort-menu.tsx';
+import { searchTexts } from './texts.ts';
 import type { Results } from './use-results.ts';
+import { useSearch } from './use-search.ts';
 
 export function ResultsHeader({ results }: { results: Results }): ReactNode {
   const { t } = useTexts(commonTexts);
   const { isDesktop } = useBreakpoints();
+  const searchTranslator = useTexts(searchTexts);
+  const { search } = useSearch();
+  const saveSearch = useSaveSearchAction();
   const countText = results.total === undefined ? undefined : t('auctionCount', { count: results.total });
   const refreshError = results.items.length > 0 && !results.isNextPageError && results.error;
   useAnnouncement(countText);
@@ -36,8 +43,11 @@ export function ResultsHeader({ results }: { results: Results }): ReactNode {
           </View>
           <SortMenu />
         </View>
-        <View style={styles.status}>
-          <CatalogueStatus />
+        <View style={[layoutStyles.row, styles.statusRow]}>
+          <View style={styles.status}>
+            <CatalogueStatus />
+          </View>
+          {countFilters(search, searchTranslator) > 0 && <SaveSearchButton onPress={saveSearch} />}
         </View>
         {refreshError && <RetryRow error={refreshError} onRetry={results.retry} />}
       </View>
@@ -49,5 +59,6 @@ const styles = StyleSheet.create({
   desktopHeader: { paddingTop: SPACE.md },
   summary: { paddingHorizontal: SPACE.sm },
   // The height is reserved, so that the cards do not move when the status arrives.
-  status: { minHeight: 20, marginTop: -10, pointerEvents: 'none' },
+  statusRow: { minHeight: 20, marginTop: -10, pointerEvents: 'box-none' },
+  status: { flex: 1, pointerEvents: 'none' },
 });

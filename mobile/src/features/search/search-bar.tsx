@@ -12,7 +12,7 @@ import { layoutStyles } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { listActiveFilters, listLocationLabels } from './active-filters.ts';
+import { countFilters, listLocationLabels } from './active-filters.ts';
 import { searchTexts } from './texts.ts';
 import { useSearch } from './use-search.ts';
 
@@ -22,12 +22,11 @@ export function SearchBar({ isFloating }: { isFloating?: boolean }): ReactNode {
   const { t } = translator;
   const styles = useStyles();
   const { search } = useSearch();
-  const locationLabels = listLocationLabels(search, translator);
   const isOnline = useIsOnline();
   const offline = useTexts(offlineTexts);
-  const place = isOnline ? locationLabels.join(', ') : '';
+  const place = isOnline ? listLocationLabels(search, translator).join(', ') : '';
   const prompt = isOnline ? t('placePrompt') : offline.t('search');
-  const filterCount = locationLabels.length + listActiveFilters(search.filters, translator).length;
+  const filterCount = countFilters(search, translator);
 
   return (
     <View style={layoutStyles.row}>

@@ -2,6 +2,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
+import { useIsOnline } from '../../offline/use-is-online.ts';
 import { Button } from '../../ui/button.tsx';
 import { useBreakpoints } from '../../ui/layout.ts';
 import { Screen } from '../../ui/screen.tsx';
@@ -13,6 +14,7 @@ import { searchTexts } from './texts.ts';
 export function SearchScreen(): ReactNode {
   const { t } = useTexts(searchTexts);
   const { isDesktop } = useBreakpoints();
+  const isOnline = useIsOnline();
 
   return (
     <Screen>
@@ -22,7 +24,7 @@ export function SearchScreen(): ReactNode {
         </View>
       )}
       <ResultList />
-      {!isDesktop && (
+      {!isDesktop && isOnline && (
         <Button label={t('map')} href="/map" icon={MapIcon} variant="floatingFilled" style={styles.mapButton} />
       )}
     </Screen>

@@ -1,5 +1,5 @@
 import { logIn, registerAccount } from '@aste/domain/api/auth';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { callApi } from '../../api/call-api.ts';
 import { EmailField, PasswordField } from '../../forms/account-fields.tsx';
 import { SubmitButton } from '../../forms/submit-button.tsx';
@@ -39,6 +39,8 @@ export function CredentialsForm({ email, isRegistration, onForgotPassword }: Cre
       await dispatch(startSession(data));
     },
   });
+  const { clearErrors } = form;
+  useEffect(() => clearErrors(), [clearErrors, isRegistration]);
 
   return (
     <>

@@ -1,8 +1,12 @@
 import { addFavourite, listFavourites } from '@aste/domain/api/favourites';
 import NetInfo from '@react-native-community/netinfo';
 import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { getItemAsync } from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
 import { renderApp, startServer } from './support/render-app.tsx';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 /** Sets what NetInfo reports to the running app, and to the next one. */
 function setAirplaneMode(isOn) {
@@ -78,4 +82,23 @@ test('a heart removed offline is sent after the next start', async () => {
   await renderApp(server, { db });
 
   await waitFor(async () => expect((await user.call(listFavourites)).items).toHaveLength(0));
+});
+
+test('signing out removes the token, the cache and an exported file from the phone', async () => {
+  const server = await startServer();
+  const db = globalThis.testHost.openDatabase();
+  const user = await server.addUser();
+  await renderApp(server, { db, location: '/account' });
+  await pressControl('link', 'Sign in or register');
+  await submitCredentials(user);
+  await pressControl('button', 'Export my data');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const exportedFile = new File(shareAsync.mock.lastCall[0]);
+  expect(await exportedFile.text()).toContain(user.email);
+
+  await pressControl('button', 'Sign out');
+
+  await waitFor(() => expect(exportedFile.exists).toBe(false));
+  expect(await getItemAsync('refresh_token')).toBeNull();
+  expect(db.executeSync('SELECT key FROM cache_entry').rows).toHaveLength(0);
 });
