@@ -1,6 +1,6 @@
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
-import type { FastifyInstance, onSendHookHandler } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 /** Above a page of results or a map reply. For these, a compression stream costs more than the compression. */
 const MAX_SYNCHRONOUS_BYTES = 128 * 1024;
@@ -15,5 +15,3 @@ export async function registerCompression(scope: FastifyInstance): Promise<void>
     globalDecompression: false,
   });
 }
-
-export const compressReply: onSendHookHandler = (_request, _reply, _payload, done) => done();

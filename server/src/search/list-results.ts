@@ -5,7 +5,7 @@ import { countMatches } from './count-matches.ts';
 import { encodeCursor } from './cursor.ts';
 import { readPageKeys } from './page-keys.ts';
 import type { ListQuery } from './read-segment.ts';
-import type { CacheValue, SearchCache } from './search-cache.ts';
+import type { SearchCache } from './search-cache.ts';
 
 export async function listResults(
   db: Database,
@@ -13,24 +13,17 @@ export async function listResults(
   query: ListQuery,
 ): Promise<ResponseOf<typeof searchProperties>> {
   const { criteria, showPast, sort, asOf, cursor, offset } = query;
-  const cacheReader = cache.createReader(asOf);
-
-  async function getOrCompute<Value extends CacheValue>(
-    cacheKey: unknown[],
-    compute: () => Promise<Value>,
-  ): Promise<Value> {
-    return (await cacheReader.getIfFrequent([...cacheKey, criteria, showPast], compute)) ?? compute();
-  }
+  const { getResult, getSummaries } = cache.createReader(asOf);
 
   // Every sort and page of a search shares its count.
-  const getTotal = (): Promise<number> => getOrCompute(['count'], () => countMatches(db, query));
+  const getTotal = (): Promise<number> => getResult(['count', criteria, showPast], () => countMatches(db, query));
   // startedAt differs between users, and affects the page only through asOf.
-  const pageCacheKey = ['page', sort, offset, { ...cursor, startedAt: undefined }];
-  const { keys, total } = await getOrCompute(pageCacheKey, () => readPageKeys(db, query, getTotal));
+  const pageCacheKey = ['page', criteria, showPast, sort, offset, { ...cursor, startedAt: undefined }];
+  const { keys, total } = await getResult(pageCacheKey, () => readPageKeys(db, query, getTotal));
 
   const lastKey = keys.length > PAGE_SIZE ? keys[PAGE_SIZE - 1] : undefined;
   return {
-    items: await cacheReader.getSummaries(keys.slice(0, PAGE_SIZE).map(({ id }) => id)),
+    items: await getSummaries(keys.slice(0, PAGE_SIZE).map(({ id }) => id)),
     next_cursor: lastKey ? encodeCursor({ ...lastKey, sort, startedAt: asOf.getTime(), total }) : null,
     total: cursor ? undefined : total,
   };

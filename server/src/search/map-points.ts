@@ -53,7 +53,9 @@ export async function findMapPoints(
 
   if (cellSize.width >= MIN_CACHED_CELL_WIDTH_DEGREES) {
     const key = ['cells', scope.criteria, scope.showPast, cellSize];
-    const allCells = await cache.createReader(scope.asOf).getIfFrequent(key, () => groupByCell(db, scope, cellSize));
+    const allCells = await cache
+      .createReader(scope.asOf)
+      .getResultIfFrequent(key, () => groupByCell(db, scope, cellSize));
     const cells = await (allCells ? clipCells(db, scope, allCells, viewport) : groupByCell(db, visibleScope, cellSize));
     if (countLots(cells) > MAX_MAP_POINTS) return { points: cells, total: countLots(cells), truncated: true };
   }

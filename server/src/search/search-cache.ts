@@ -4,24 +4,25 @@ import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
 import { findPropertySummaries } from '../catalogue/public-property.ts';
 
-/** Keeps one-off searches from evicting frequent ones, and from computing the map cells of the whole country. */
-export const MIN_REQUEST_COUNT = 3;
-const MAX_KEY_COUNT = 20_000;
+/** A key is frequent once it is requested this often without leaving the RECENT_KEY_COUNT most recent keys. */
+export const FREQUENT_REQUEST_COUNT = 5;
+const RECENT_KEY_COUNT = 300;
+
+const MAX_RESULT_COUNT = 20_000;
 // Sizes are lengths as JSON. A character stands for one or two bytes of memory.
-const MAX_VALUES_LENGTH = 8_000_000;
+const MAX_RESULTS_LENGTH = 10_000_000;
 const MAX_SUMMARIES_LENGTH = 24_000_000;
 
-export type CacheValue = number | object;
+type CachedResult = number | object;
 
-export interface CacheReader {
-  /**
-   * Returns the result of `compute`, or undefined while `key` has been asked for too rarely to be worth keeping.
-   * `compute` may depend only on `key`, on the catalogue, and on which sales are upcoming at the reader's `asOf`.
-   */
-  getIfFrequent: <Value extends CacheValue>(
+/** `compute` may depend only on `key`, on the catalogue, and on which sales are upcoming at the reader's `asOf`. */
+interface CacheReader {
+  getResult: <Result extends CachedResult>(key: unknown[], compute: () => Promise<Result>) => Promise<Result>;
+  /** For a result that costs more than one request needs. Returns undefined until `key` is frequent. */
+  getResultIfFrequent: <Result extends CachedResult>(
     key: unknown[],
-    compute: () => Promise<Value>,
-  ) => Promise<Value | undefined>;
+    compute: () => Promise<Result>,
+  ) => Promise<Result | undefined>;
   /** Gives the result of findPropertySummaries, and reads only the lots that are not cached. */
   getSummaries: (propertyIds: string[]) => Promise<PropertySummary[]>;
 }
@@ -33,25 +34,28 @@ export interface SearchCache {
 
 /** Two calls return the same text only if the catalogue is unchanged and no sale ends between their `asOf` values. */
 async function readCatalogueState(pool: Pool, asOf: Date): Promise<string> {
-  const { rows } = await pool.query({
+  const { rows } = await pool.query<{ state: string }>({
     name: 'read-catalogue-state',
     text: `
-      select version, (select min(ends_at) from search_entry_live where is_live and ends_at > $1) as next_sale_end
+      select concat(version, ' ', (select min(ends_at) from search_entry_live where is_live and ends_at > $1)) as state
       from search_version`,
     values: [asOf],
   });
-  return JSON.stringify(rows);
+  if (!rows[0]) throw new Error('The table search_version has no row');
+  return rows[0].state;
 }
+
+const hashKey = (key: unknown[]): string => hash('sha256', JSON.stringify(key), 'base64');
 
 /** Every reader asks the database for the catalogue's state, so no server copy ever returns an outdated value. */
 export function createSearchCache(pool: Pool): SearchCache {
-  const requestCounts = new LRUCache<string, number>({ max: MAX_KEY_COUNT });
-  // Concurrent requests for a missing value share one computation.
-  const values = new LRUCache<string, CacheValue, () => Promise<CacheValue>>({
-    max: MAX_KEY_COUNT,
-    maxSize: MAX_VALUES_LENGTH,
-    sizeCalculation: (value) => JSON.stringify(value).length,
-    fetchMethod: (_key, _staleValue, { context: compute }) => compute(),
+  const requestCounts = new LRUCache<string, number>({ max: RECENT_KEY_COUNT });
+  // Concurrent requests for a missing result share one computation.
+  const results = new LRUCache<string, CachedResult, () => Promise<CachedResult>>({
+    max: MAX_RESULT_COUNT,
+    maxSize: MAX_RESULTS_LENGTH,
+    sizeCalculation: (result) => JSON.stringify(result).length,
+    fetchMethod: (_key, _staleResult, { context: compute }) => compute(),
     // Eviction must not fail the requests that wait for the computation.
     ignoreFetchAbort: true,
   });
@@ -60,34 +64,39 @@ export function createSearchCache(pool: Pool): SearchCache {
     sizeCalculation: ({ summary }) => JSON.stringify(summary).length,
   });
 
-  async function getSummaries(propertyIds: string[], catalogueState: string): Promise<PropertySummary[]> {
-    const summariesById = new Map<string, PropertySummary>();
-    for (const id of propertyIds) {
-      const cached = summaries.get(id);
-      if (cached?.catalogueState === catalogueState) summariesById.set(id, cached.summary);
-    }
-    const missingIds = propertyIds.filter((id) => !summariesById.has(id));
-    for (const summary of await findPropertySummaries(pool, missingIds)) {
-      summariesById.set(summary.id, summary);
-      summaries.set(summary.id, { catalogueState, summary });
-    }
-    return propertyIds.flatMap((id) => summariesById.get(id) ?? []);
-  }
-
   function createReader(asOf: Date): CacheReader {
     // The state is read before any value, so a value is never older than the state that it is stored under.
     let catalogueState: string | undefined;
-    const getCatalogueState = async (): Promise<string> => (catalogueState ??= await readCatalogueState(pool, asOf));
-    return {
-      async getIfFrequent<Value extends CacheValue>(key: unknown[], compute: () => Promise<Value>) {
-        const keyHash = hash('sha256', JSON.stringify(key), 'base64');
-        const requestCount = (requestCounts.get(keyHash) ?? 0) + 1;
-        requestCounts.set(keyHash, requestCount);
-        if (requestCount < MIN_REQUEST_COUNT) return undefined;
-        return (await values.forceFetch((await getCatalogueState()) + keyHash, { context: compute })) as Value;
-      },
-      getSummaries: async (propertyIds) => getSummaries(propertyIds, await getCatalogueState()),
-    };
+
+    async function getResult<Result extends CachedResult>(key: unknown[], compute: () => Promise<Result>) {
+      catalogueState ??= await readCatalogueState(pool, asOf);
+      return (await results.forceFetch(hashKey([catalogueState, key]), { context: compute })) as Result;
+    }
+
+    async function getResultIfFrequent<Result extends CachedResult>(key: unknown[], compute: () => Promise<Result>) {
+      const keyHash = hashKey(key);
+      const requestCount = (requestCounts.get(keyHash) ?? 0) + 1;
+      requestCounts.set(keyHash, requestCount);
+      return requestCount >= FREQUENT_REQUEST_COUNT ? await getResult(key, compute) : undefined;
+    }
+
+    async function getSummaries(propertyIds: string[]): Promise<PropertySummary[]> {
+      catalogueState ??= await readCatalogueState(pool, asOf);
+      const summariesById = new Map<string, PropertySummary>();
+      for (const id of propertyIds) {
+        const cached = summaries.get(id);
+        if (cached?.catalogueState === catalogueState) summariesById.set(id, cached.summary);
+      }
+      const missingIds = propertyIds.filter((id) => !summariesById.has(id));
+      for (const summary of await findPropertySummaries(pool, missingIds)) {
+        summariesById.set(summary.id, summary);
+        summaries.set(summary.id, { catalogueState, summary });
+      }
+      return propertyIds.flatMap((id) => summariesById.get(id) ?? []);
+    }
+
+    return { getResult, getResultIfFrequent, getSummaries };
   }
+
   return { createReader };
 }

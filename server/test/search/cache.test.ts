@@ -1,14 +1,14 @@
 import { getMapPoints, searchProperties } from '@aste/domain/api/search';
 import { ITALY_BOUNDS } from '@aste/domain/geometry';
 import { expect, test, vi } from 'vitest';
-import { createSearchCache, MIN_REQUEST_COUNT } from '../../src/search/search-cache.ts';
+import { createSearchCache, FREQUENT_REQUEST_COUNT } from '../../src/search/search-cache.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const SALE_TIME = '2027-02-15T10:00:00+01:00';
 
 /** Repeats a request until its answer comes from the cache, and returns that answer. */
 async function repeatUntilCached(request) {
-  for (let count = 0; count < MIN_REQUEST_COUNT; count++) await request();
+  for (let count = 0; count < FREQUENT_REQUEST_COUNT; count++) await request();
   return request();
 }
 
@@ -30,7 +30,7 @@ async function startServerPair() {
 async function createCacheContext() {
   const { services } = await createTestContext();
   const cache = createSearchCache(services.pool);
-  return { getValue: (key, compute) => cache.createReader(services.now()).getIfFrequent([key], compute) };
+  return { getResult: (key, compute) => cache.createReader(services.now()).getResult([key], compute) };
 }
 
 test('a lot withdrawn on one server leaves the results of another at once', async () => {
@@ -71,26 +71,26 @@ test('a cached answer ends at the millisecond when the next sale does', async ()
   expect(await fetchTotals(reader)).toEqual({ list: 509, map: 509 });
 });
 
-test('a frequent key is computed once', async () => {
-  const { getValue } = await createCacheContext();
+test('a repeated key is computed once', async () => {
+  const { getResult } = await createCacheContext();
   const compute = vi.fn(async () => 0);
 
-  expect(await repeatUntilCached(() => getValue('key', compute))).toBe(0);
+  expect(await repeatUntilCached(() => getResult('key', compute))).toBe(0);
   expect(compute).toHaveBeenCalledOnce();
 });
 
 test('a failed computation is not cached', async () => {
-  const { getValue } = await createCacheContext();
+  const { getResult } = await createCacheContext();
   const compute = vi.fn().mockRejectedValueOnce(new Error('Connection lost')).mockResolvedValue(7);
 
-  await expect(repeatUntilCached(() => getValue('key', compute))).rejects.toThrow('Connection lost');
-  expect(await getValue('key', compute)).toBe(7);
+  await expect(getResult('key', compute)).rejects.toThrow('Connection lost');
+  expect(await getResult('key', compute)).toBe(7);
 });
 
 test('the size limit evicts the least recently used value', async () => {
-  const { getValue } = await createCacheContext();
+  const { getResult } = await createCacheContext();
   const computeMegabyte = async () => ['x'.repeat(1_000_000)];
-  for (let key = 0; key < 20; key++) await repeatUntilCached(() => getValue(key, computeMegabyte));
+  for (let key = 0; key < 20; key++) await getResult(key, computeMegabyte);
 
-  expect(await getValue(0, async () => ['recomputed'])).toEqual(['recomputed']);
+  expect(await getResult(0, async () => ['recomputed'])).toEqual(['recomputed']);
 });

@@ -76,7 +76,7 @@ test('the bounds of a cell list its lots, even when all of them are on one spot'
 
 test('cells clipped from the cache equal those computed for the viewport', async () => {
   const cached = await createTestContext();
-  const searchCache = { createReader: () => ({ getIfFrequent: async () => undefined }) };
+  const searchCache = { createReader: () => ({ getResultIfFrequent: async () => undefined }) };
   const uncached = await createTestContext({ sharedDatabaseUrl: cached.databaseUrl, searchCache });
   // Multiples of 1/16 sum without rounding, and put lots exactly on the edges of cells and viewports.
   const createDegrees = (min, max) => fc.integer({ min: min * 16, max: max * 16 }).map((steps) => steps / 16);
@@ -104,6 +104,6 @@ test('cells clipped from the cache equal those computed for the viewport', async
     fc.asyncProperty(fc.record({ bbox: bboxArbitrary, filters: filtersArbitrary }), async (body) => {
       expect(await fetchPoints(cached, body)).toEqual(await fetchPoints(uncached, body));
     }),
-    { numRuns: 60 },
+    { numRuns: 100 },
   );
 });
