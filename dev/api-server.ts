@@ -12,6 +12,7 @@ import { registerDemoRoutes } from './demo-routes.ts';
 import { addDemoUser } from './demo-user.ts';
 import { createMailbox } from './mailbox/mailbox.ts';
 import { registerMailboxRoutes } from './mailbox/mailbox-routes.ts';
+import { registerServiceWorkerRoute } from './service-worker/service-worker-route.ts';
 import type { DevelopmentSettings } from './settings.ts';
 import { addDemoRequests } from './staff/demo-requests.ts';
 import { addDemoStaff, registerDemoCodeRoute } from './staff/demo-staff.ts';
@@ -68,6 +69,7 @@ export async function startApiServer(options: ApiServerOptions): Promise<{ isDem
   registerDemoCodeRoute(app, services);
   await registerStaffDevSite(app);
   registerLotPage(app, services, async () => (await fetch(webUrl, { headers: { accept: 'text/html' } })).text());
+  registerServiceWorkerRoute(app);
   await registerWebProxy(app, webUrl);
 
   await startJobs(queue, services);

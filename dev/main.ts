@@ -34,7 +34,8 @@ await runEntryPoint(async () => {
 
   console.log('Starting. The first run loads the demo catalogue and builds the app, which takes a minute or two.');
   execFileSync(process.execPath, [COPY_MAP_WORKER_SCRIPT]);
-  const web = await startExpoServer('web', ['--localhost'], process.env);
+  // With lazy bundles, Expo reloads an offline page in a loop.
+  const web = await startExpoServer('web', ['--localhost'], { ...process.env, EXPO_NO_METRO_LAZY: '1' });
   expoServers.push(web);
   let phoneHint = 'run "npm run dev -- --phone" to reach it from a development build on this network';
   if (phoneHost) {
