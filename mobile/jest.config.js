@@ -26,6 +26,7 @@ function createProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     testEnvironment: '<rootDir>/test/support/environment.mjs',
     resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: { '/installUIRuntimeBindings$': '<rootDir>/test/support/gesture-bindings.ts' },
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '@shopify/flash-list/jestSetup',

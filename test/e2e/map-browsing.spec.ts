@@ -41,6 +41,8 @@ test('a marker and its preview work by keyboard', async ({ page, server }) => {
   await page.keyboard.press('Tab');
   await expect(getCards(page)).toBeFocused();
   await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: 'Add to favourites' })).toBeFocused();
+  await page.keyboard.press('Tab');
   await page.keyboard.press('Enter');
 
   await expect(getCards(page)).toBeHidden();

@@ -37,8 +37,9 @@ export function updateList<Name extends ListName>(
     if (!userId) return;
     const items = getItems(selectLists(getState())[name]?.items ?? []);
     const list = { items, synced_at: new Date(clock.getTime()).toISOString() } as Lists[ListName];
-    dispatch(offlineSlice.actions.setLists({ [name]: list }));
+    // The cache comes first, so that a list that the user has seen is there after a restart.
     await cache.write<ListName>(name, userId, list);
+    if (selectUserId(getState()) === userId) dispatch(offlineSlice.actions.setLists({ [name]: list }));
     device.tabs?.notify();
   };
 }

@@ -9,11 +9,6 @@ for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', '
 
 jest.mock('expo-location');
 
-// It needs the native runtime of react-native-worklets.
-jest.mock('react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings', () => ({
-  installUIRuntimeBindings: jest.fn(),
-}));
-
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );

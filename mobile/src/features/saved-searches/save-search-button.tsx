@@ -1,23 +1,19 @@
-import { useIsFocused, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import BellPlusIcon from 'lucide-react-native/icons/bell-plus';
 import type { ReactNode } from 'react';
 import { useTexts } from '../../i18n/texts.ts';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { useAccount } from '../../session/use-account.ts';
-import { useIntentHandler, useRequestSignIn } from '../../session/use-intent.ts';
+import { useRequestSignIn } from '../../session/use-intent.ts';
 import { Button } from '../../ui/button.tsx';
 import { savedSearchTexts } from './texts.ts';
 
-/**
- * Returns the function that offers to save the current search, after a sign-in if needed. The screen calls this hook,
- * because the content of a dialog is unmounted while the sign-in screen covers it.
- */
+/** Returns the function that offers to save the current search, after a sign-in if needed. */
 export function useSaveSearchAction(): () => void {
   const router = useRouter();
   const account = useAccount();
   const requestSignIn = useRequestSignIn();
   const openForm = () => router.navigate('/save-search');
-  useIntentHandler('saveSearch', openForm, useIsFocused());
   return account ? openForm : () => requestSignIn({ type: 'saveSearch' });
 }
 

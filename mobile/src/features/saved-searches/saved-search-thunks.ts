@@ -7,9 +7,9 @@ import type { AppThunk } from '../../store/thunk.ts';
 
 type SearchInput = Pick<SavedSearch, 'id' | 'name' | 'filters' | 'polygon' | 'alerts_on'>;
 
-function applyChange(getItems: (items: SavedSearch[]) => SavedSearch[]): AppThunk<void> {
-  return (dispatch) => {
-    void dispatch(updateList('saved_searches', getItems));
+function applyChange(getItems: (items: SavedSearch[]) => SavedSearch[]): AppThunk {
+  return async (dispatch) => {
+    await dispatch(updateList('saved_searches', getItems));
     // A reload that started before the change would otherwise have the last word.
     dispatch(api.util.invalidateTags(['saved_searches']));
   };
@@ -26,7 +26,7 @@ export function putSearch({
     const body = { name, filters, polygon, alerts_on };
     const { data, error } = await dispatch(callApi(saveSearch, { params: { id }, body }));
     if (error) return error;
-    dispatch(applyChange((items) => upsertItem(items, data)));
+    await dispatch(applyChange((items) => upsertItem(items, data)));
   };
 }
 
@@ -34,6 +34,6 @@ export function deleteSearch(id: string): AppThunk<Promise<ApiError | undefined>
   return async (dispatch) => {
     const { error } = await dispatch(callApi(deleteSavedSearch, { params: { id } }));
     if (error) return error;
-    dispatch(applyChange((items) => items.filter((search) => search.id !== id)));
+    await dispatch(applyChange((items) => items.filter((search) => search.id !== id)));
   };
 }

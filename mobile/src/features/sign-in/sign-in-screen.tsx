@@ -1,4 +1,4 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -17,10 +17,11 @@ import { signInTexts } from './texts.ts';
 
 const MODES = ['signIn', 'register'] as const;
 
-/** Closes once the user is signed in, here or in another tab. Whatever set the intent then completes it. */
+/** Closes once the user is signed in, here or in another tab. The pending intent then runs. */
 export function SignInScreen(): ReactNode {
   const { t } = useTexts(signInTexts);
   const dispatch = useDispatch();
+  const router = useRouter();
   const goBack = useGoBack();
   const params = useLocalSearchParams<{ mode?: string }>();
   const intent = useSelector(selectIntent);
@@ -32,7 +33,12 @@ export function SignInScreen(): ReactNode {
 
   const isFocused = useIsFocused();
   const isDone = useAccount() !== null && isFocused && !hasForgotten;
-  const closeScreen = useEffectEvent(goBack);
+  const closeScreen = useEffectEvent(() => {
+    if (intent?.type !== 'saveSearch') return goBack();
+    dispatch(sessionSlice.actions.setIntent(null));
+    // One navigation: a browser goes back asynchronously, and could undo a push that follows.
+    router.replace('/save-search');
+  });
   useEffect(() => {
     if (isDone) closeScreen();
   }, [isDone]);
