@@ -34,4 +34,7 @@ export const browserDevice: Device = {
   setDocumentLanguage(language) {
     document.documentElement.lang = language;
   },
+  setDocumentTitle(title) {
+    document.title = title;
+  },
 };

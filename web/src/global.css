@@ -18,7 +18,19 @@
   outline-offset: -2px;
 }
 
-/* The frame around a field shows its focus. */
-input:focus-visible {
+/* A control's children paint over its outline, so this repeats it above them. The inner line shows on any fill. */
+:is(a, button, [role='button'], [role='tab'], [role='checkbox']):focus-visible::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  z-index: 1;
+  border: 2px solid var(--focus-color);
+  border-radius: inherit;
+  box-shadow: inset 0 0 0 2px Canvas;
+  pointer-events: none;
+}
+
+/* The frame around a field shows its focus, and a dialog takes the focus only to be announced. */
+:is(input, textarea, [role='dialog']):focus-visible {
   outline: none;
 }

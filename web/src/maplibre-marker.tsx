@@ -5,6 +5,8 @@ import { Marker } from 'react-map-gl/maplibre';
 export function MapLibreMarker({ marker: { point, size, zIndex, content, button } }: { marker: MapMarker }): ReactNode {
   const buttonRef = useRef<HTMLButtonElement>(null);
   const isSelected = button?.isSelected;
+  const startHighlight = () => button?.onHighlightChange?.(true);
+  const endHighlight = () => button?.onHighlightChange?.(false);
 
   // Closing the preview removes the focused element, so the focus returns to the marker that opened it.
   useEffect(() => {
@@ -27,7 +29,17 @@ export function MapLibreMarker({ marker: { point, size, zIndex, content, button 
       }}
     >
       {button ? (
-        <button ref={buttonRef} className="map-marker" style={size} aria-label={button.label} aria-current={isSelected}>
+        <button
+          ref={buttonRef}
+          className="map-marker"
+          style={size}
+          aria-label={button.label}
+          aria-current={isSelected}
+          onPointerEnter={startHighlight}
+          onPointerLeave={endHighlight}
+          onFocus={startHighlight}
+          onBlur={endHighlight}
+        >
           {content}
         </button>
       ) : (

@@ -96,4 +96,6 @@ export interface Device {
   reloadPage?: () => void;
   /** Browser only: selects the voice of screen readers. */
   setDocumentLanguage?: (language: Language) => void;
+  /** Browser only. */
+  setDocumentTitle?: (title: string) => void;
 }

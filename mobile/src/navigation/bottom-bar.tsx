@@ -1,23 +1,33 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSearchQuery } from '../features/search/use-search.ts';
 import { useTexts } from '../i18n/texts.ts';
 import { Icon } from '../ui/icon.tsx';
 import { Text } from '../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../ui/theme.ts';
 import { Touchable } from '../ui/touchable.tsx';
-import { TABS, type TabBarProps } from './tabs.ts';
+import { TABS } from './tabs.ts';
 import { navigationTexts } from './texts.ts';
 
-export function BottomBar({ activeTabName, onTabPress }: TabBarProps): ReactNode {
+/** A larger label would be truncated on a narrow phone. */
+const MAX_LABEL_SCALE = 1.2;
+
+interface BottomBarProps {
+  activeTabName: string | undefined;
+  onTabPress: (name: string) => void;
+}
+
+export function BottomBar({ activeTabName, onTabPress }: BottomBarProps): ReactNode {
   const { t } = useTexts(navigationTexts);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const searchQuery = useSearchQuery();
 
   return (
     <View role="navigation">
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-        {TABS.map(({ name, href, icon }) => {
+        {TABS.map(({ name, href, icon, hasSearch }) => {
           const isActive = name === activeTabName;
           const color = isActive ? 'brand' : 'muted';
           return (
@@ -25,7 +35,7 @@ export function BottomBar({ activeTabName, onTabPress }: TabBarProps): ReactNode
               key={name}
               role="tab"
               label={t(name)}
-              href={href}
+              href={hasSearch ? href + searchQuery : href}
               aria-selected={isActive}
               onPress={() => onTabPress(name)}
               style={styles.tab}
@@ -33,7 +43,13 @@ export function BottomBar({ activeTabName, onTabPress }: TabBarProps): ReactNode
               <View style={[styles.indicator, isActive && styles.activeIndicator]}>
                 <Icon source={icon} size={22} color={color} />
               </View>
-              <Text variant="caption" color={color} weight={isActive ? 'semibold' : 'medium'} numberOfLines={1}>
+              <Text
+                variant="caption"
+                color={color}
+                weight={isActive ? 'semibold' : 'medium'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
                 {t(name)}
               </Text>
             </Touchable>

@@ -7,7 +7,7 @@ import { useDateFormatter } from '../../clock/use-date-formatter.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { joinFacts } from '../../ui/join-facts.ts';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, FLOATING_SHADOW, RADIUS, SPACE } from '../../ui/theme.ts';
 import { HeartButton } from '../favourites/heart-button.tsx';
@@ -30,6 +30,7 @@ interface CompactLotCardProps {
 export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCardProps): ReactNode {
   const { t, language } = useTexts(lotTexts);
   const styles = useStyles();
+  const { hasLargeText } = useBreakpoints();
   const formatDate = useDateFormatter();
   const areOffersClosed = useAreOffersClosed(lot);
   const isScheduled = lot.status === 'scheduled';
@@ -43,9 +44,9 @@ export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCar
 
   return (
     <View style={[styles.card, isFloating ? FLOATING_SHADOW : styles.bordered]}>
-      <LotLink lot={lot} style={styles.link}>
+      <LotLink lot={lot} style={[styles.link, hasLargeText && styles.stackedLink]}>
         <LotPhoto lot={lot} size="thumbnail" style={[styles.photo, !isScheduled && styles.closedPhoto]} />
-        <View style={layoutStyles.fill}>
+        <View style={!hasLargeText && layoutStyles.fill}>
           <View style={styles.topLine}>{topBadge ?? priceCaption}</View>
           <View style={[layoutStyles.wrappingRow, styles.priceRow]}>
             <Text variant="price" color={isScheduled ? 'ink' : 'muted'} isTabular>
@@ -76,6 +77,7 @@ export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCar
 const useStyles = createStyles((colors) => ({
   card: { borderRadius: RADIUS.card, backgroundColor: colors.surface },
   link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.card },
+  stackedLink: { flexDirection: 'column', alignItems: 'stretch' },
   bordered: { borderWidth: 1, borderColor: colors.hairline },
   photo: { alignSelf: 'flex-start', width: 96, height: 96, borderRadius: RADIUS.control },
   closedPhoto: { filter: 'grayscale(1)' },

@@ -3,10 +3,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { getErrorStatus } from '../../api/api-error.ts';
 import { joinFacts } from '../../ui/join-facts.ts';
-import { LoadingRegion } from '../../ui/loading-region.tsx';
 import { ErrorOutcome } from '../../ui/outcome.tsx';
 import { PageScreen } from '../../ui/page-screen.tsx';
-import { SkeletonLines } from '../../ui/skeleton-lines.tsx';
+import { PageSkeleton } from '../../ui/page-skeleton.tsx';
 import { usePropertyQuery } from '../property/property-api.ts';
 import { formatTown } from './lot-format.ts';
 
@@ -22,15 +21,10 @@ export function LotPage({ title, Content }: { title: string; Content: ComponentT
   // The sheet explains a removed lot or a truncated link.
   if (getErrorStatus(error) === 404 || getErrorStatus(error) === 400) return <Redirect href={`/property/${id}`} />;
   if (lot) return <Content key={lot.id} lot={lot} />;
+  if (!error) return <PageSkeleton title={title} />;
   return (
     <PageScreen title={title}>
-      {error ? (
-        <ErrorOutcome error={error} onRetry={() => void refetch()} />
-      ) : (
-        <LoadingRegion>
-          <SkeletonLines widths={['100%', '60%', '100%', '80%']} />
-        </LoadingRegion>
-      )}
+      <ErrorOutcome error={error} onRetry={() => void refetch()} />
     </PageScreen>
   );
 }

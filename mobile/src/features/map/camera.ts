@@ -49,7 +49,7 @@ export function measureBounds([west, south, east, north]: Bounds, zoom: number):
   return { width: right - left, height: bottom - top };
 }
 
-function roundTo(value: number, decimalCount: number): number {
+export function roundTo(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount));
 }
 

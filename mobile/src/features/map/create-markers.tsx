@@ -1,6 +1,7 @@
 import type { Point } from '@aste/domain/geometry';
 import type { Translator } from '../../i18n/texts.ts';
-import { getGroupKey, type LotGroup } from './group-lots.ts';
+import type { Highlight } from '../search/highlight-context.ts';
+import { getGroupKey, isLotInGroup, type LotGroup } from './group-lots.ts';
 import type { MapMarker } from './map-adapter.ts';
 import { findCrowdedGroups, getAppearance, getMarkerLabel, getMarkerSize } from './marker-appearance.ts';
 import { LotMarker, PositionMarker, VertexMarker } from './marker-views.tsx';
@@ -12,14 +13,14 @@ const Z_INDEXES = { position: 1, dot: 2, approximatePill: 3, pill: 4, disc: 5, h
 interface LotMarkerOptions {
   translator: Translator<typeof mapTexts>;
   selectedGroup: LotGroup | undefined;
-  highlightedLotId: string | undefined;
+  highlight: Highlight | undefined;
   /** Without it the markers let presses through to the map. */
   onPress: ((group: LotGroup) => void) | undefined;
 }
 
 export function createLotMarkers(
   { groups, zoom }: VisibleLots,
-  { translator, selectedGroup, highlightedLotId, onPress }: LotMarkerOptions,
+  { translator, selectedGroup, highlight, onPress }: LotMarkerOptions,
 ): MapMarker[] {
   const selectedKey = selectedGroup && getGroupKey(selectedGroup);
   // The marker of an open preview stays visible when a reload merges its lots into a cluster.
@@ -31,7 +32,8 @@ export function createLotMarkers(
   return markers.map(({ group, appearance: fullAppearance }) => {
     const key = getGroupKey(group);
     const isSelected = key === selectedKey;
-    const isHighlighted = isSelected || group.lotIds.some((id) => id === highlightedLotId);
+    const isHighlighted =
+      isSelected || (highlight?.lot ? isLotInGroup(highlight.lot, group) : highlight?.group === group);
     const shape = crowdedGroups.has(group) && !isHighlighted ? 'dot' : fullAppearance.shape;
     const appearance = { ...fullAppearance, shape };
     const layer = shape === 'pill' && group.isApproximate ? 'approximatePill' : shape;
@@ -42,7 +44,12 @@ export function createLotMarkers(
       zIndex: Z_INDEXES[isHighlighted ? 'highlighted' : layer],
       content: <LotMarker appearance={appearance} isHighlighted={isHighlighted} />,
       appearanceKey: [shape, appearance.text, appearance.suffix, isHighlighted].join(),
-      button: onPress && { label: getMarkerLabel(group, translator), isSelected, onPress: () => onPress(group) },
+      button: onPress && {
+        label: getMarkerLabel(group, translator),
+        isSelected,
+        onPress: () => onPress(group),
+        onHighlightChange: (isOn) => highlight?.setTarget(isOn ? { group } : {}),
+      },
     };
   });
 }

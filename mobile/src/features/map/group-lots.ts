@@ -1,5 +1,6 @@
 import type { MapPoint } from '@aste/domain/api/search';
-import type { Bounds, Point } from '@aste/domain/geometry';
+import { isInsideBounds, type Bounds, type Point } from '@aste/domain/geometry';
+import type { PropertySummary } from '@aste/domain/property';
 import Supercluster from 'supercluster';
 import { measureBounds, mergeBounds, WORLD_SIZE } from './camera.ts';
 import { MAX_ZOOM } from './map-adapter.ts';
@@ -16,6 +17,8 @@ export interface LotGroup {
   count: number;
   /** Omits the lots that the server sent as grid cells. */
   lotIds: string[];
+  /** The bounds of each of those cells. */
+  cellBounds: Bounds[];
   lowestPrice: number;
   /** True when every lot is placed at the centre of its town. */
   isApproximate: boolean;
@@ -27,6 +30,7 @@ function createGroup({ id, lng, lat, bbox, count, position, starting_price_eur }
     bounds: bbox ?? [lng, lat, lng, lat],
     count,
     lotIds: id ? [id] : [],
+    cellBounds: bbox ? [bbox] : [],
     lowestPrice: starting_price_eur,
     isApproximate: position === 'town',
   };
@@ -41,6 +45,7 @@ function mergeGroups(first: LotGroup, second: LotGroup): LotGroup {
     bounds: mergeBounds([first.bounds, second.bounds]),
     count,
     lotIds: [...first.lotIds, ...second.lotIds],
+    cellBounds: [...first.cellBounds, ...second.cellBounds],
     lowestPrice: Math.min(first.lowestPrice, second.lowestPrice),
     isApproximate: first.isApproximate && second.isApproximate,
   };
@@ -82,6 +87,10 @@ export function getGroupKind({ count, bounds }: LotGroup): 'lot' | 'stack' | 'cl
   if (count === 1) return 'lot';
   const { width, height } = measureBounds(bounds, MAX_ZOOM);
   return Math.max(width, height) <= 2 * CLUSTER_RADIUS ? 'stack' : 'cluster';
+}
+
+export function isLotInGroup({ id, lng, lat }: PropertySummary, { lotIds, cellBounds }: LotGroup): boolean {
+  return lotIds.includes(id) || cellBounds.some((bounds) => isInsideBounds([lng, lat], bounds));
 }
 
 /** Stays the same across reloads while the group covers the same lots. */

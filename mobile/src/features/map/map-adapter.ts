@@ -26,7 +26,13 @@ export interface MapMarker {
   /** Changes whenever `content` looks different, for maps that draw markers as bitmaps. */
   appearanceKey: string;
   /** Without it the marker is decorative, and a press on it is a press on the map. */
-  button?: { label: string; isSelected: boolean; onPress: () => void };
+  button?: {
+    label: string;
+    isSelected: boolean;
+    onPress: () => void;
+    /** Called when the marker gains or loses the pointer or the keyboard focus. */
+    onHighlightChange?: (isHighlighted: boolean) => void;
+  };
 }
 
 /** A line with two points, and a filled polygon with three or more. */

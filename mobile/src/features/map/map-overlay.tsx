@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_DIALOG_WIDTH } from '../../ui/layout.ts';
+import { MAX_DIALOG_WIDTH, useBreakpoints } from '../../ui/layout.ts';
 import { SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
 import type { Padding } from './camera.ts';
 
@@ -12,10 +12,11 @@ const ROW_HEIGHT = TOUCH_TARGET + SPACE.md;
 /** Returns the edges of the map that the overlay covers, plus room for half a marker. */
 export function useOverlayPadding(hasHeader: boolean): Padding {
   const insets = useSafeAreaInsets();
+  const { isWide } = useBreakpoints();
   return {
     top: (hasHeader ? insets.top + ROW_HEIGHT : 0) + ROW_HEIGHT + SPACE.xl,
     bottom: ATTRIBUTION_HEIGHT + TOUCH_TARGET + SPACE.xl,
-    horizontal: SPACE.xl,
+    horizontal: isWide ? SPACE.xxxl : SPACE.xl,
   };
 }
 
@@ -32,7 +33,7 @@ export function MapOverlay({ header, notices, actions, cameraButtons, preview }:
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View style={[styles.overlay, { top: header ? top : 0, left, right }]}>
-      <View style={styles.top}>
+      <View style={styles.notices}>
         {header}
         {notices}
       </View>
@@ -51,11 +52,10 @@ export function DesktopMapOverlay({ notices, actions, cameraButtons, preview }: 
   return (
     <View style={styles.overlay}>
       <View style={styles.desktopTop}>
-        <View style={styles.desktopActions}>{actions}</View>
-        <View style={styles.desktopNotices}>{notices}</View>
-        <View style={[styles.cameraButtons, styles.desktopCameraButtons]}>{cameraButtons}</View>
+        {actions}
+        <View style={styles.cameraButtons}>{cameraButtons}</View>
       </View>
-      {preview}
+      {preview ?? <View style={styles.notices}>{notices}</View>}
     </View>
   );
 }
@@ -76,11 +76,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingBottom: ATTRIBUTION_HEIGHT,
   },
-  top: { ...PASS_THROUGH, width: '100%', maxWidth: MAX_DIALOG_WIDTH, alignSelf: 'center', gap: SPACE.md },
+  notices: { ...PASS_THROUGH, width: '100%', maxWidth: MAX_DIALOG_WIDTH, alignSelf: 'center', gap: SPACE.md },
   bottom: { ...PASS_THROUGH, flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
   cameraButtons: { ...PASS_THROUGH, gap: SPACE.sm },
   desktopTop: { ...PASS_THROUGH, flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md, marginTop: SPACE.xs },
-  desktopActions: { ...PASS_THROUGH, flex: 1, minWidth: 160, flexDirection: 'row' },
-  desktopNotices: { ...PASS_THROUGH, flexShrink: 1, width: 440, gap: SPACE.md },
-  desktopCameraButtons: { flex: 1, minWidth: TOUCH_TARGET, alignItems: 'flex-end' },
 });

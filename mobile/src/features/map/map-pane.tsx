@@ -1,12 +1,13 @@
 import { isInsideBounds, ITALY_BOUNDS } from '@aste/domain/geometry';
 import type { Search } from '@aste/domain/search';
 import MapPinOffIcon from 'lucide-react-native/icons/map-pin-off';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useDevice } from '../../device/use-device.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { useBreakpoints } from '../../ui/layout.ts';
 import { SPACE, useColors, useThemeName } from '../../ui/theme.ts';
+import type { Highlight } from '../search/highlight-context.ts';
 import { useSearch } from '../search/use-search.ts';
 import { getViewport } from './camera.ts';
 import { createLotMarkers, createPositionMarker, createVertexMarker } from './create-markers.tsx';
@@ -36,7 +37,8 @@ interface MapPaneProps {
   header?: ReactNode;
   /** The route of the result list. Omit it when the list is beside the map. */
   listHref?: string;
-  highlightedLotId?: string;
+  /** Connects the markers to the cards beside the map. */
+  highlight?: Highlight;
   /** Asks for the location permission. Set it only where the user chose to open a map. */
   promptsForLocation?: boolean;
 }
@@ -44,7 +46,7 @@ interface MapPaneProps {
 function MeasuredMapPane({
   header,
   listHref,
-  highlightedLotId,
+  highlight,
   promptsForLocation = false,
   size,
 }: MapPaneProps & { size: Size }) {
@@ -75,6 +77,13 @@ function MeasuredMapPane({
   const clearSelection = () => setSelection(undefined);
   useBackAction(drawing?.cancel ?? (selectedGroup && clearSelection));
 
+  // A marker that a reload removes cannot report that it lost the pointer.
+  const setHighlightTarget = highlight?.setTarget;
+  const isHighlightStale = highlight?.group && !query.lots?.groups.includes(highlight.group);
+  useEffect(() => {
+    if (isHighlightStale) setHighlightTarget?.({});
+  }, [isHighlightStale, setHighlightTarget]);
+
   function openGroup(group: LotGroup) {
     if (getGroupKind(group) === 'cluster') {
       clearSelection();
@@ -87,7 +96,7 @@ function MeasuredMapPane({
 
   const strokeColor = drawing?.error ? colors.danger : colors.brand;
   const shapePoints = drawing?.points ?? search.polygon ?? [];
-  const markerOptions = { translator, selectedGroup, highlightedLotId, onPress: drawing ? undefined : openGroup };
+  const markerOptions = { translator, selectedGroup, highlight, onPress: drawing ? undefined : openGroup };
   const Overlay = isDesktop ? DesktopMapOverlay : MapOverlay;
   const listAction = listHref ? { label: t('openList'), href: listHref } : undefined;
 

@@ -60,7 +60,7 @@ export function LotMarker(props: LotMarkerProps): ReactNode {
   const styles = useStyles();
   const ShapeView = SHAPE_VIEWS[props.appearance.shape];
   return (
-    <View style={styles.frame}>
+    <View testID={props.isHighlighted ? 'marker-highlight' : undefined} style={styles.frame}>
       <ShapeView {...props} />
     </View>
   );
@@ -92,7 +92,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.brand,
   },
-  highlightedDisc: { borderColor: colors.brand, backgroundColor: colors.ink },
+  highlightedDisc: { backgroundColor: colors.ink, boxShadow: `0 0 0 3px ${colors.ink}, 0 0 0 10px ${colors.brand}4D` },
   pill: {
     ...MARKER_SHADOW,
     flexDirection: 'row',

@@ -34,6 +34,7 @@ export function useCamera(
   const [camera, setCamera] = useState(areaKey ? undefined : fitCamera(ITALY_BOUNDS, size, padding));
   const loadSearchBounds = useSearchBoundsLoader();
   const fittedAreaKey = useRef<string>(null);
+  const wasAreaDrawn = useRef(false);
 
   function moveCamera(target: Camera) {
     // Setting the state now lets the lots load during the animation.
@@ -50,11 +51,15 @@ export function useCamera(
       });
   }
 
-  const onAreaChange = useEffectEvent(fitSearch);
+  const onAreaChange = useEffectEvent(() => {
+    // Removing a drawn area keeps the view, so that the user can draw another.
+    if (areaKey || !wasAreaDrawn.current) fitSearch();
+    wasAreaDrawn.current = Boolean(search.polygon);
+  });
   useEffect(() => {
     if (fittedAreaKey.current === areaKey) return;
     fittedAreaKey.current = areaKey;
-    if (areaKey) onAreaChange();
+    onAreaChange();
   }, [areaKey]);
 
   return {

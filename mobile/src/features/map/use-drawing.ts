@@ -2,6 +2,7 @@ import type { Point } from '@aste/domain/geometry';
 import { findPolygonError, MAX_POLYGON_POINTS, type PolygonError } from '@aste/domain/polygon';
 import { useState } from 'react';
 import { useSearch } from '../search/use-search.ts';
+import { roundTo } from './camera.ts';
 
 export interface Drawing {
   points: Point[];
@@ -22,10 +23,13 @@ interface Draft {
   rejection: PolygonError | null;
 }
 
+/** About one metre, which keeps the URL of an area short. */
+const POINT_DECIMALS = 5;
 const EMPTY_DRAFT: Draft = { points: [], rejection: null };
 
-function appendPoint({ points }: Draft, point: Point): Draft {
+function appendPoint({ points }: Draft, pressedPoint: Point): Draft {
   if (points.length === MAX_POLYGON_POINTS) return { points, rejection: 'polygon_too_many_points' };
+  const point: Point = [roundTo(pressedPoint[0], POINT_DECIMALS), roundTo(pressedPoint[1], POINT_DECIMALS)];
   const isRepeated = points.some(([lng, lat]) => lng === point[0] && lat === point[1]);
   return { points: isRepeated ? points : [...points, point], rejection: null };
 }

@@ -26,6 +26,16 @@ export function listLocationLabels({ filters, polygon }: CurrentSearch, translat
   return labels;
 }
 
+/** Adds the town to `results`, such as "22 auctions", when it is the only location of `search`. */
+export function formatResultsTitle(results: string, search: CurrentSearch, translator: SearchTranslator): string {
+  const [place] = search.filters.places ?? [];
+  if (place?.level !== 'city' || listLocationLabels(search, translator).length > 1) return results;
+  return translator.t(place.name.startsWith('A') ? 'resultsInTownWithA' : 'resultsInTown', {
+    results,
+    town: place.name,
+  });
+}
+
 /** Returns every filter that is not geographic. */
 export function listActiveFilters(filters: Filters, { t, language }: SearchTranslator): ActiveFilter[] {
   function formatRange<Value>(

@@ -2,9 +2,10 @@ import { CATEGORY_LABELS } from '@aste/domain/labels';
 import { CATEGORIES } from '@aste/domain/property';
 import type { Filters } from '@aste/domain/search';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Chip } from '../../ui/chip.tsx';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { SPACE } from '../../ui/theme.ts';
 import { CATEGORY_ICONS } from '../lot/category-icons.ts';
 import { listActiveFilters } from './active-filters.ts';
@@ -15,6 +16,7 @@ import { useSearch } from './use-search.ts';
 export function FilterChips(): ReactNode {
   const translator = useTexts(searchTexts);
   const { search, setSearch } = useSearch();
+  const { isDesktop } = useBreakpoints();
   const { filters } = search;
   const shortcutCategories = filters.categories?.length || filters.subtypes?.length ? [] : CATEGORIES;
 
@@ -22,13 +24,8 @@ export function FilterChips(): ReactNode {
     setSearch({ ...search, filters: { ...filters, ...patch } });
   }
 
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+  const chips = (
+    <>
       {listActiveFilters(filters, translator).map(({ label, removalPatch }) => (
         <Chip key={label} label={label} isRemovable onPress={() => updateFilters(removalPatch)} />
       ))}
@@ -40,6 +37,19 @@ export function FilterChips(): ReactNode {
           onPress={() => updateFilters({ categories: [category] })}
         />
       ))}
+    </>
+  );
+
+  // A mouse cannot scroll sideways.
+  if (isDesktop) return <View style={[layoutStyles.wrappingRow, layoutStyles.fill]}>{chips}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
+      {chips}
     </ScrollView>
   );
 }

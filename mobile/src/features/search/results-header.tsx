@@ -9,7 +9,7 @@ import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
 import { SaveSearchButton, useSaveSearchAction } from '../saved-searches/save-search-button.tsx';
-import { countFilters } from './active-filters.ts';
+import { countFilters, formatResultsTitle } from './active-filters.ts';
 import { CatalogueStatus } from './catalogue-status.tsx';
 import { FilterChips } from './filter-chips.tsx';
 import { SortMenu } from './sort-menu.tsx';
@@ -29,26 +29,37 @@ export function ResultsHeader({ results }: { results: Results }): ReactNode {
   // The cards that were loaded stay readable, but nothing can change the search.
   if (!useIsOnline()) return null;
 
+  const heading = (
+    <View aria-live="polite" style={layoutStyles.shrink}>
+      {countText && (
+        <Text role="heading" variant={isDesktop ? 'title' : 'section'}>
+          {isDesktop ? formatResultsTitle(countText, search, searchTranslator) : countText}
+        </Text>
+      )}
+    </View>
+  );
+  const saveButton = countFilters(search, searchTranslator) > 0 && <SaveSearchButton onPress={saveSearch} />;
+
   return (
     <View style={isDesktop && styles.desktopHeader}>
-      <FilterChips />
+      {!isDesktop && <FilterChips />}
       <View style={styles.summary}>
         <View style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
-          <View aria-live="polite">
-            {countText && (
-              <Text role="heading" variant={isDesktop ? 'title' : 'section'}>
-                {countText}
-              </Text>
-            )}
-          </View>
+          {heading}
           <SortMenu />
         </View>
         <View style={[layoutStyles.row, styles.statusRow]}>
           <View style={styles.status}>
             <CatalogueStatus />
           </View>
-          {countFilters(search, searchTranslator) > 0 && <SaveSearchButton onPress={saveSearch} />}
+          {!isDesktop && saveButton}
         </View>
+        {isDesktop && (
+          <View style={styles.desktopChips}>
+            <FilterChips />
+            {saveButton}
+          </View>
+        )}
         {refreshError && <RetryRow error={refreshError} onRetry={results.retry} />}
       </View>
     </View>
@@ -56,7 +67,8 @@ export function ResultsHeader({ results }: { results: Results }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  desktopHeader: { paddingTop: SPACE.md },
+  desktopHeader: { paddingTop: SPACE.xs },
+  desktopChips: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg },
   summary: { paddingHorizontal: SPACE.sm },
   // The height is reserved, so that the cards do not move when the status arrives.
   statusRow: { minHeight: 20, marginTop: -10, pointerEvents: 'box-none' },

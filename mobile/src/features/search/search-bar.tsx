@@ -1,5 +1,6 @@
 import SearchIcon from 'lucide-react-native/icons/search';
 import SlidersHorizontalIcon from 'lucide-react-native/icons/sliders-horizontal';
+import XIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
@@ -8,7 +9,7 @@ import { useIsOnline } from '../../offline/use-is-online.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Icon } from '../../ui/icon.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
@@ -16,25 +17,34 @@ import { countFilters, listLocationLabels } from './active-filters.ts';
 import { searchTexts } from './texts.ts';
 import { useSearch } from './use-search.ts';
 
-/** The location pill and the filter button. `isFloating` styles them for use over the map. */
-export function SearchBar({ isFloating }: { isFloating?: boolean }): ReactNode {
+interface SearchBarProps {
+  /** Styles the controls for use over the map. */
+  isFloating?: boolean;
+}
+
+function LocationPill({ isFloating }: SearchBarProps) {
   const translator = useTexts(searchTexts);
   const { t } = translator;
-  const styles = useStyles();
-  const { search } = useSearch();
-  const isOnline = useIsOnline();
   const offline = useTexts(offlineTexts);
+  const styles = useStyles();
+  const { isDesktop } = useBreakpoints();
+  const { search, setSearch } = useSearch();
+  const isOnline = useIsOnline();
   const place = isOnline ? listLocationLabels(search, translator).join(', ') : '';
   const prompt = isOnline ? t('placePrompt') : offline.t('search');
-  const filterCount = countFilters(search, translator);
+  const canClear = isDesktop && place !== '';
+
+  function clearLocation() {
+    setSearch({ filters: { ...search.filters, places: null, near: null }, polygon: null });
+  }
 
   return (
-    <View style={layoutStyles.row}>
+    <View style={styles.location}>
       <Touchable
         label={place ? t('changePlace', { place }) : prompt}
         disabled={!isOnline}
         href="/filters?focus=place"
-        style={[styles.pill, isFloating ? FLOATING_SHADOW : styles.outlined]}
+        style={[styles.pill, isFloating ? FLOATING_SHADOW : styles.outlined, canClear && styles.clearablePill]}
       >
         <Icon source={SearchIcon} />
         <Text
@@ -46,23 +56,63 @@ export function SearchBar({ isFloating }: { isFloating?: boolean }): ReactNode {
           {place || prompt}
         </Text>
       </Touchable>
-      <View>
+      {canClear && (
         <IconButton
-          label={filterCount > 0 ? t('activeFilters', { count: filterCount }) : t('filters')}
-          href="/filters"
-          disabled={!isOnline}
-          icon={SlidersHorizontalIcon}
-          variant={isFloating ? 'floating' : 'outlined'}
+          label={t('clearPlace')}
+          icon={XIcon}
+          variant="disc"
+          color="muted"
+          onPress={clearLocation}
+          style={styles.clearButton}
         />
-        {filterCount > 0 && <Badge label={String(filterCount)} tone="brand" style={styles.count} />}
-      </View>
+      )}
+    </View>
+  );
+}
+
+function FiltersButton({ isFloating }: SearchBarProps) {
+  const translator = useTexts(searchTexts);
+  const { t } = translator;
+  const styles = useStyles();
+  const { isDesktop } = useBreakpoints();
+  const count = countFilters(useSearch().search, translator);
+  const action = {
+    label: count > 0 ? t('activeFilters', { count }) : t('filters'),
+    href: '/filters',
+    disabled: !useIsOnline(),
+  };
+
+  if (isDesktop) {
+    return (
+      <Touchable {...action} style={[styles.pill, styles.outlined, layoutStyles.row]}>
+        <Icon source={SlidersHorizontalIcon} size={18} />
+        <Text variant="label" weight="semibold">
+          {t('filters')}
+        </Text>
+        {count > 0 && <Badge label={String(count)} tone="brand" style={styles.count} />}
+      </Touchable>
+    );
+  }
+  return (
+    <View>
+      <IconButton {...action} icon={SlidersHorizontalIcon} variant={isFloating ? 'floating' : 'outlined'} />
+      {count > 0 && <Badge label={String(count)} tone="brand" style={[styles.count, styles.cornerCount]} />}
+    </View>
+  );
+}
+
+export function SearchBar(props: SearchBarProps): ReactNode {
+  return (
+    <View style={layoutStyles.row}>
+      <LocationPill {...props} />
+      <FiltersButton {...props} />
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  location: { flex: 1, justifyContent: 'center' },
   pill: {
-    flex: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,12 +122,13 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   outlined: { borderWidth: 1, borderColor: colors.outline },
-  count: {
+  clearablePill: { paddingRight: TOUCH_TARGET },
+  clearButton: { position: 'absolute', right: 0 },
+  count: { paddingHorizontal: 6, paddingVertical: 2 },
+  cornerCount: {
     position: 'absolute',
     top: -6,
     right: -6,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
     borderWidth: 2,
     borderColor: colors.canvas,
   },

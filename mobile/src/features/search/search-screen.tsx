@@ -9,12 +9,15 @@ import { Screen } from '../../ui/screen.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { ResultList } from './result-list.tsx';
 import { SearchBar } from './search-bar.tsx';
+import { SplitView } from './split-view.tsx';
 import { searchTexts } from './texts.ts';
+import { useSearchQuery } from './use-search.ts';
 
 export function SearchScreen(): ReactNode {
   const { t } = useTexts(searchTexts);
   const { isDesktop } = useBreakpoints();
   const isOnline = useIsOnline();
+  const searchQuery = useSearchQuery();
 
   return (
     <Screen>
@@ -23,9 +26,17 @@ export function SearchScreen(): ReactNode {
           <SearchBar />
         </View>
       )}
-      <ResultList />
+      <SplitView>
+        <ResultList />
+      </SplitView>
       {!isDesktop && isOnline && (
-        <Button label={t('map')} href="/map" icon={MapIcon} variant="floatingFilled" style={styles.mapButton} />
+        <Button
+          label={t('map')}
+          href={`/map${searchQuery}`}
+          icon={MapIcon}
+          variant="floatingFilled"
+          style={styles.mapButton}
+        />
       )}
     </Screen>
   );

@@ -1,22 +1,18 @@
 import type { Point } from '@aste/domain/geometry';
-import type { Filters, Sort } from '@aste/domain/search';
+import type { Sort } from '@aste/domain/search';
+import { DEFAULT_SORT, type SortedSearch } from '@aste/domain/search-url';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface CurrentSearch {
-  filters: Filters;
-  polygon: Point[] | null;
-}
+export type CurrentSearch = SortedSearch['search'];
 
-export interface SearchState {
-  search: CurrentSearch;
-  sort: Sort;
+export interface SearchState extends SortedSearch {
   /** True while the map is in drawing mode. */
   isDrawing: boolean;
 }
 
 export const EMPTY_SEARCH: CurrentSearch = { filters: {}, polygon: null };
 
-const initialState: SearchState = { search: EMPTY_SEARCH, sort: 'auction_date', isDrawing: false };
+const initialState: SearchState = { search: EMPTY_SEARCH, sort: DEFAULT_SORT, isDrawing: false };
 
 export const searchSlice = createSlice({
   name: 'search',
@@ -24,6 +20,10 @@ export const searchSlice = createSlice({
   reducers: {
     setSearch(state, { payload }: PayloadAction<CurrentSearch>) {
       state.search = payload;
+    },
+    restoreSearch(state, { payload }: PayloadAction<SortedSearch>) {
+      state.search = payload.search;
+      state.sort = payload.sort;
     },
     setPolygon(state, { payload }: PayloadAction<Point[] | null>) {
       state.search.polygon = payload;

@@ -3,10 +3,14 @@ import { defineTexts } from '../../i18n/texts.ts';
 export const searchTexts = defineTexts('search', {
   placePrompt: { it: 'Dove cerchi?', en: 'Search a location' },
   changePlace: { it: 'Cambia zona: {{place}}', en: 'Change location: {{place}}' },
+  clearPlace: { it: 'Cerca in tutta Italia', en: 'Search all of Italy' },
   filters: { it: 'Filtri', en: 'Filters' },
   activeFilters_one: { it: 'Filtri, 1 attivo', en: 'Filters, 1 active' },
   activeFilters_other: { it: 'Filtri, {{count}} attivi', en: 'Filters, {{count}} active' },
   map: { it: 'Mappa', en: 'Map' },
+  resultsInTown: { it: '{{results}} a {{town}}', en: '{{results}} in {{town}}' },
+  resultsInTownWithA: { it: '{{results}} ad {{town}}', en: '{{results}} in {{town}}' },
+  timeZone: { it: 'Date in ora italiana', en: 'Dates in Rome time' },
   demoData: { it: 'Dati dimostrativi', en: 'Demo data' },
   refreshedAt: { it: 'Ultimo aggiornamento {{date}}', en: 'Updated {{date}}' },
 

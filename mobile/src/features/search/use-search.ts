@@ -1,3 +1,4 @@
+import { createSearchParams, formatSearchQuery } from '@aste/domain/search-url';
 import { bindActionCreators } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -9,4 +10,9 @@ export function useSearch(): SearchState & typeof searchSlice.actions {
   const state = useSelector((rootState: { search: SearchState }) => rootState.search);
   const actions = useMemo(() => bindActionCreators(searchSlice.actions, dispatch), [dispatch]);
   return { ...state, ...actions };
+}
+
+/** Returns the current search as the query string of a link to the list or the map. */
+export function useSearchQuery(): string {
+  return formatSearchQuery(createSearchParams(useSearch()));
 }
