@@ -15,5 +15,5 @@ test('a 20-character message from a sheet appears in My requests as sent', async
   await page.getByRole('button', { name: 'Send request' }).click();
   await page.getByRole('link', { name: 'My requests' }).click();
 
-  await expect(page.getByRole('link', { name: /Monza \(MB\) · Sent/ })).toContainText('Is the flat vacant ?');
+  await expect(page.getByRole('link', { name: /^Sent.*Monza \(MB\)/ })).toContainText('Is the flat vacant ?');
 });

@@ -124,7 +124,7 @@ test('a photo opens full screen, where the next one is a press away', async ({ p
   );
   await openSheet({ page, server }, { photos: ['/photos/a/full.webp', '/photos/b/full.webp'] });
 
-  await page.getByRole('button', { name: 'Open photo 1 of 2' }).click();
+  await page.getByRole('button', { name: 'Open photo 1/2' }).click();
   await page.getByRole('button', { name: 'Next photo' }).click();
 
   const viewer = page.getByRole('dialog', { name: 'Photos' });

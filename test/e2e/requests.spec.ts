@@ -87,7 +87,10 @@ test("/requests shows a specialist's reply, and the user answers it", async ({ p
   await page.getByRole('link', { name: 'Sign in or register' }).click();
   await submitCredentials(page, user);
 
-  await page.getByRole('link', { name: 'General question · Answered' }).getByText('It is 10%.').click();
+  await page
+    .getByRole('link', { name: /^Answered.*General question/ })
+    .getByText('It is 10%.')
+    .click();
   await page.getByLabel('Write a message').fill('Thank you');
   await page.getByRole('button', { name: 'Send' }).click();
 

@@ -30,6 +30,20 @@ test('a note and a target appear on the favourite and in its CSV export', async 
   expect(csv).toMatch(/^\ufeffTitle;.*;110000;;Più luce del previsto;/s);
 });
 
+test('the note screen waits for the favourites before it offers to save the lot', async ({ page, server }) => {
+  const lot = await server.addLot();
+  const favouritesRelease = Promise.withResolvers();
+  await page.route('**/api/v1/favourites', (route) => favouritesRelease.promise.then(() => route.continue()));
+  await signIn(page, await addUserWithFavourites(server, [lot]));
+
+  await page.goto(`/note/${lot.id}`);
+  await expect(page.getByRole('main')).toContainText('Appartamento a Monza');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  favouritesRelease.resolve();
+
+  await expect(page.getByLabel('Your note')).toBeVisible();
+});
+
 test('a tick is saved, and one that cannot be saved reverts and says so', async ({ page, server }) => {
   const user = await openFavourites({ page, server });
   await page.getByRole('link', { name: /^Plan 0\/8/ }).click();

@@ -1,5 +1,6 @@
 import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useTexts } from '../i18n/texts.ts';
 import { useGoBack } from '../navigation/use-go-back.ts';
 import { Button } from '../ui/button.tsx';
@@ -19,7 +20,11 @@ export function useDiscardGuard(isDirty: boolean, message: string): DiscardGuard
   const { t } = useTexts(formTexts);
   const goBack = useGoBack();
   const [state, setState] = useState<'editing' | 'confirming' | 'leaving'>('editing');
-  const allowRemoval = usePreventRemove(isDirty && state !== 'leaving', () => setState('confirming'));
+  const allowRemoval = usePreventRemove(isDirty && state !== 'leaving', () => {
+    // A dialog that opens while the keyboard is up gets no keyboard event, and would sit under it.
+    Keyboard.dismiss();
+    setState('confirming');
+  });
   const keepEditing = () => setState('editing');
 
   function leaveScreen(navigate: () => void) {

@@ -62,6 +62,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
   },
   label: { flexShrink: 1, textAlign: 'center' },

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import XIcon from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { commonTexts } from '../i18n/common-texts.ts';
 import { useTexts } from '../i18n/texts.ts';
 import { IconButton } from './icon-button.tsx';
@@ -22,6 +22,8 @@ interface DialogProps extends DialogHeaderProps {
   isScrollable?: boolean;
   children: ReactNode;
 }
+
+const SetIsCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 export function DialogHeader({ title, accessory, onClose }: DialogHeaderProps): ReactNode {
   const { t } = useTexts(commonTexts);
@@ -46,6 +48,14 @@ export function Dialog({ title, accessory, onClose, isScrollable = true, childre
   const { isWide } = useBreakpoints();
   const sheetInsets = { marginTop: insets.top + SPACE.xl, paddingBottom: insets.bottom };
 
+  // React Native Web leaves a Modal readable while another is open over it.
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(SetIsCoveredContext);
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
   return (
     <Modal
       visible={isFocused}
@@ -55,19 +65,26 @@ export function Dialog({ title, accessory, onClose, isScrollable = true, childre
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.overlay, isWide && styles.centredOverlay]}>
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+        />
         <View style={[styles.panel, isWide ? styles.centredPanel : sheetInsets]} onAccessibilityEscape={onClose}>
           <DialogHeader title={title} accessory={accessory} onClose={onClose} />
-          {isScrollable ? (
-            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
+          <SetIsCoveredContext value={setIsCovered}>
+            {isScrollable ? (
+              <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </SetIsCoveredContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>

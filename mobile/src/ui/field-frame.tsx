@@ -20,7 +20,7 @@ interface FieldFrameProps extends FieldDecorations {
 export function FieldFrame({ icon, prefix, unit, hasError, isFocused, children }: FieldFrameProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
+    <View style={[styles.frame, hasError && styles.invalid, isFocused && styles.focused]}>
       {icon && <Icon source={icon} />}
       {prefix && (
         <Text variant="label" weight="regular" color="muted" aria-hidden>

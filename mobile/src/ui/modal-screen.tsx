@@ -1,9 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, useWindowDimensions, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dialog, DialogHeader } from './dialog.tsx';
 import { layoutStyles, useBreakpoints } from './layout.ts';
 import { useColors } from './theme.ts';
+import { useDialogKeyboard } from './use-dialog-keyboard.ts';
+import { useKeyboardOffset } from './use-keyboard-offset.ts';
 
 interface ModalScreenProps {
   title: string;
@@ -13,15 +15,16 @@ interface ModalScreenProps {
   children: ReactNode;
 }
 
-/** The frame of a modal route: a full-height sheet on phones, and a dialog on wide screens. */
+/** The frame of a modal route: a full-height sheet on phones and tablets, and a dialog in a wide browser. */
 export function ModalScreen({ title, accessory, onClose, children }: ModalScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { isWide } = useBreakpoints();
-  const windowHeight = useWindowDimensions().height;
-  const [sheetHeight, setSheetHeight] = useState(windowHeight);
+  const { keyboardOffset, onLayout } = useKeyboardOffset();
+  const dialogRef = useDialogKeyboard(onClose);
 
-  if (isWide) {
+  // A phone or tablet keeps its native sheet: a change of frame on rotation would remount the form.
+  if (isWide && Platform.OS === 'web') {
     return (
       <Dialog title={title} accessory={accessory} onClose={onClose} isScrollable={false}>
         {children}
@@ -29,13 +32,14 @@ export function ModalScreen({ title, accessory, onClose, children }: ModalScreen
     );
   }
 
-  // An iOS sheet starts below the status bar, and KeyboardAvoidingView needs that offset.
+  // An iOS sheet starts below the status bar.
   const isIosSheet = Platform.OS === 'ios';
   return (
     <View
+      ref={dialogRef}
       role="dialog"
       aria-label={title}
-      onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
+      onLayout={onLayout}
       style={{
         flex: 1,
         paddingTop: isIosSheet ? 0 : insets.top,
@@ -45,11 +49,7 @@ export function ModalScreen({ title, accessory, onClose, children }: ModalScreen
         backgroundColor: colors.surface,
       }}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={isIosSheet ? windowHeight - sheetHeight : 0}
-        style={layoutStyles.fill}
-      >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={layoutStyles.fill}>
         <DialogHeader title={title} accessory={accessory} onClose={onClose} />
         {children}
       </KeyboardAvoidingView>

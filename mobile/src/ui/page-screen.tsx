@@ -9,6 +9,7 @@ import { IconButton } from './icon-button.tsx';
 import { layoutStyles } from './layout.ts';
 import { Text } from './text.tsx';
 import { createStyles, SPACE } from './theme.ts';
+import { useKeyboardOffset } from './use-keyboard-offset.ts';
 
 interface PageScreenProps {
   title: string;
@@ -35,11 +36,12 @@ export function PageScreen({
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const goBack = useGoBack();
+  const { keyboardOffset, onLayout } = useKeyboardOffset();
   const padding = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
 
   return (
-    <View role="main" style={[styles[background], padding]}>
-      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+    <View role="main" onLayout={onLayout} style={[styles[background], padding]}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={layoutStyles.fill}>
         <View style={styles.header}>
           <View style={[layoutStyles.column, styles.bar]}>
             <IconButton label={t('back')} icon={ChevronLeftIcon} onPress={goBack} />

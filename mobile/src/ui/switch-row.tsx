@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, Platform, View } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { layoutStyles } from './layout.ts';
 import { Text } from './text.tsx';
 import { createStyles, RADIUS, TOUCH_TARGET, TRANSITION_MS } from './theme.ts';
@@ -21,13 +21,17 @@ export function SwitchRow({ label, hint, isOn, disabled, onChange }: SwitchRowPr
   const toValue = isOn ? THUMB_TRAVEL : 0;
   const [translateX] = useState(() => new Animated.Value(toValue));
   useEffect(() => {
-    Animated.timing(translateX, { toValue, duration: TRANSITION_MS, useNativeDriver: Platform.OS !== 'web' }).start();
+    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
+      const duration = isMotionReduced ? 0 : TRANSITION_MS;
+      Animated.timing(translateX, { toValue, duration, useNativeDriver: Platform.OS !== 'web' }).start();
+    });
   }, [translateX, toValue]);
 
   return (
     <Touchable
       role="switch"
       label={label}
+      isNamedByContent
       accessibilityHint={hint}
       aria-checked={isOn}
       disabled={disabled}

@@ -37,6 +37,8 @@ export function TextField({
           ref={inputRef}
           aria-label={label}
           aria-invalid={hasError}
+          // iOS scrolls a multiline field above the keyboard only when the field itself does not scroll.
+          scrollEnabled={props.multiline ? false : undefined}
           placeholderTextColor={colors.muted}
           style={[styles.input, props.multiline && styles.multiline]}
           onFocus={(event) => {

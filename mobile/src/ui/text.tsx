@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { FONT_FAMILIES, TEXT_VARIANTS, useColors, type ColorName, type FontWeight } from './theme.ts';
 
+/** Keeps a seven-digit price on one line of a phone. */
+const MAX_DISPLAY_FONT_SCALE = 1.4;
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
   color?: ColorName;
@@ -14,6 +17,7 @@ export function Text({ variant = 'body', color = 'ink', weight, isTabular, style
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
       {...props}
       style={[
         TEXT_VARIANTS[variant],

@@ -15,7 +15,11 @@ export interface ActionProps {
 }
 
 type TouchableProps = ActionProps &
-  Omit<PressableProps, 'style' | keyof ActionProps> & { style?: StyleProp<ViewStyle> };
+  Omit<PressableProps, 'style' | keyof ActionProps> & {
+    /** For a control that shows more text than `label`. A browser then names it by that text, as voice control needs. */
+    isNamedByContent?: boolean;
+    style?: StyleProp<ViewStyle>;
+  };
 
 // Link merges its child's `style` as a plain object, so the style travels in another prop.
 function DimmingPressable({ baseStyle, ...props }: PressableProps & { baseStyle: StyleProp<ViewStyle> }) {
@@ -28,10 +32,11 @@ function DimmingPressable({ baseStyle, ...props }: PressableProps & { baseStyle:
 }
 
 /** The base of every control: it has an accessible name and shows that it is pressed. */
-export function Touchable({ label, href, style, onPress, ...props }: TouchableProps): ReactNode {
+export function Touchable({ label, isNamedByContent, href, style, onPress, ...props }: TouchableProps): ReactNode {
+  const ariaLabel = isNamedByContent && Platform.OS === 'web' ? undefined : label;
   if (href === undefined || props.disabled) {
-    // React Native Web presses on Space only for buttons; checkboxes, radios and switches need it too.
-    const needsSpaceKey = Platform.OS === 'web' && props['aria-checked'] !== undefined;
+    // React Native Web presses on Space only for buttons; tabs, checkboxes, radios and switches need it too.
+    const needsSpaceKey = Platform.OS === 'web' && (props.role === 'tab' || props['aria-checked'] !== undefined);
     const pressOnSpace: PressableProps['onKeyDown'] = (event) => {
       if (event.nativeEvent.key !== ' ') return;
       event.preventDefault();
@@ -40,7 +45,7 @@ export function Touchable({ label, href, style, onPress, ...props }: TouchablePr
     return (
       <DimmingPressable
         role="button"
-        aria-label={label}
+        aria-label={ariaLabel}
         baseStyle={style}
         onPress={onPress}
         onKeyDown={needsSpaceKey && !props.disabled ? pressOnSpace : undefined}
@@ -53,7 +58,7 @@ export function Touchable({ label, href, style, onPress, ...props }: TouchablePr
     <Link asChild href={href}>
       <DimmingPressable
         role="link"
-        aria-label={label}
+        aria-label={ariaLabel}
         baseStyle={style}
         onPress={onPress}
         {...(!href.startsWith('/') && EXTERNAL_LINK_PROPS)}

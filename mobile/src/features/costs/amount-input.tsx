@@ -3,11 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { FieldError } from '../../ui/field-error.tsx';
+import { useGridCellStyle } from '../../ui/layout.ts';
 import { TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import type { AmountField } from './cost-form-slice.ts';
 import { fieldTexts } from './field-texts.ts';
 import type { CostForm } from './use-cost-form.ts';
+
+const MIN_CELL_WIDTH = 140;
 
 interface AmountInputProps {
   form: CostForm;
@@ -19,8 +22,9 @@ interface AmountInputProps {
 
 /** A labelled cell of `layoutStyles.grid`. */
 export function FieldCell({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  const cellStyle = useGridCellStyle(MIN_CELL_WIDTH);
   return (
-    <View style={styles.cell}>
+    <View style={[cellStyle, styles.cell]}>
       <Text variant="label" aria-hidden>
         {label}
       </Text>
@@ -57,4 +61,4 @@ export function InvalidFields({ fields }: { fields: AmountField[] }): ReactNode 
   return <FieldError message={t('fixFields', { fields: fields.map((field) => t(field)).join(', ') })} />;
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: '40%', gap: 6 } });
+const styles = StyleSheet.create({ cell: { gap: 6 } });

@@ -8,7 +8,7 @@ import StickyNoteIcon from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useClock } from '../../clock/use-clock.ts';
-import { defineTexts, useTexts } from '../../i18n/texts.ts';
+import { useTexts } from '../../i18n/texts.ts';
 import { Card } from '../../ui/card.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { layoutStyles } from '../../ui/layout.ts';
@@ -17,14 +17,7 @@ import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { useFavourite } from '../favourites/use-favourites.ts';
-
-const toolTexts = defineTexts('biddingTools', {
-  costs: { it: 'Quanto ti costa davvero?', en: 'What will it really cost?' },
-  costsHint: { it: 'Imposte, spese e offerta massima', en: 'Taxes, fees and your highest offer' },
-  plan: { it: 'Il tuo piano, passo per passo', en: 'Your plan, step by step' },
-  note: { it: 'Nota e prezzo obiettivo', en: 'Note and target price' },
-  guide: { it: 'Come funziona un’asta', en: 'How an auction works' },
-});
+import { toolTexts } from './tool-texts.ts';
 
 /** The sheet's links to the calculator, the plan, the note and the guide. */
 export function BiddingTools({ lot }: { lot: PropertySummary }): ReactNode {

@@ -64,7 +64,7 @@ export const fieldTexts = defineTexts('costFields', {
     en: 'Without VAT: if the notice charges it, the cost rises.',
   },
   assumesNoLuxury: { it: 'Vale per case non di lusso.', en: 'It assumes that this is not a luxury home.' },
-  excluded: { it: 'Non noti, esclusi: {{costs}}.', en: 'Unknown, so not included: {{costs}}.' },
+  excluded: { it: 'Esclusi perché non noti: {{costs}}.', en: 'Unknown, so not included: {{costs}}.' },
   noticePrevails: {
     it: 'Date in ora italiana. Fa fede l’avviso di vendita.',
     en: 'Dates are in Rome time. The sale notice prevails.',

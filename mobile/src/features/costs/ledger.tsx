@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, SPACE } from '../../ui/theme.ts';
 import { useMoneyFormats } from './use-money-formats.ts';
@@ -13,10 +13,11 @@ export interface LedgerEntry {
 
 export function LedgerRow({ label, hint, cents, isStrong }: LedgerEntry & { isStrong?: boolean }): ReactNode {
   const { formatColumnAmount } = useMoneyFormats();
+  const isStacked = useBreakpoints().hasLargeText;
   return (
     <View accessible>
-      <View style={layoutStyles.row}>
-        <Text variant="label" weight={isStrong ? 'semibold' : 'regular'} style={layoutStyles.fill}>
+      <View style={!isStacked && layoutStyles.row}>
+        <Text variant="label" weight={isStrong ? 'semibold' : 'regular'} style={!isStacked && layoutStyles.fill}>
           {label}
         </Text>
         <Text variant="label" weight={isStrong ? 'semibold' : 'medium'} isTabular>

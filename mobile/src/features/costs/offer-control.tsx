@@ -5,7 +5,7 @@ import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Icon } from '../../ui/icon.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Slider } from '../../ui/slider.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, TEXT_VARIANTS, TOUCH_TARGET } from '../../ui/theme.ts';
@@ -15,21 +15,28 @@ import { costTexts } from './texts.ts';
 import type { CostForm } from './use-cost-form.ts';
 import { useMoneyFormats } from './use-money-formats.ts';
 
-/** A longer amount gets a smaller font, so that it fits beside its label. */
-const MAX_LARGE_AMOUNT_LENGTH = 7;
+const MAX_DISPLAY_AMOUNT_LENGTH = 7;
+const MAX_PRICE_AMOUNT_LENGTH = 10;
+
+/** A longer amount gets a smaller font, so that the field shows all its digits. */
+function getAmountVariant(amountText: string) {
+  if (amountText.length <= MAX_DISPLAY_AMOUNT_LENGTH) return 'display';
+  return amountText.length <= MAX_PRICE_AMOUNT_LENGTH ? 'price' : 'section';
+}
 
 /** The offer, as a figure to type and as a slider. */
 export function OfferControl({ form }: { form: CostForm }): ReactNode {
   const { t, language } = useTexts(costTexts);
   const styles = useStyles();
   const { formatAmount } = useMoneyFormats();
+  const { hasLargeText } = useBreakpoints();
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
   const { offer: offerText = '' } = form.values;
   const scale = createOfferScale(form.lot);
   const offerEur = form.getAmount('offer');
   const offerCents = offerEur === null ? scale.base : convertToCents(offerEur);
-  const variant = offerText.length > MAX_LARGE_AMOUNT_LENGTH ? 'price' : 'display';
+  const variant = getAmountVariant(offerText);
 
   function setOffer(cents: number) {
     form.changeValues({ offer: formatNumber(convertToEuros(cents), language) });
@@ -46,9 +53,9 @@ export function OfferControl({ form }: { form: CostForm }): ReactNode {
         accessible={false}
         tabIndex={-1}
         onPress={() => inputRef.current?.focus()}
-        style={[layoutStyles.row, styles.field, isFocused && styles.focusedField]}
+        style={[layoutStyles.wrappingRow, styles.field, isFocused && styles.focusedField]}
       >
-        <Text weight="semibold" aria-hidden style={styles.label}>
+        <Text weight="semibold" aria-hidden style={hasLargeText && styles.fullWidthLabel}>
           {t('yourOffer')}
         </Text>
         <TextInput
@@ -82,8 +89,14 @@ export function OfferControl({ form }: { form: CostForm }): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
-  field: { minHeight: TOUCH_TARGET, borderBottomWidth: 2, borderColor: 'transparent' },
+  field: {
+    minHeight: TOUCH_TARGET,
+    alignContent: 'center',
+    columnGap: 6,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
   focusedField: { borderColor: colors.brand },
-  label: { maxWidth: '40%' },
+  fullWidthLabel: { width: '100%' },
   input: { flex: 1, minWidth: 0, padding: 0, color: colors.ink, textAlign: 'right' },
 }));

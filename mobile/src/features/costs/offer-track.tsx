@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { useTexts } from '../../i18n/texts.ts';
 import { formatPercentage } from '../../ui/format-percentage.ts';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { createOfferScale, getOfferRatio } from './offer-scale.ts';
@@ -71,11 +71,12 @@ export function OfferTrackLabels({ lot }: { lot: PropertySummary }): ReactNode {
   const { t } = useTexts(costTexts);
   const { formatAmount } = useMoneyFormats();
   const scale = createOfferScale(lot);
+  const { hasLargeText } = useBreakpoints();
   const minimum = getMinimumOffer(lot);
 
   function renderLabel(name: string, value: string, textAlign: 'left' | 'center' | 'right') {
     return (
-      <View accessible style={layoutStyles.fill}>
+      <View accessible style={hasLargeText ? [layoutStyles.wrappingRow, layoutStyles.spaceBetween] : layoutStyles.fill}>
         <Text variant="caption" weight="regular" color="muted" style={{ textAlign }}>
           {name}
         </Text>
@@ -87,7 +88,7 @@ export function OfferTrackLabels({ lot }: { lot: PropertySummary }): ReactNode {
   }
 
   return (
-    <View style={styles.labels}>
+    <View style={!hasLargeText && styles.labels}>
       {renderLabel(
         t(minimum?.isEstimate ? 'estimatedMinimum' : 'minimum'),
         minimum ? formatAmount(minimum.cents) : t('notAvailable'),

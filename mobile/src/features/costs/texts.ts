@@ -46,13 +46,13 @@ export const costTexts = defineTexts('costs', {
   total: { it: 'Costo totale stimato', en: 'Estimated total cost' },
 
   cashNeeded: { it: 'Contanti necessari', en: 'Cash needed' },
-  byDeadline: { it: 'Entro {{date}}', en: 'By {{date}}' },
+  byDeadline: { it: 'Termine offerte: {{date}}', en: 'By {{date}}' },
   byUnknownDeadline: { it: 'Entro il termine dell’avviso', en: "By the notice's deadline" },
   depositHint: {
     it: 'Cauzione di {{amount}} e bollo. L’avviso può chiedere di più.',
     en: 'Deposit of {{amount}} and stamp duty. The notice may ask for more.',
   },
-  byBalanceDay: { it: 'Se vinci, al più tardi {{date}}', en: 'If you win, {{date}} at the latest' },
+  byBalanceDay: { it: 'Se vinci, termine massimo: {{date}}', en: 'If you win, {{date}} at the latest' },
   balanceHint: {
     it: 'Resto della tua quota, imposte e spese. L’ordinanza può dare meno tempo.',
     en: 'The rest of your share, taxes and fees. The order may give less time.',

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { FieldError } from '../../ui/field-error.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useGridCellStyle } from '../../ui/layout.ts';
 import { Section } from '../../ui/section.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import type { FilterSectionProps } from './filter-draft.ts';
@@ -17,13 +17,14 @@ interface AmountSectionProps extends FilterSectionProps {
 
 export function AmountSection({ name, title, unit, draft, errors, onChange }: AmountSectionProps): ReactNode {
   const { t, language } = useTexts(filterTexts);
+  const cellStyle = useGridCellStyle();
   const error = errors[`${name}_min`] ?? errors[`${name}_max`];
 
   function renderField(bound: 'min' | 'max') {
     const field = `${name}_${bound}` as const;
     const amount = parseAmount(draft[field]);
     return (
-      <View style={layoutStyles.gridCell}>
+      <View style={cellStyle}>
         <TextField
           label={t(field)}
           prefix={t(bound)}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Chip } from '../../ui/chip.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useGridCellStyle } from '../../ui/layout.ts';
 import { Section } from '../../ui/section.tsx';
 import { CATEGORY_ICONS } from '../lot/category-icons.ts';
 import { toggleValue, type FilterSectionProps } from './filter-draft.ts';
@@ -12,6 +12,7 @@ import { filterTexts } from './texts.ts';
 
 export function CategorySection({ draft, onChange }: FilterSectionProps): ReactNode {
   const { t, language } = useTexts(filterTexts);
+  const cellStyle = useGridCellStyle();
   return (
     <Section isCompact title={t('category')}>
       <View style={layoutStyles.chipRow}>
@@ -22,7 +23,7 @@ export function CategorySection({ draft, onChange }: FilterSectionProps): ReactN
             icon={CATEGORY_ICONS[category]}
             isSelected={draft.categories?.includes(category) ?? false}
             onPress={() => onChange({ categories: toggleValue(draft.categories, category) })}
-            style={layoutStyles.gridCell}
+            style={cellStyle}
           />
         ))}
       </View>

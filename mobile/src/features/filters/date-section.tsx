@@ -6,7 +6,7 @@ import { useDevice } from '../../device/use-device.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useGridCellStyle } from '../../ui/layout.ts';
 import { Section } from '../../ui/section.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import type { FilterSectionProps } from './filter-draft.ts';
@@ -16,6 +16,7 @@ const NO_DATES = { date_from: null, date_to: null };
 
 export function DateSection({ draft, errors, onChange }: FilterSectionProps): ReactNode {
   const { t } = useTexts(filterTexts);
+  const cellStyle = useGridCellStyle();
   const { DateInput } = useDevice();
   const today = useToday();
   const error = errors.date_to ?? errors.date_from;
@@ -28,7 +29,7 @@ export function DateSection({ draft, errors, onChange }: FilterSectionProps): Re
   function renderField(bound: 'from' | 'to') {
     const field = `date_${bound}` as const;
     return (
-      <View style={layoutStyles.gridCell}>
+      <View style={cellStyle}>
         <DateInput
           label={t(field)}
           prefix={t(bound)}

@@ -9,11 +9,11 @@ import { OfflineHint } from '../../offline/offline-hint.tsx';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { Button } from '../../ui/button.tsx';
 import { joinFacts } from '../../ui/join-facts.ts';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { ModalScreen } from '../../ui/modal-screen.tsx';
 import { createStyles, SPACE } from '../../ui/theme.ts';
 import { SaveSearchButton, useSaveSearchAction } from '../saved-searches/save-search-button.tsx';
-import { useSearch } from '../search/use-search.ts';
+import { useSearch, useSearchQuery } from '../search/use-search.ts';
 import { AmountSection } from './amount-section.tsx';
 import { CategorySection } from './category-section.tsx';
 import { DateSection } from './date-section.tsx';
@@ -30,6 +30,8 @@ export function FiltersScreen(): ReactNode {
   const goBack = useGoBack();
   const { focus } = useLocalSearchParams<{ focus?: string }>();
   const { search, setSearch, setIsDrawing } = useSearch();
+  const searchQuery = useSearchQuery();
+  const { isDesktop } = useBreakpoints();
   const { sectionProps, validSearch, resultCount, isDirty, reset } = useFilterForm(search);
   const { discardDialog, leaveScreen } = useDiscardGuard(isDirty, t('discardMessage'));
   const saveCurrentSearch = useSaveSearchAction();
@@ -51,7 +53,7 @@ export function FiltersScreen(): ReactNode {
 
   function startDrawing() {
     setIsDrawing(true);
-    router.dismissTo('/map');
+    router.dismissTo(isDesktop ? `/${searchQuery}` : '/map');
   }
 
   return (

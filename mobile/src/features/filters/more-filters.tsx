@@ -30,6 +30,7 @@ export function MoreFilters(sectionProps: FilterSectionProps): ReactNode {
     <>
       <Touchable
         label={t('moreFilters')}
+        isNamedByContent
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         style={[layoutStyles.row, styles.toggle]}

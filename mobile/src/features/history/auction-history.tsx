@@ -56,8 +56,12 @@ function Rounds({ auctions }: { auctions: Auction[] }) {
         {auctions.map((auction, index) => {
           const isLatest = index === auctions.length - 1;
           return (
-            <View key={auction.id} accessible style={hasColumns ? layoutStyles.fill : layoutStyles.row}>
-              <View style={hasColumns ? index > 0 && styles.indented : layoutStyles.fill}>
+            <View
+              key={auction.id}
+              accessible
+              style={hasColumns ? layoutStyles.fill : [layoutStyles.wrappingRow, layoutStyles.spaceBetween]}
+            >
+              <View style={hasColumns ? index > 0 && styles.indented : layoutStyles.shrink}>
                 <RoundCaption auction={auction} isLatest={isLatest} />
               </View>
               {!hasColumns && (

@@ -2,20 +2,18 @@ import type { PriceComparison } from '@aste/domain/api/nearby-prices';
 import type { Language } from '@aste/domain/language';
 import { formatEuro } from '@aste/domain/numbers';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { useTexts } from '../../i18n/texts.ts';
 import { formatPercentage } from '../../ui/format-percentage.ts';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
-import { SPACE, useColors } from '../../ui/theme.ts';
+import { SPACE, TEXT_VARIANTS, useColors } from '../../ui/theme.ts';
 import { nearbyTexts } from './texts.ts';
 
-const HEIGHT = 108;
 const MAX_BAR_HEIGHT = 62;
 const MIN_BAR_HEIGHT = 2;
 const BAR_GAP_RATIO = 0.008;
-const PIN_Y = 28;
 const LABEL_WIDTHS = { median: 130, lot: 84 };
 /** Keeps a marker whole when its price lies at or beyond an end of the axis. */
 const EDGE_RATIO = 0.015;
@@ -37,6 +35,12 @@ export function PriceHistogram({ comparison }: { comparison: PriceComparison }):
   const { t, language } = useTexts(nearbyTexts);
   const colors = useColors();
   const [width, setWidth] = useState(Infinity);
+  const { fontScale } = useWindowDimensions();
+  const lineHeight = TEXT_VARIANTS.caption.lineHeight * fontScale;
+  const medianLineCount = useBreakpoints().hasLargeText ? 2 : 1;
+  const lotLabelTop = medianLineCount * lineHeight + SPACE.xs;
+  const pinY = lotLabelTop + lineHeight / 2;
+  const chartHeight = lotLabelTop + lineHeight + SPACE.sm + MAX_BAR_HEIGHT;
   const { bin_counts: binCounts, axis_min_eur_per_m2: axisMin, axis_max_eur_per_m2: axisMax } = comparison;
   const getRatio = (price: number) =>
     Math.min(1 - EDGE_RATIO, Math.max(EDGE_RATIO, (price - axisMin) / (axisMax - axisMin)));
@@ -56,7 +60,7 @@ export function PriceHistogram({ comparison }: { comparison: PriceComparison }):
       <Rect
         key={index}
         x={formatPercentage(index / binCounts.length + BAR_GAP_RATIO / 2)}
-        y={HEIGHT - height}
+        y={chartHeight - height}
         width={formatPercentage(1 / binCounts.length - BAR_GAP_RATIO)}
         height={height}
         rx={3}
@@ -74,19 +78,19 @@ export function PriceHistogram({ comparison }: { comparison: PriceComparison }):
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.chart}
     >
-      <Svg width="100%" height={HEIGHT}>
+      <Svg width="100%" height={chartHeight}>
         {binCounts.map(renderBar)}
         <Line
           x1={medianX}
           x2={medianX}
           y1={0}
-          y2={HEIGHT}
+          y2={chartHeight}
           stroke={colors.muted}
           strokeWidth={1.5}
           strokeDasharray="3 3"
         />
-        <Line x1={lotX} x2={lotX} y1={PIN_Y} y2={HEIGHT} stroke={colors.brand} strokeWidth={2} />
-        <Circle cx={lotX} cy={PIN_Y} r={4} fill={colors.brand} />
+        <Line x1={lotX} x2={lotX} y1={pinY} y2={chartHeight} stroke={colors.brand} strokeWidth={2} />
+        <Circle cx={lotX} cy={pinY} r={4} fill={colors.brand} />
       </Svg>
       <Text
         variant="caption"
@@ -101,18 +105,17 @@ export function PriceHistogram({ comparison }: { comparison: PriceComparison }):
         color="brand"
         style={[
           styles.label,
-          styles.lotLabel,
-          { backgroundColor: colors.surface },
-          getLabelPosition(lotRatio, medianRatio, LABEL_WIDTHS.lot / width),
+          { top: lotLabelTop, backgroundColor: colors.surface },
+          getLabelPosition(lotRatio, medianRatio, (LABEL_WIDTHS.lot * fontScale) / width),
         ]}
       >
         {t('thisLot')}
       </Text>
       <View style={[layoutStyles.row, layoutStyles.spaceBetween]}>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={layoutStyles.shrink}>
           {t('axisMin', labels)}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.axisEnd}>
           {t('axisMax', labels)}
         </Text>
       </View>
@@ -122,6 +125,6 @@ export function PriceHistogram({ comparison }: { comparison: PriceComparison }):
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.xs },
+  axisEnd: { flexShrink: 1, textAlign: 'right' },
   label: { position: 'absolute', marginHorizontal: SPACE.sm },
-  lotLabel: { top: PIN_Y - SPACE.sm },
 });

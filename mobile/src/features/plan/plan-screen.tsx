@@ -15,10 +15,12 @@ import { Icon } from '../../ui/icon.tsx';
 import { layoutStyles } from '../../ui/layout.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { PageScreen } from '../../ui/page-screen.tsx';
+import { PageSkeleton } from '../../ui/page-skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
 import { ClosedNotice } from '../costs/closed-notice.tsx';
 import { useMoneyFormats } from '../costs/use-money-formats.ts';
+import { useAreFavouritesLoading } from '../favourites/use-are-favourites-loading.ts';
 import { useFavourite } from '../favourites/use-favourites.ts';
 import { formatLotSubtitle, LotPage } from '../lot/lot-page.tsx';
 import { CalendarButton } from '../property/calendar-button.tsx';
@@ -45,6 +47,7 @@ function Plan({ lot }: { lot: Property }) {
   // The written offer is the base, or less if the limit demands it. The rest of the limit is for raises.
   const offerCents = Math.max(lowestCents, Math.min(convertToCents(lot.starting_price_eur), limitCents ?? Infinity));
   const describeStep = useStepHints(lot, offerCents);
+  if (useAreFavouritesLoading()) return <PageSkeleton title={t('title')} subtitle={formatLotSubtitle(lot)} />;
 
   const footer = (isOpen || errorText !== undefined) && (
     <>

@@ -38,7 +38,7 @@ export function CourtCase({ lot }: { lot: PropertySummary }): ReactNode {
 function Row({ label, children }: { label: string; children: ReactNode }) {
   const styles = useStyles();
   return (
-    <View style={[layoutStyles.row, layoutStyles.spaceBetween, styles.row]}>
+    <View style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween, styles.row]}>
       <Text variant="label" weight="regular" color="muted">
         {label}
       </Text>
@@ -49,10 +49,9 @@ function Row({ label, children }: { label: string; children: ReactNode }) {
 
 function ValueRow({ label, value }: { label: string; value: string | null }) {
   const { t } = useTexts(propertyTexts);
-  const styles = useStyles();
   return (
     <Row label={label}>
-      <Text variant="label" style={styles.value}>
+      <Text variant="label" style={layoutStyles.shrink}>
         {value ?? t('unknown')}
       </Text>
     </Row>
@@ -83,6 +82,5 @@ function CaseCodeRow({ code }: { code: string }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { minHeight: TOUCH_TARGET, borderBottomWidth: 1, borderColor: colors.hairline },
-  value: { flexShrink: 1, textAlign: 'right' },
+  row: { minHeight: TOUCH_TARGET, alignContent: 'center', borderBottomWidth: 1, borderColor: colors.hairline },
 }));

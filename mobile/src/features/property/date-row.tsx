@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { Icon } from '../../ui/icon.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, SPACE, type ColorName } from '../../ui/theme.ts';
 import { useCountdownPhase, useRemainingTime } from '../lot/use-countdown.ts';
@@ -22,6 +22,7 @@ interface DateRowProps {
 
 export function DateRow({ icon, label, value, isHighlighted, color, children }: DateRowProps): ReactNode {
   const styles = useStyles();
+  const { hasLargeText } = useBreakpoints();
   return (
     <View accessible style={[styles.row, isHighlighted && styles.highlighted]}>
       <Icon source={icon} color={isHighlighted ? 'brand' : color} />
@@ -32,8 +33,9 @@ export function DateRow({ icon, label, value, isHighlighted, color, children }: 
         <Text weight="semibold" color={color}>
           {value}
         </Text>
+        {hasLargeText && <View style={layoutStyles.wrappingRow}>{children}</View>}
       </View>
-      <View style={styles.trailing}>{children}</View>
+      {!hasLargeText && <View style={styles.trailing}>{children}</View>}
     </View>
   );
 }
@@ -44,10 +46,11 @@ export function Countdown({ eventAt, hasTime }: { eventAt: string; hasTime: bool
   const phase = useCountdownPhase(eventAt, hasTime);
   const remainingTime = useRemainingTime(eventAt);
   const styles = useStyles();
+  const { hasLargeText } = useBreakpoints();
 
   if (phase === 'today') return <Badge label={t('today')} tone="urgent" />;
   return (
-    <View style={styles.countdown}>
+    <View style={hasLargeText ? [layoutStyles.wrappingRow, layoutStyles.fill] : styles.countdown}>
       <Text variant="caption" color="muted">
         {t('remaining')}
       </Text>

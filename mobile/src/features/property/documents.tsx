@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Icon } from '../../ui/icon.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useGridCellStyle } from '../../ui/layout.ts';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
@@ -16,6 +16,7 @@ import { propertyTexts } from './texts.ts';
 
 export function Documents({ property: { documents, official_url } }: { property: Property }): ReactNode {
   const { t, language } = useTexts(propertyTexts);
+  const cellStyle = useGridCellStyle();
   const styles = useStyles();
 
   return (
@@ -31,7 +32,7 @@ export function Documents({ property: { documents, official_url } }: { property:
               key={index}
               label={DOCUMENT_LABELS[kind][language]}
               href={url}
-              style={[layoutStyles.gridCell, layoutStyles.row, styles.document]}
+              style={[cellStyle, layoutStyles.row, styles.document]}
             >
               <Icon source={FileTextIcon} color="brand" />
               <Text variant="label" style={layoutStyles.fill}>
@@ -44,6 +45,7 @@ export function Documents({ property: { documents, official_url } }: { property:
       {official_url && (
         <Touchable
           label={t('officialListing')}
+          isNamedByContent
           accessibilityHint={t('officialListingHint')}
           href={official_url}
           style={styles.officialLink}

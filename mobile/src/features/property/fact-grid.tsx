@@ -11,12 +11,13 @@ import { View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { LabelledValue } from '../../ui/labelled-value.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useGridCellStyle } from '../../ui/layout.ts';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
 import { propertyTexts } from './texts.ts';
 
 export function FactGrid({ lot: { area_m2, rooms, occupancy, right_sold } }: { lot: PropertySummary }): ReactNode {
   const { t, language } = useTexts(propertyTexts);
+  const cellStyle = useGridCellStyle();
   const styles = useStyles();
   const facts = [
     { icon: ScalingIcon, label: t('area'), value: area_m2 === null ? null : formatArea(area_m2, language) },
@@ -38,7 +39,7 @@ export function FactGrid({ lot: { area_m2, rooms, occupancy, right_sold } }: { l
   return (
     <View style={layoutStyles.grid}>
       {facts.map(({ icon, label, value, isRisk }) => (
-        <View key={label} style={[layoutStyles.gridCell, layoutStyles.row, styles.fact]}>
+        <View key={label} style={[cellStyle, layoutStyles.row, styles.fact]}>
           <View style={[styles.icon, isRisk && styles.riskIcon]}>
             <Icon source={icon} color={isRisk ? 'danger' : 'ink'} />
           </View>

@@ -18,7 +18,7 @@ const MOSAIC_SIDE_INDEXES = [1, 2];
 /** A carousel on phones and a mosaic on wide screens. Pressing a photo opens it full screen. */
 export function Gallery({ lot }: { lot: PropertySummary }): ReactNode {
   const { t } = useTexts(propertyTexts);
-  const { isWide, isDesktop } = useBreakpoints();
+  const { isWide, isDesktop, hasLargeText } = useBreakpoints();
   const [carouselIndex, setCarouselIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const total = lot.photos.length;
@@ -62,7 +62,7 @@ export function Gallery({ lot }: { lot: PropertySummary }): ReactNode {
   return (
     <View style={[isWide ? styles.wideFrame : styles.frame, isDesktop && styles.roundedFrame]}>
       {renderPhotos()}
-      <CountdownChip lot={lot} style={styles.chip} />
+      <CountdownChip lot={lot} style={[styles.chip, hasLargeText && styles.chipAboveCounter]} />
       {viewerIndex !== null && (
         <PhotoViewer lot={lot} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
       )}
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
   mosaicMain: { flex: 2 },
   mosaicSide: { flex: 1, gap: SPACE.xs },
   chip: { position: 'absolute', left: SPACE.md, bottom: SPACE.md },
+  chipAboveCounter: { bottom: SPACE.md + SPACE.xxxl },
   counter: { alignSelf: 'flex-end', margin: SPACE.md },
 });

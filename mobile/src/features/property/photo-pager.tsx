@@ -7,11 +7,20 @@ interface PhotoPagerProps {
   photos: string[];
   /** The visible page. The pager returns to it when its width changes. */
   index: number;
+  /** Lets the keyboard scroll the pager, for pages that hold no control. */
+  isFocusable?: boolean;
   onIndexChange: (index: number) => void;
   renderPhoto: (index: number) => ReactNode;
 }
 
-export function PhotoPager({ ref, photos, index, onIndexChange, renderPhoto }: PhotoPagerProps): ReactNode {
+export function PhotoPager({
+  ref,
+  photos,
+  index,
+  isFocusable,
+  onIndexChange,
+  renderPhoto,
+}: PhotoPagerProps): ReactNode {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   return (
     <View style={layoutStyles.fill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
@@ -21,6 +30,7 @@ export function PhotoPager({ ref, photos, index, onIndexChange, renderPhoto }: P
           ref={ref}
           horizontal
           pagingEnabled
+          tabIndex={isFocusable ? 0 : undefined}
           showsHorizontalScrollIndicator={false}
           data={photos}
           initialScrollIndex={index}

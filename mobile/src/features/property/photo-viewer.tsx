@@ -4,7 +4,7 @@ import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import XIcon from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
-import { Modal, ScrollView, View, type FlatList } from 'react-native';
+import { AccessibilityInfo, Modal, ScrollView, View, type FlatList } from 'react-native';
 import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
@@ -31,6 +31,11 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
   const { top, bottom, left, right } = useWindowInsets();
   const pagerRef = useRef<FlatList<string>>(null);
   const [index, setIndex] = useState(initialIndex);
+
+  async function showPhoto(photoIndex: number) {
+    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+    pagerRef.current?.scrollToIndex({ index: photoIndex, animated: !isMotionReduced });
+  }
 
   function renderPhoto(photoIndex: number) {
     return (
@@ -64,6 +69,7 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
           ref={pagerRef}
           photos={lot.photos}
           index={index}
+          isFocusable
           onIndexChange={setIndex}
           renderPhoto={renderPhoto}
         />
@@ -73,7 +79,7 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
             icon={ChevronLeftIcon}
             variant="disc"
             disabled={index <= 0}
-            onPress={() => pagerRef.current?.scrollToIndex({ index: index - 1 })}
+            onPress={() => void showPhoto(index - 1)}
           />
           <Text
             aria-live="polite"
@@ -86,7 +92,7 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
             icon={ChevronRightIcon}
             variant="disc"
             disabled={index >= lot.photos.length - 1}
-            onPress={() => pagerRef.current?.scrollToIndex({ index: index + 1 })}
+            onPress={() => void showPhoto(index + 1)}
           />
         </View>
       </View>

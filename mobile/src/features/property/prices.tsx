@@ -5,33 +5,16 @@ import type { PropertySummary } from '@aste/domain/property';
 import InfoIcon from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { defineTexts, useTexts } from '../../i18n/texts.ts';
+import { useTexts } from '../../i18n/texts.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { LabelledValue } from '../../ui/labelled-value.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useGridCellStyle } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { StartingPrice } from '../lot/starting-price.tsx';
-import { propertyTexts } from './texts.ts';
-
-const { explain, unknown, minimumOffer, minimumOfferExplanation, appraisedValue, appraisedValueExplanation } =
-  propertyTexts.entries;
-
-const priceTexts = defineTexts('prices', {
-  explain,
-  unknown,
-  minimumOffer,
-  minimumOfferExplanation,
-  appraisedValue,
-  appraisedValueExplanation,
-  estimatedMinimum: { it: 'Minima stimata', en: 'Estimated minimum' },
-  estimatedMinimumExplanation: {
-    it: 'L’annuncio non riporta l’offerta minima, quindi la stimiamo: per legge è di norma il 75% del prezzo base. Al di sotto, l’offerta non vale. Controlla la cifra sull’avviso di vendita.',
-    en: 'The listing states no minimum offer, so this is an estimate: by law it is usually 75% of the starting price. Anything less is void. Check the figure in the sale notice.',
-  },
-});
+import { priceTexts } from './price-texts.ts';
 
 /** A longer amount gets a smaller font, so that it does not wrap in the middle of its digits. */
 const MAX_LARGE_VALUE_LENGTH = 12;
@@ -60,6 +43,7 @@ interface PriceTileProps {
 
 function PriceTile({ term, amount }: PriceTileProps) {
   const { t, language } = useTexts(priceTexts);
+  const cellStyle = useGridCellStyle();
   const styles = useStyles();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   const value = amount === null ? t('unknown') : formatEuro(amount, language);
@@ -69,7 +53,7 @@ function PriceTile({ term, amount }: PriceTileProps) {
       <Touchable
         label={t('explain', { term: t(term), value })}
         onPress={() => setIsExplanationOpen(true)}
-        style={[layoutStyles.gridCell, styles.tile]}
+        style={[cellStyle, styles.tile]}
       >
         <LabelledValue
           label={t(term)}

@@ -31,7 +31,11 @@ export function PropertyHeader({ lot, isOverPhoto }: { lot?: PropertySummary; is
       <View style={[styles.statusBarBackground, { height: insets.top }]} />
       <View style={[layoutStyles.page, styles.bar]}>
         <IconButton label={t('back')} icon={ChevronLeftIcon} variant={buttonVariant} onPress={goBack} />
-        {isDesktop && <Logo />}
+        {isDesktop && (
+          <View style={styles.logo}>
+            <Logo />
+          </View>
+        )}
         {lot && !isOverPhoto && !isDesktop && (
           <View style={layoutStyles.fill}>
             <Text weight="semibold" numberOfLines={1}>
@@ -62,6 +66,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   statusBarBackground: { backgroundColor: colors.surface },
+  logo: { marginLeft: SPACE.sm, marginRight: 'auto' },
   actions: { flexDirection: 'row' },
   bar: {
     flexDirection: 'row',

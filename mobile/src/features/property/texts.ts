@@ -22,21 +22,9 @@ export const propertyTexts = defineTexts('property', {
   browse: { it: 'Vai alle aste', en: 'Browse auctions' },
 
   photos: { it: 'Foto', en: 'Photos' },
-  openPhoto: { it: 'Apri la foto {{number}} di {{total}}', en: 'Open photo {{number}} of {{total}}' },
+  openPhoto: { it: 'Apri la foto {{number}}/{{total}}', en: 'Open photo {{number}}/{{total}}' },
   previousPhoto: { it: 'Foto precedente', en: 'Previous photo' },
   nextPhoto: { it: 'Foto successiva', en: 'Next photo' },
-
-  explain: { it: '{{term}} {{value}}. Che cosa significa?', en: '{{term}} {{value}}. What does it mean?' },
-  minimumOffer: { it: 'Offerta minima', en: 'Minimum offer' },
-  minimumOfferExplanation: {
-    it: 'È la cifra più bassa che puoi offrire: al di sotto, l’offerta non vale. Un’offerta inferiore al prezzo base può comunque essere rifiutata. Fa fede l’avviso di vendita.',
-    en: 'The lowest amount that you may offer: anything less is void. An offer below the starting price may still be refused. The sale notice prevails.',
-  },
-  appraisedValue: { it: 'Valore di stima', en: 'Appraised value' },
-  appraisedValueExplanation: {
-    it: 'È il valore indicato dal perito del tribunale alla data della perizia. Non è un prezzo precedente, e il valore di mercato di oggi può essere diverso.',
-    en: "The value set by the court's expert on the date of the appraisal. It is not a former price, and today's market value may differ.",
-  },
 
   dates: { it: 'Date da ricordare', en: 'Key dates' },
   romeTime: { it: 'Ora italiana', en: 'Rome time' },

@@ -52,7 +52,7 @@ export function Conversation({ request }: { request: ContactRequest }): ReactNod
 
 const useStyles = createStyles((colors) => ({
   conversation: { gap: SPACE.md, paddingBottom: SPACE.sm },
-  lotLink: { marginVertical: -SPACE.md },
+  lotLink: { marginVertical: -SPACE.xs },
   bubble: { maxWidth: '88%', gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.card },
   user: { alignSelf: 'flex-end', borderBottomRightRadius: SPACE.xs, backgroundColor: colors.brandTint },
   staff: { alignSelf: 'flex-start', borderBottomLeftRadius: SPACE.xs, backgroundColor: colors.tile },

@@ -43,6 +43,7 @@ export function RequestCard({ request }: { request: ContactRequest }): ReactNode
     <Card>
       <Touchable
         label={joinFacts([subject, t(request.status), date])}
+        isNamedByContent
         href={`/requests/${request.id}`}
         style={styles.link}
       >

@@ -1,4 +1,5 @@
 import type { SavedSearch } from '@aste/domain/api/saved-searches';
+import { createSearchParams, formatSearchQuery } from '@aste/domain/search-url';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import PentagonIcon from 'lucide-react-native/icons/pentagon';
 import SearchIcon from 'lucide-react-native/icons/search';
@@ -18,6 +19,7 @@ import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
 import { useErrorToast } from '../../ui/toast.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
 import { searchSlice } from '../search/search-slice.ts';
+import { useSearch } from '../search/use-search.ts';
 import { EditSearchDialog } from './edit-search-dialog.tsx';
 import { putSearch } from './saved-search-thunks.ts';
 import { savedSearchTexts } from './texts.ts';
@@ -28,6 +30,7 @@ export function SavedSearchCard({ search }: { search: SavedSearch }): ReactNode 
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
+  const { sort } = useSearch();
   const isOnline = useIsOnline();
   const summary = joinFacts(useSearchSummary(search));
   const [isEditing, setIsEditing] = useState(false);
@@ -46,8 +49,9 @@ export function SavedSearchCard({ search }: { search: SavedSearch }): ReactNode 
       <View style={styles.top}>
         <Touchable
           label={t('run', { name })}
+          isNamedByContent
           accessibilityHint={summary}
-          href="/"
+          href={`/${formatSearchQuery(createSearchParams({ search: { filters, polygon }, sort }))}`}
           disabled={!isOnline}
           onPress={() => dispatch(searchSlice.actions.setSearch({ filters, polygon }))}
           style={styles.link}

@@ -38,12 +38,14 @@ export function FavouriteDetails({ favourite }: { favourite: Favourite }): React
           {target !== null && (
             <View accessible style={styles.line}>
               <Icon source={TargetIcon} size={18} color={isTargetReached ? 'saving' : 'brand'} />
-              <Text variant="label" color={isTargetReached ? 'saving' : 'ink'} style={layoutStyles.fill}>
-                {t(isTargetReached ? 'targetReached' : 'target')}
-              </Text>
-              <Text variant="label" weight="semibold" isTabular>
-                {formatEuro(target, language)}
-              </Text>
+              <View style={[layoutStyles.fill, layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
+                <Text variant="label" color={isTargetReached ? 'saving' : 'ink'}>
+                  {t(isTargetReached ? 'targetReached' : 'target')}
+                </Text>
+                <Text variant="label" weight="semibold" isTabular>
+                  {formatEuro(target, language)}
+                </Text>
+              </View>
             </View>
           )}
         </View>

@@ -14,7 +14,9 @@ import { useGoBack } from '../../navigation/use-go-back.ts';
 import { useAppDispatch } from '../../store/thunk.ts';
 import { Outcome } from '../../ui/outcome.tsx';
 import { PageScreen } from '../../ui/page-screen.tsx';
+import { PageSkeleton } from '../../ui/page-skeleton.tsx';
 import { useToast } from '../../ui/toast.tsx';
+import { useAreFavouritesLoading } from '../favourites/use-are-favourites-loading.ts';
 import { useFavourite, useSetFavourite } from '../favourites/use-favourites.ts';
 import { formatLotSubtitle, LotPage } from '../lot/lot-page.tsx';
 import { watchingTexts } from './texts.ts';
@@ -38,6 +40,7 @@ function NoteContent({ lot }: { lot: Property }) {
   const { t } = useTexts(watchingTexts);
   const favourite = useFavourite(lot.id);
   const setFavourite = useSetFavourite();
+  if (useAreFavouritesLoading()) return <PageSkeleton title={t('title')} subtitle={formatLotSubtitle(lot)} />;
   if (favourite) return <NoteForm favourite={favourite} />;
 
   const action = { label: t('addFavourite'), onPress: () => setFavourite(lot, true) };
