@@ -42,6 +42,8 @@ export async function erasePersonalData(
       .execute();
     for (const { id } of requests) await trx.deleteFrom('contact_reply').where('request_id', '=', id).execute();
     await deleteMailJobs(queue, trx, userId);
+    // An alert run locks searches in this order too, which prevents a deadlock.
+    await trx.selectFrom('saved_search').select('id').where('user_id', '=', userId).orderBy('id').forUpdate().execute();
     // Cascades to sessions, tokens, favourites, saved searches and their alert records.
     await trx.deleteFrom('account').where('id', '=', userId).execute();
     await beforeCommit?.(trx);

@@ -2,7 +2,10 @@ import type { MailContent } from '../mail/render-mail.ts';
 import type { Recipient } from '../mail/send-mail.ts';
 import type { Services } from '../services.ts';
 
-export type AlertServices = Pick<Services, 'db' | 'logger' | 'now' | 'site' | 'mailer' | 'appSecret'>;
+export type AlertServices = Pick<Services, 'db' | 'logger' | 'now' | 'site' | 'mailer' | 'appSecret'> & {
+  /** When it aborts, a run records the mails in flight, starts no other, and fails. */
+  shutdownSignal?: AbortSignal;
+};
 
 export interface PreparedAlert {
   recipient: Recipient;

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Database } from '../db/database.ts';
+import { addCircuitBreaker } from '../mail/circuit-breaker.ts';
 import type { AlertServices } from './alert-source.ts';
 import { collectFavouriteAlerts } from './favourite-alerts.ts';
 import { collectSearchAlerts } from './search-alerts.ts';
@@ -19,11 +20,14 @@ interface AlertRunSummary {
 }
 
 /** Serialises alert runs across server copies and commands. PostgreSQL releases the lock if its process dies. */
-function runWithAlertLock<Result>(db: Database, action: () => Promise<Result>): Promise<Result> {
+function runWithAlertLock<Result>(
+  db: Database,
+  action: (lockConnection: Database) => Promise<Result>,
+): Promise<Result> {
   return db.connection().execute(async (connection) => {
     await sql`select pg_advisory_lock(hashtext('alerts'))`.execute(connection);
     try {
-      return await action();
+      return await action(connection);
     } finally {
       await sql`select pg_advisory_unlock(hashtext('alerts'))`.execute(connection);
     }
@@ -32,10 +36,19 @@ function runWithAlertLock<Result>(db: Database, action: () => Promise<Result>): 
 
 async function sendAlerts(
   services: AlertServices,
+  lockConnection: Database,
   attempts: AlertAttempt[],
 ): Promise<{ sentCount: number; failures: AlertAttempt[] }> {
   const limit = pLimit(SEND_CONCURRENCY);
-  const deliveries = attempts.map((attempt) => limit(sendAlert, services, attempt));
+  const mailer = addCircuitBreaker(services.mailer);
+  const deliveries = attempts.map((attempt) =>
+    limit(async () => {
+      services.shutdownSignal?.throwIfAborted();
+      // Fails if the lock was lost with its connection, since another run could then send the same mail.
+      await sql`select`.execute(lockConnection);
+      return sendAlert({ ...services, mailer }, attempt);
+    }),
+  );
   // An error must not release the alert lock while other deliveries are still running.
   await Promise.allSettled(deliveries);
   const results = await Promise.all(deliveries);
@@ -49,16 +62,16 @@ async function sendAlerts(
 export function runAlerts(services: AlertServices, retryDelayMs = DEFAULT_RETRY_DELAY_MS): Promise<AlertRunSummary> {
   const { db, now } = services;
 
-  return runWithAlertLock(db, async () => {
+  return runWithAlertLock(db, async (lockConnection) => {
     const sources = [...(await collectFavouriteAlerts(services)), ...(await collectSearchAlerts(services))];
     const attempts = sources
       .filter((source) => source.isAddressConfirmed)
       .map((source) => ({ source, alertId: randomUUID(), isRetry: false }));
-    const firstPass = await sendAlerts(services, attempts);
+    const firstPass = await sendAlerts(services, lockConnection, attempts);
 
     const retries = firstPass.failures.map((attempt) => ({ ...attempt, isRetry: true }));
     if (retries.length > 0) await sleep(retryDelayMs);
-    const retryPass = await sendAlerts(services, retries);
+    const retryPass = await sendAlerts(services, lockConnection, retries);
 
     const sent = firstPass.sentCount + retryPass.sentCount;
     const failed = retryPass.failures.length;

@@ -9,8 +9,8 @@ import type { Services } from '../services.ts';
 
 const PUBLIC_COLUMNS = ['id', 'name', 'filters', 'polygon', 'alerts_on', 'last_alert_at', 'created_at'] as const;
 
-/** The changes of an import that is still open are not visible here, so they count as later than the search. */
-const LATEST_CHANGE_ID = sql<number>`(select coalesce(max(id), 0) from catalogue_change)`;
+/** The changes of an import that is still open are not visible here, so they count as later. */
+export const LATEST_CHANGE_ID = sql<number>`(select coalesce(max(id), 0) from catalogue_change)`;
 
 export class SavedSearchNotFoundError extends ProblemError {
   constructor(searchId: string) {
