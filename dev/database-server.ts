@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { addDefaultRole } from '@aste/server/db/database-url';
 import pg from 'pg';
 
 // Where Debian, and then most other builds, put the Unix socket that psql uses by default.
@@ -23,7 +24,10 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
 }
 
 export async function runStatement(databaseUrl: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const client = new pg.Client({
+    connectionString: addDefaultRole(databaseUrl),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   await client.connect();
   try {
     await client.query(statement);

@@ -10,8 +10,9 @@ import { registerFavouriteRoutes } from './favourites/routes.ts';
 import type { Api } from './http/api.ts';
 import { registerCompression } from './http/compression.ts';
 import { rejectUnknownRoute, sendProblem } from './http/error-handler.ts';
-import { registerHealthRoute } from './http/health-route.ts';
+import { registerHealthRoutes } from './http/health-routes.ts';
 import { registerOpenApi } from './http/openapi.ts';
+import { createOverloadHook } from './http/overload-hook.ts';
 import { createAddressRateLimitHook } from './http/rate-limit.ts';
 import { compileSerializer } from './http/serialization.ts';
 import { compileValidator } from './http/validation.ts';
@@ -26,7 +27,9 @@ import { registerSitemapRoutes } from './site/sitemap.ts';
 import { registerStaffRoutes } from './staff/routes.ts';
 
 const MAX_BODY_BYTES = 64 * 1024;
-const REQUEST_TIMEOUT_MS = 30_000;
+/** The time to receive a request, which can be a 50 MB upload on a slow line. */
+const REQUEST_TIMEOUT_MS = 300_000;
+const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 
 interface AppOptions extends Services {
   /** API calls per minute from one client address. */
@@ -48,6 +51,7 @@ export async function createApp({
     loggerInstance,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
     trustProxy: trustedProxies,
     frameworkErrors: sendProblem,
   });
@@ -58,15 +62,16 @@ export async function createApp({
 
   // Each route that serves HTML sets its own content security policy.
   await app.register(helmet, { contentSecurityPolicy: false });
+  app.addHook('onRequest', createAddressRateLimitHook(publicRateLimit));
   await registerOpenApi(app);
-  registerHealthRoute(app, services);
+  registerHealthRoutes(app, services);
   registerSitemapRoutes(app, services);
   await registerPhotoRoutes(app, services);
 
   await app.register(
     async (api: Api) => {
       await registerCompression(api);
-      api.addHook('onRequest', createAddressRateLimitHook(publicRateLimit));
+      api.addHook('onRequest', createOverloadHook(services.pool));
       registerAccessHook(api, services);
       registerSearchRoutes(api, services);
       registerCatalogueRoutes(api, services);

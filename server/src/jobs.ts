@@ -5,6 +5,7 @@ import { pruneExpiredTokens } from './accounts/prune-tokens.ts';
 import { pruneAlertRecords } from './alerts/prune-alerts.ts';
 import { runAlerts } from './alerts/run-alerts.ts';
 import { refreshStaleSearchEntries } from './catalogue/publish.ts';
+import { addDefaultRole } from './db/database-url.ts';
 import { pruneRemovedDetails } from './favourites/favourite-details.ts';
 import { importSources } from './import/daily/import-sources.ts';
 import { createMailQueue, workMailQueue } from './mail/mail-queue.ts';
@@ -17,7 +18,7 @@ import { createUploadQueue, startUploadWorker } from './staff/imports/upload-que
 import { pruneStaffRecords } from './staff/prune-staff-records.ts';
 
 export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<PgBoss> {
-  const queue = new PgBoss({ connectionString: databaseUrl, max: 3, useListenNotify: true });
+  const queue = new PgBoss({ connectionString: addDefaultRole(databaseUrl), max: 3, useListenNotify: true });
   queue.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
   await queue.start();
   await createMailQueue(queue);
@@ -36,7 +37,7 @@ export function startMailWorker(services: Services): Promise<void> {
 }
 
 /** Registers every schedule, and makes this process a worker for every job. */
-export async function startJobs(queue: PgBoss, services: Services): Promise<void> {
+export async function startJobs(queue: PgBoss, services: Services, shutdownSignal?: AbortSignal): Promise<void> {
   await startMailWorker(services);
   await startUploadWorker(services);
   await scheduleJob(queue, services.logger, {
@@ -57,7 +58,7 @@ export async function startJobs(queue: PgBoss, services: Services): Promise<void
   await scheduleJob(queue, services.logger, {
     name: 'send-alerts',
     cron: '0 8 * * *',
-    run: async () => services.logger.info(await runAlerts(services), 'Alert run finished'),
+    run: async () => services.logger.info(await runAlerts({ ...services, shutdownSignal }), 'Alert run finished'),
   });
   await scheduleJob(queue, services.logger, {
     name: 'prune-records',

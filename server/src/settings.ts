@@ -5,6 +5,7 @@ import { photoSettingsShape } from './photos/photo-settings.ts';
 import { appLinkSettingsSchema } from './site/app-links.ts';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+const DATABASE_URL_ERROR = 'Expected a PostgreSQL URL, such as postgresql://user:password@host/aste';
 const SECRET_ERROR = 'Expected at least 32 random characters, such as the output of "openssl rand -base64 32"';
 const SENDER_ERROR = 'Expected a sender, such as "Aste <avvisi@aste.example>"';
 
@@ -27,9 +28,24 @@ const publicUrlSchema = z
   .refine((url) => url.pathname === '/', 'Expected an origin with no path')
   .transform((url) => url.origin);
 
+const portSchema = z.coerce.number().int().min(0).max(65535);
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxyListSchema = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((proxy) => proxySchema.safeParse(proxy.trim()).success),
+    'Expected addresses or CIDR ranges separated by commas, such as loopback,10.0.0.0/8',
+  );
+
 /** Every setting of the server. A command picks the ones that it uses. */
 export const settingsSchema = z.object({
-  DATABASE_URL: z.string({ error: 'Expected a PostgreSQL URL, such as postgresql://user:password@host/aste' }),
+  DATABASE_URL: z.string({ error: DATABASE_URL_ERROR }).regex(/^postgres(ql)?:\/\//, DATABASE_URL_ERROR),
   PUBLIC_URL: publicUrlSchema,
   APP_SECRET: z.string({ error: SECRET_ERROR }).min(32, SECRET_ERROR),
   SMTP_URL: z.url({
@@ -41,9 +57,11 @@ export const settingsSchema = z.object({
   OPERATOR_NAME: z.string().default('Aste'),
   OPERATOR_EMAIL: z.email().optional(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   PUBLIC_RATE_LIMIT: z.coerce.number().int().positive().default(1200),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: proxyListSchema.default('loopback'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   MAP_STYLE_URL: z.url().default('https://tiles.openfreemap.org/styles/positron'),
   MAP_STYLE_DARK_URL: z.url().default('https://tiles.openfreemap.org/styles/dark'),

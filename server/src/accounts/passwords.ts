@@ -6,6 +6,8 @@ import { InvalidRequestError, RateLimitError } from '../http/problem.ts';
 const ARGON2ID_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 const MAX_QUEUED_HASHES = 200;
 const REPEATED_PATTERN = /^(.{1,4})\1+$/su;
+/** A word that this product suggests, with only digits and punctuation around it. */
+const CONTEXT_WORD = /^\P{L}*(ast[ae]( ?giudiziari[ae])?|auctions?|tribunale|staff|admin|back ?office)\P{L}*$/u;
 
 const commonPasswords = new Set(dictionary['passwords-common']);
 // Hashing runs on the libuv thread pool. Two at a time leaves threads and cores for other requests.
@@ -29,7 +31,7 @@ function hashPassword(password: string): Promise<string> {
 export function hashNewPassword(password: string): Promise<string> {
   const key = normalizePassword(password).toLowerCase();
   // The dictionary omits most repetitions, such as "aaaaaaaa".
-  if (commonPasswords.has(key) || REPEATED_PATTERN.test(key)) {
+  if (commonPasswords.has(key) || REPEATED_PATTERN.test(key) || CONTEXT_WORD.test(key)) {
     const message = 'Expected a password that is not among the most common ones';
     throw new InvalidRequestError({ field: 'password', code: 'password_too_common', message });
   }

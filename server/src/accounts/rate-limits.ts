@@ -1,5 +1,5 @@
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
-import { consumeRateLimit } from '../http/rate-limit.ts';
+import { consumeRateLimit, getAddressKey } from '../http/rate-limit.ts';
 import type { Services } from '../services.ts';
 import { signValue } from './tokens.ts';
 
@@ -23,7 +23,7 @@ export function createAuthRateLimits(
   { pool, appSecret }: Pick<Services, 'pool' | 'appSecret'>,
   publicRateLimit: number,
 ): AuthRateLimits {
-  function createLimit(name: string, attemptsPerWindow: number): RateLimit {
+  function createLimit(name: string, attemptsPerWindow: number, normalizeKey = (key: string) => key): RateLimit {
     const limiter = new RateLimiterPostgres({
       storeClient: pool,
       storeType: 'pool',
@@ -33,20 +33,21 @@ export function createAuthRateLimits(
       points: attemptsPerWindow,
       duration: WINDOW_SECONDS,
     });
+    const hashKey = (key: string) => signValue(appSecret, name, normalizeKey(key));
     return {
-      consume: (key) => consumeRateLimit(limiter, signValue(appSecret, name, key)),
-      refund: (key) => limiter.reward(signValue(appSecret, name, key)),
-      reset: (key) => limiter.delete(signValue(appSecret, name, key)),
+      consume: (key) => consumeRateLimit(limiter, hashKey(key)),
+      refund: (key) => limiter.reward(hashKey(key)),
+      reset: (key) => limiter.delete(hashKey(key)),
     };
   }
 
   // An operator raises publicRateLimit when many users share an IP address, and these limits follow it.
   const attemptsPerIp = Math.max(20, Math.ceil(publicRateLimit / 40));
   return {
-    mailsPerIp: createLimit('mails_per_ip', attemptsPerIp),
+    mailsPerIp: createLimit('mails_per_ip', attemptsPerIp, getAddressKey),
     resetMailsPerEmail: createLimit('reset_mails_per_email', 3),
     verificationMailsPerUser: createLimit('verification_mails_per_user', 3),
-    failuresPerIp: createLimit('failures_per_ip', attemptsPerIp),
+    failuresPerIp: createLimit('failures_per_ip', attemptsPerIp, getAddressKey),
     failuresPerEmail: createLimit('failures_per_email', 10),
   };
 }

@@ -1,15 +1,12 @@
 import type { Session } from '@aste/domain/api/auth';
 import type { Site } from '@aste/domain/api/client-config';
 import { API_PREFIX } from '@aste/domain/api/contract';
-import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { TOKEN_LIFETIME_SECONDS } from './sessions.ts';
+import { defineTokenCookie, type TokenCookie } from './token-cookie.ts';
 
-const COOKIE_NAME = 'aste_refresh_token';
-
-function getCookieOptions(site: Site): CookieSerializeOptions {
-  const secure = site.public_url.startsWith('https:');
-  return { path: `${API_PREFIX}/auth`, httpOnly: true, sameSite: 'strict', secure };
+function getRefreshCookie(site: Site): TokenCookie {
+  return defineTokenCookie(site, 'aste_refresh_token', `${API_PREFIX}/auth`);
 }
 
 /** Only a browser sends these headers, and a page cannot set them. */
@@ -18,11 +15,12 @@ export function isFromOwnOrigin({ headers }: FastifyRequest, site: Site): boolea
 }
 
 export function readRefreshCookie(request: FastifyRequest, site: Site): string | undefined {
-  return isFromOwnOrigin(request, site) ? request.cookies[COOKIE_NAME] : undefined;
+  return isFromOwnOrigin(request, site) ? request.cookies[getRefreshCookie(site).name] : undefined;
 }
 
 export function clearRefreshCookie(reply: FastifyReply, site: Site): void {
-  if (isFromOwnOrigin(reply.request, site)) reply.clearCookie(COOKIE_NAME, getCookieOptions(site));
+  const cookie = getRefreshCookie(site);
+  if (isFromOwnOrigin(reply.request, site)) reply.clearCookie(cookie.name, cookie.options);
 }
 
 /** Returns the response body for new tokens. For the web app, moves the refresh token into a cookie. */
@@ -31,6 +29,7 @@ export function buildSessionResponse(reply: FastifyReply, site: Site, session: R
   if (!isFromOwnOrigin(reply.request, site)) return session;
 
   const { refresh_token, ...body } = session;
-  reply.setCookie(COOKIE_NAME, refresh_token, { ...getCookieOptions(site), maxAge: TOKEN_LIFETIME_SECONDS.refresh });
+  const cookie = getRefreshCookie(site);
+  reply.setCookie(cookie.name, refresh_token, { ...cookie.options, maxAge: TOKEN_LIFETIME_SECONDS.refresh });
   return body;
 }

@@ -9,6 +9,12 @@ export async function lockCatalogue(trx: Database): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('catalogue'))`.execute(trx);
 }
 
+/** Like lockCatalogue, but returns false instead of waiting. */
+export async function tryLockCatalogue(trx: Database): Promise<boolean> {
+  const { rows } = await sql`select where pg_try_advisory_xact_lock(hashtext('catalogue'))`.execute(trx);
+  return rows.length > 0;
+}
+
 /**
  * A merged lot can have one round from several sources. Shows one record of each sale day: a staff correction, else
  * one that its source still lists, else one with news of the sale, else the one already shown.

@@ -9,6 +9,7 @@ import type { ImportTables } from '../import/tables.ts';
 import type { RequestTables } from '../requests/tables.ts';
 import type { SavedSearchTables } from '../saved-searches/tables.ts';
 import type { StaffTables } from '../staff/tables.ts';
+import { addDefaultRole } from './database-url.ts';
 
 export type Tables = CatalogueTables &
   ImportTables &
@@ -20,7 +21,11 @@ export type Tables = CatalogueTables &
   StaffTables;
 export type Database = Kysely<Tables>;
 
+/** Also bounds the wait for a free connection. */
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A new connection loads PostGIS and fills its catalog caches before its first search. */
+const IDLE_TIMEOUT_MS = 10 * 60_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 function createTypeParsers(): pg.TypeOverrides {
   const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
@@ -33,10 +38,16 @@ function createTypeParsers(): pg.TypeOverrides {
   return parsers;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+/** Without `statementTimeoutMs` a statement may run for any time, as migrations and jobs need. */
+export function createPool(databaseUrl: string, logger: Logger, statementTimeoutMs?: number): pg.Pool {
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    connectionString: addDefaultRole(databaseUrl),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    // Detects a database host that disappears without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
     // PostGIS functions declare high costs, which trigger JIT compilation that takes longer than the query.
     // Starting parallel workers also costs more than these queries take.

@@ -4,15 +4,15 @@ import { sql } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import type { Database } from './database.ts';
 
-const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
+export const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
 
-async function getMigrations(): Promise<Record<string, Migration>> {
+async function readMigrations(directory: string): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
-  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  const fileNames = await readdir(directory);
   for (const fileName of fileNames.filter((name) => name.endsWith('.sql'))) {
     migrations[path.basename(fileName, '.sql')] = {
       async up(db) {
-        await sql.raw(await readFile(path.join(MIGRATIONS_DIRECTORY, fileName), 'utf8')).execute(db);
+        await sql.raw(await readFile(path.join(directory, fileName), 'utf8')).execute(db);
       },
     };
   }
@@ -20,8 +20,9 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 }
 
 /** Applies the pending migrations in one transaction, under a lock, and returns their names. */
-export async function migrateDatabase(db: Database): Promise<string[]> {
-  const { error, results = [] } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+export async function migrateDatabase(db: Database, directory = MIGRATIONS_DIRECTORY): Promise<string[]> {
+  const provider = { getMigrations: () => readMigrations(directory) };
+  const { error, results = [] } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw error as Error;
   return results.map((result) => result.migrationName);
 }

@@ -6,6 +6,14 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 const PROBLEM_RESPONSE = { description: 'Error', content: { 'application/problem+json': { schema: problemSchema } } };
 const STAFF_COOKIE = { type: 'apiKey', in: 'cookie', name: '__Secure-aste_staff_session' } as const;
+const CONTENT_SECURITY_POLICY = [
+  "default-src 'self'",
+  "img-src 'self' data:",
+  "style-src 'self' 'unsafe-inline'",
+  "base-uri 'none'",
+  "object-src 'none'",
+  "frame-ancestors 'none'",
+].join('; ');
 
 /** Documents every tagged route that is registered after this call. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
@@ -25,6 +33,6 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
       return jsonSchemaTransform({ ...route, schema: { ...route.schema, response, security } });
     },
   });
-  await app.register(swaggerUi, { routePrefix: '/api/docs' });
+  await app.register(swaggerUi, { routePrefix: '/api/docs', staticCSP: CONTENT_SECURITY_POLICY });
   app.get('/api/openapi.json', () => app.swagger());
 }

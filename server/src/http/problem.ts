@@ -27,6 +27,12 @@ export class NotFoundError extends ProblemError {
   }
 }
 
+export class DatabaseUnavailableError extends ProblemError {
+  constructor() {
+    super(503, 'database_unavailable', 'The database does not answer');
+  }
+}
+
 export class RateLimitError extends ProblemError {
   readonly retryAfterSeconds: number;
 

@@ -23,9 +23,11 @@ export async function createMailQueue(queue: PgBoss): Promise<void> {
   await queue.createQueue(QUEUE_NAME, {
     notify: true,
     expireInSeconds: 300,
-    retryLimit: 8,
+    // The retries outlast an SMTP outage of one night.
+    retryLimit: 22,
     retryDelay: 5,
     retryBackoff: true,
+    retryDelayMax: 3600,
   });
 }
 

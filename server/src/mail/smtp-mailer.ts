@@ -6,7 +6,11 @@ const CONNECT_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 30_000;
 
 /** Creates a mailer over a pool of SMTP connections. Disposing of it closes them. */
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer & Disposable {
+export function createSmtpMailer(
+  smtpUrl: string,
+  from: string,
+  connectTimeoutMs = CONNECT_TIMEOUT_MS,
+): Mailer & Disposable {
   const url = new URL(smtpUrl);
   const transport = createTransport({
     pool: true,
@@ -17,9 +21,9 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer & Dispos
     requireTLS: !isLoopbackUrl(url),
     // A relay on loopback often offers STARTTLS with a certificate that cannot be verified.
     ignoreTLS: isLoopbackUrl(url),
-    dnsTimeout: CONNECT_TIMEOUT_MS,
-    connectionTimeout: CONNECT_TIMEOUT_MS,
-    greetingTimeout: CONNECT_TIMEOUT_MS,
+    dnsTimeout: connectTimeoutMs,
+    connectionTimeout: connectTimeoutMs,
+    greetingTimeout: connectTimeoutMs,
     socketTimeout: SOCKET_TIMEOUT_MS,
     // Callers count the attempts, so the pool must not resend after a dropped connection.
     maxRequeues: 0,

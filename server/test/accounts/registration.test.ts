@@ -63,7 +63,15 @@ test('short and common passwords are refused', async () => {
     (await send(registerAccount, { body: { ...CREDENTIALS, password } })).body.errors?.[0].code;
 
   expect(await getErrorCode('k9$vQ2x')).toBe('too_small');
-  for (const password of ['password', 'Password123', '12345678', 'juventus', 'qwertyuiop', 'aaaaaaaaaaaa']) {
+  for (const password of [
+    'password',
+    'Password123',
+    '12345678',
+    'juventus',
+    'qwertyuiop',
+    'aaaaaaaaaaaa',
+    'Aste2027!',
+  ]) {
     expect(await getErrorCode(password), password).toBe('password_too_common');
   }
 });

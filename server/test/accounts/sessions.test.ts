@@ -115,6 +115,17 @@ describe('in a browser', () => {
     expect(response.headers.get('set-cookie')).toContain('Path=/api/v1/auth; HttpOnly; SameSite=Strict');
   });
 
+  test('over HTTPS the cookie is Secure and has the matching prefix', async () => {
+    const { send, services, addUser } = await createTestContext();
+    const { email, password } = await addUser();
+    const origin = 'https://aste.example';
+    services.site.public_url = origin;
+
+    const { headers } = await send(logIn, { body: { email, password }, headers: { origin } });
+
+    expect(headers.get('set-cookie')).toMatch(/^__Secure-aste_refresh_token=.*; Secure/);
+  });
+
   test('the cookie is honoured only from our origin', async () => {
     const { send, url, cookie } = await signInFromWebApp();
 

@@ -4,9 +4,12 @@ import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 import { createSmtpMailer } from '../../src/mail/smtp-mailer.ts';
 
-/** Starts an SMTP server on loopback for the current test. It rejects the first `rejectionCount` mails that it receives. */
+/**
+ * Starts an SMTP server on loopback for the current test. It rejects the first `rejectionCount` mails that it receives,
+ * and withholds each reply until the promise `replyGate` resolves.
+ */
 export async function startSmtpServer() {
-  const smtp = { acceptedMails: [], rejectedMails: [], rejectionCount: 0 };
+  const smtp = { acceptedMails: [], rejectedMails: [], rejectionCount: 0, replyGate: Promise.resolve() };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     closeTimeout: 100,
@@ -14,9 +17,12 @@ export async function startSmtpServer() {
       const mail = { ...(await simpleParser(stream)), recipients: envelope.rcptTo.map(({ address }) => address) };
       const isRejected = smtp.rejectedMails.length < smtp.rejectionCount;
       (isRejected ? smtp.rejectedMails : smtp.acceptedMails).push(mail);
+      await smtp.replyGate;
       callback(isRejected ? new Error(`Mailbox <${mail.recipients[0]}> is unavailable`) : null);
     },
   });
+  // A killed client resets its connection.
+  server.on('error', () => {});
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 

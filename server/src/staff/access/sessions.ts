@@ -1,19 +1,15 @@
 import type { Site } from '@aste/domain/api/client-config';
 import { API_PREFIX } from '@aste/domain/api/contract';
 import type { Member } from '@aste/domain/api/staff/members';
-import type { CookieSerializeOptions } from '@fastify/cookie';
+import { defineTokenCookie, type TokenCookie } from '../../accounts/token-cookie.ts';
 import { generateToken, hashToken } from '../../accounts/tokens.ts';
 import type { Database } from '../../db/database.ts';
 
 const IDLE_TIMEOUT_MS = 3_600_000;
 const MAX_LIFETIME_MS = 12 * 3_600_000;
 
-export function getSessionCookie(site: Site): { name: string; options: CookieSerializeOptions } {
-  const secure = site.public_url.startsWith('https:');
-  return {
-    name: `${secure ? '__Secure-' : ''}aste_staff_session`,
-    options: { path: `${API_PREFIX}/staff`, httpOnly: true, sameSite: 'strict', secure },
-  };
+export function getSessionCookie(site: Site): TokenCookie {
+  return defineTokenCookie(site, 'aste_staff_session', `${API_PREFIX}/staff`);
 }
 
 /** Returns the token of the new session. */

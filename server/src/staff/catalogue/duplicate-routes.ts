@@ -1,9 +1,10 @@
 import { keepLotsApart, listDuplicates, mergeLots } from '@aste/domain/api/staff/duplicates';
-import { lockCatalogue, publishCatalogueChanges } from '../../catalogue/publish.ts';
+import { publishCatalogueChanges } from '../../catalogue/publish.ts';
 import { assertPropertyExists } from '../../favourites/assert-property-exists.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { recordAudit } from '../audit/record-audit.ts';
+import { editCatalogue } from './edit-catalogue.ts';
 import { findDuplicates } from './find-duplicates.ts';
 import { mergeDuplicate } from './merge-duplicate.ts';
 
@@ -13,8 +14,7 @@ export function registerDuplicateRoutes(api: Api, { db, now }: Pick<Services, 'd
   api.route({
     ...mergeLots,
     async handler({ actor, body: { lot_id, duplicate_id } }, reply) {
-      await db.transaction().execute(async (trx) => {
-        await lockCatalogue(trx);
+      await editCatalogue(db, async (trx) => {
         await mergeDuplicate(trx, lot_id, duplicate_id, now());
         await recordAudit(trx, actor, 'lots_merged', lot_id, [{ field: 'id', from: duplicate_id, to: lot_id }]);
         // Both lots were public, so nothing here is new to a saved search.

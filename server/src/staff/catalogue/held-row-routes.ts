@@ -7,13 +7,13 @@ import {
 } from '@aste/domain/api/staff/held-rows';
 import { getRomeDay } from '@aste/domain/rome-time';
 import { sql } from 'kysely';
-import { lockCatalogue } from '../../catalogue/publish.ts';
 import type { Database } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
 import { NotFoundError, ProblemError } from '../../http/problem.ts';
 import type { Services } from '../../services.ts';
 import { recordAudit } from '../audit/record-audit.ts';
 import { readPage } from '../read-page.ts';
+import { editCatalogue } from './edit-catalogue.ts';
 import { assertNoPersonNamed, toLotInput } from './lot-columns.ts';
 import { getHeldColumns, publishListing, type HeldListing } from './publish-listing.ts';
 import { toRoundInput } from './round-columns.ts';
@@ -68,8 +68,7 @@ export function registerHeldRowRoutes(api: Api, services: Pick<Services, 'db' | 
     ...publishHeldRow,
     handler({ actor, params, body }) {
       assertNoPersonNamed(body.lot);
-      return db.transaction().execute(async (trx) => {
-        await lockCatalogue(trx);
+      return editCatalogue(db, async (trx) => {
         const row = await resolveHeldRow(trx, params.id, now());
         if (row.held_at !== body.held_at)
           throw new ProblemError(409, 'edit_conflict', `The source changed held row ${row.id}`);

@@ -10,7 +10,7 @@ import {
 } from '@aste/domain/api/staff/lots';
 import { STAFF_SOURCE_NAME } from '@aste/domain/api/staff/sources';
 import { sql } from 'kysely';
-import { lockCatalogue, publishCatalogueChanges } from '../../catalogue/publish.ts';
+import { publishCatalogueChanges } from '../../catalogue/publish.ts';
 import type { Api } from '../../http/api.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { saveSource } from '../../import/sources.ts';
@@ -18,6 +18,7 @@ import { storePhoto } from '../../photos/store-photo.ts';
 import type { Services } from '../../services.ts';
 import { listChanges, recordAudit } from '../audit/record-audit.ts';
 import { addCorrections, removeCorrection } from './corrections.ts';
+import { editCatalogue } from './edit-catalogue.ts';
 import { assertNoPersonNamed, toLotColumns } from './lot-columns.ts';
 import { toRoundColumns } from './round-columns.ts';
 import { findRound, updateRoundRecords } from './rounds.ts';
@@ -36,8 +37,7 @@ export function registerLotRoutes(api: Api, services: Pick<Services, 'db' | 'now
     handler({ actor, params: { id }, body }) {
       assertNoPersonNamed(body.lot);
       const columns = toLotColumns(body.lot);
-      return db.transaction().execute(async (trx) => {
-        await lockCatalogue(trx);
+      return editCatalogue(db, async (trx) => {
         const source = await saveSource(trx, STAFF_SOURCE_NAME);
         await trx
           .insertInto('property')

@@ -1,11 +1,12 @@
 import { hash } from 'node:crypto';
 import { staffLotSchema, type StaffLot } from '@aste/domain/api/staff/lots';
 import type { Selectable } from 'kysely';
-import { lockCatalogue, publishCatalogueChanges } from '../../catalogue/publish.ts';
+import { publishCatalogueChanges } from '../../catalogue/publish.ts';
 import type { Database, Tables } from '../../db/database.ts';
 import { NotFoundError, ProblemError } from '../../http/problem.ts';
 import type { Services } from '../../services.ts';
 import { listFields } from './corrections.ts';
+import { editCatalogue } from './edit-catalogue.ts';
 import { toLotInput } from './lot-columns.ts';
 import { toRoundInput } from './round-columns.ts';
 
@@ -75,8 +76,7 @@ export function changeLot(
   version: string,
   change: (trx: Database, lot: StoredLot) => Promise<void>,
 ): Promise<void> {
-  return db.transaction().execute(async (trx) => {
-    await lockCatalogue(trx);
+  return editCatalogue(db, async (trx) => {
     const lot = await readStoredLot(trx, id);
     if (describeLot(lot).version !== version)
       throw new ProblemError(409, 'edit_conflict', `Property ${id} changed after the given version was read`);

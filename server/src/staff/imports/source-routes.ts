@@ -4,6 +4,7 @@ import { NotFoundError } from '../../http/problem.ts';
 import { formatLocation } from '../../import/sources.ts';
 import type { Services } from '../../services.ts';
 import { listChanges, recordAudit } from '../audit/record-audit.ts';
+import { editCatalogue } from '../catalogue/edit-catalogue.ts';
 import { readPage } from '../read-page.ts';
 
 // No route sets a location: it would let a browser session make the server read any directory or internal address.
@@ -23,7 +24,7 @@ export function registerSourceRoutes(api: Api, { db }: Pick<Services, 'db'>): vo
   api.route({
     ...updateSource,
     async handler({ actor, params: { id }, body }, reply) {
-      await db.transaction().execute(async (trx) => {
+      await editCatalogue(db, async (trx) => {
         const source = await trx
           .selectFrom('source')
           .selectAll()

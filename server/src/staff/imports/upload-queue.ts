@@ -1,13 +1,13 @@
 import { fromKysely, type PgBoss } from 'pg-boss';
 import type { Database } from '../../db/database.ts';
-import { runJob } from '../../schedule-job.ts';
+import { LONG_JOB_OPTIONS, runJob } from '../../schedule-job.ts';
 import type { Services } from '../../services.ts';
 import { processUpload } from './process-upload.ts';
 
 const QUEUE_NAME = 'process-upload';
 
 export async function createUploadQueue(queue: PgBoss): Promise<void> {
-  await queue.createQueue(QUEUE_NAME, { notify: true, heartbeatSeconds: 60, expireInSeconds: 3600 });
+  await queue.createQueue(QUEUE_NAME, { ...LONG_JOB_OPTIONS, notify: true });
 }
 
 export async function enqueueUpload(queue: PgBoss, trx: Database, uploadId: string): Promise<void> {

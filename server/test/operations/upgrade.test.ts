@@ -1,0 +1,62 @@
+import { cp, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { exportAccount } from '@aste/domain/api/account-settings';
+import { searchProperties } from '@aste/domain/api/search';
+import { expect, onTestFinished, test } from 'vitest';
+import { runStatement } from '../../../dev/database-server.ts';
+import { runAlerts } from '../../src/alerts/run-alerts.ts';
+import { createDatabase, createPool } from '../../src/db/database.ts';
+import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/db/migrate.ts';
+import { createLogger } from '../../src/logger.ts';
+import { createTemporaryDirectory } from '../import/import-context.ts';
+import { createTestContext } from '../support/test-context.ts';
+import { createTestDatabase } from '../support/test-database.ts';
+import { createUserClient } from '../support/users.ts';
+
+const LAST_MIGRATION_OF_RELEASE_1 = 6;
+
+async function copyMigrations(lastNumber = Infinity) {
+  const directory = await createTemporaryDirectory();
+  const filter = (source) => source === MIGRATIONS_DIRECTORY || parseInt(path.basename(source)) <= lastNumber;
+  await cp(MIGRATIONS_DIRECTORY, directory, { recursive: true, filter });
+  return directory;
+}
+
+/** Returns a filled database of release 1. `upgrade` applies every later migration, and then `nextMigration`. */
+async function createReleasedDatabase() {
+  const { url, drop } = await createTestDatabase('template0');
+  const db = createDatabase(createPool(url, createLogger('silent')));
+  onTestFinished(() => db.destroy().then(drop));
+  await migrateDatabase(db, await copyMigrations(LAST_MIGRATION_OF_RELEASE_1));
+  await runStatement(url, await readFile(path.join(import.meta.dirname, 'fixtures/release-1.sql'), 'utf8'));
+
+  async function upgrade(nextMigration) {
+    const directory = await copyMigrations();
+    await writeFile(path.join(directory, '999-next.sql'), nextMigration);
+    return migrateDatabase(db, directory);
+  }
+  return { url, db, upgrade };
+}
+
+test('the data of release 1 is served after an upgrade', async () => {
+  const { url, upgrade } = await createReleasedDatabase();
+
+  expect(await upgrade('alter table search_entry add column floor integer')).toContain('999-next');
+
+  const server = await createTestContext({ sharedDatabaseUrl: url });
+  expect((await server.call(searchProperties)).items).toMatchObject([{ starting_price_eur: 135_000.5 }]);
+  expect(await createUserClient(server.url, { access_token: 'release-1-token' }).call(exportAccount)).toMatchObject({
+    favourites: [{ property: { title: 'Trilocale a Monza' } }],
+    saved_searches: [{ name: 'Tutte' }],
+    contact_requests: [{ replies: [{ message: 'La richiamiamo.' }] }],
+  });
+  expect(await runAlerts(server.services)).toMatchObject({ sent: 1 });
+});
+
+test('a migration that fails halfway changes nothing', async () => {
+  const { db, upgrade } = await createReleasedDatabase();
+
+  await expect(upgrade('delete from favourite; select 1 / 0')).rejects.toThrow('division by zero');
+
+  expect(await db.selectFrom('favourite').selectAll().execute()).toHaveLength(1);
+});
