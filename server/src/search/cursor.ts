@@ -5,6 +5,9 @@ import { InvalidRequestError } from '../http/problem.ts';
 // Above every price per m² and every epoch time in milliseconds, and inside the range of timestamptz.
 const boundedNumberSchema = z.number().min(0).max(1e14);
 
+/** A lot that lacks the figure of these sorts has the key Infinity. */
+const SORTS_WITH_UNKNOWN_KEYS: Sort[] = ['discount_desc', 'price_per_m2_asc'];
+
 const cursorSchema = z.object({
   sort: z.enum(SORTS),
   /** When the first page was read, in epoch milliseconds. */
@@ -25,7 +28,7 @@ export function encodeCursor(cursor: Cursor): string {
 export function decodeCursor(encodedCursor: string, sort: Sort): Cursor {
   try {
     const cursor = cursorSchema.parse(JSON.parse(Buffer.from(encodedCursor, 'base64url').toString()));
-    if (cursor.sort === sort) return cursor;
+    if (cursor.sort === sort && (Number.isFinite(cursor.key) || SORTS_WITH_UNKNOWN_KEYS.includes(sort))) return cursor;
   } catch {
     // A malformed cursor gets the same error as one from another sort.
   }
