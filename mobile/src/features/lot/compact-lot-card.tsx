@@ -44,9 +44,11 @@ export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCar
 
   return (
     <View style={[styles.card, isFloating ? FLOATING_SHADOW : styles.bordered]}>
-      <LotLink lot={lot} style={[styles.link, hasLargeText && styles.stackedLink]}>
-        <LotPhoto lot={lot} size="thumbnail" style={[styles.photo, !isScheduled && styles.closedPhoto]} />
-        <View style={!hasLargeText && layoutStyles.fill}>
+      <LotLink lot={lot} style={styles.link}>
+        {!hasLargeText && (
+          <LotPhoto lot={lot} size="thumbnail" style={[styles.photo, !isScheduled && styles.closedPhoto]} />
+        )}
+        <View style={layoutStyles.fill}>
           <View style={styles.topLine}>{topBadge ?? priceCaption}</View>
           <View style={[layoutStyles.wrappingRow, styles.priceRow]}>
             <Text variant="price" color={isScheduled ? 'ink' : 'muted'} isTabular>
@@ -77,7 +79,6 @@ export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCar
 const useStyles = createStyles((colors) => ({
   card: { borderRadius: RADIUS.card, backgroundColor: colors.surface },
   link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md, borderRadius: RADIUS.card },
-  stackedLink: { flexDirection: 'column', alignItems: 'stretch' },
   bordered: { borderWidth: 1, borderColor: colors.hairline },
   photo: { alignSelf: 'flex-start', width: 96, height: 96, borderRadius: RADIUS.control },
   closedPhoto: { filter: 'grayscale(1)' },

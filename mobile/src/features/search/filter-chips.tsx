@@ -2,10 +2,10 @@ import { CATEGORY_LABELS } from '@aste/domain/labels';
 import { CATEGORIES } from '@aste/domain/property';
 import type { Filters } from '@aste/domain/search';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Chip } from '../../ui/chip.tsx';
-import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
+import { useBreakpoints } from '../../ui/layout.ts';
 import { SPACE } from '../../ui/theme.ts';
 import { CATEGORY_ICONS } from '../lot/category-icons.ts';
 import { listActiveFilters } from './active-filters.ts';
@@ -40,8 +40,8 @@ export function FilterChips(): ReactNode {
     </>
   );
 
-  // A mouse cannot scroll sideways.
-  if (isDesktop) return <View style={[layoutStyles.wrappingRow, layoutStyles.fill]}>{chips}</View>;
+  // A mouse cannot scroll sideways, so the parent wraps them.
+  if (isDesktop) return chips;
   return (
     <ScrollView
       horizontal

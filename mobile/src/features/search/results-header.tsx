@@ -19,7 +19,7 @@ import { useSearch } from './use-search.ts';
 
 export function ResultsHeader({ results }: { results: Results }): ReactNode {
   const { t } = useTexts(commonTexts);
-  const { isDesktop } = useBreakpoints();
+  const { isDesktop, hasLargeText } = useBreakpoints();
   const searchTranslator = useTexts(searchTexts);
   const { search } = useSearch();
   const saveSearch = useSaveSearchAction();
@@ -48,16 +48,16 @@ export function ResultsHeader({ results }: { results: Results }): ReactNode {
           {heading}
           <SortMenu />
         </View>
-        <View style={[layoutStyles.row, styles.statusRow]}>
-          <View style={styles.status}>
+        <View style={[layoutStyles.wrappingRow, styles.statusRow]}>
+          <View style={[styles.status, hasLargeText && styles.fullRow]}>
             <CatalogueStatus />
           </View>
           {!isDesktop && saveButton}
         </View>
         {isDesktop && (
-          <View style={styles.desktopChips}>
+          <View style={layoutStyles.wrappingRow}>
             <FilterChips />
-            {saveButton}
+            <View style={styles.rowEnd}>{saveButton}</View>
           </View>
         )}
         {refreshError && <RetryRow error={refreshError} onRetry={results.retry} />}
@@ -68,9 +68,10 @@ export function ResultsHeader({ results }: { results: Results }): ReactNode {
 
 const styles = StyleSheet.create({
   desktopHeader: { paddingTop: SPACE.xs },
-  desktopChips: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg },
+  rowEnd: { marginLeft: 'auto' },
   summary: { paddingHorizontal: SPACE.sm },
   // The height is reserved, so that the cards do not move when the status arrives.
   statusRow: { minHeight: 20, marginTop: -10, pointerEvents: 'box-none' },
-  status: { flex: 1, pointerEvents: 'none' },
+  status: { flexGrow: 1, flexBasis: 0, pointerEvents: 'none' },
+  fullRow: { flexBasis: '100%' },
 });
