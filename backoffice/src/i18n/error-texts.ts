@@ -7,6 +7,10 @@ export const ERROR_TEXTS = {
     it: 'L’operazione non è riuscita. Riprova tra poco.',
     en: 'That did not work. Try again shortly.',
   },
+  'error.catalogue_busy': {
+    it: 'È in corso un’importazione e la modifica non è stata salvata. Riprova tra poco.',
+    en: 'An import is running, so the change was not saved. Try again shortly.',
+  },
   'error.invalid_request': {
     it: 'Alcuni dati non sono validi. Controlla i campi evidenziati.',
     en: 'Some values are not valid. Check the marked fields.',
