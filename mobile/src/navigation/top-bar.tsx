@@ -88,7 +88,7 @@ export function TopBar(): ReactNode {
         <Touchable label={t('home')} href={searchHref} style={styles.logo}>
           <Logo />
         </Touchable>
-        <View role="search" style={styles.search}>
+        <View style={styles.search}>
           <SearchBar />
         </View>
       </View>
