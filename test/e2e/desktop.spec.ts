@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/fixtures.ts';
 import { getButton, getLotMarkers } from '../support/map.ts';
-import { applyFilters, getCards, selectPlace } from '../support/search-page.ts';
+import { applyFilters, getCards, openFilters, selectPlace } from '../support/search-page.ts';
 
 const LOTS = [{ city: 'Monza' }, { city: 'Roma', starting_price_eur: 320_000 }];
 
@@ -66,4 +66,16 @@ test('clearing the location shows every lot on the map again', async ({ page, se
   await getButton(page, 'Search all of Italy').click();
 
   await expect(getLotMarkers(page)).toHaveCount(2);
+});
+
+test('"Draw area" in Filters applies them and starts drawing beside the list', async ({ page, server }) => {
+  await server.addLots([...LOTS, { category: 'land' }]);
+  await openFilters(page);
+
+  await page.getByRole('checkbox', { name: 'Land' }).click();
+  await getButton(page.getByRole('dialog'), 'Draw area').click();
+
+  await expect(page.getByText('Tap the map around the area')).toBeVisible();
+  await expect(page).toHaveURL('/?category=land');
+  await expect(getCards(page)).toHaveCount(1);
 });
