@@ -62,7 +62,8 @@ const config: ExpoConfig = {
   extra: { eas: { projectId: environment.EAS_PROJECT_ID } },
   locales: { it: './locales/it.json', en: './locales/en.json' },
   plugins: [
-    'expo-router',
+    // The sitemap is a debugging page, which a release would otherwise include.
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-image',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

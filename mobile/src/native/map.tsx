@@ -103,7 +103,10 @@ function GoogleMapView({
   // The region in the event has no zoom, and its centre is a mean of latitudes, not the centre of the view.
   function reportCamera() {
     mapRef.current?.getCamera().then(
-      ({ center, zoom = MIN_ZOOM }) => onCameraChange({ center: [center.longitude, center.latitude], zoom }),
+      ({ center, zoom = MIN_ZOOM }) => {
+        if (hasLoadedTiles) onTileStatusChange('loaded');
+        onCameraChange({ center: [center.longitude, center.latitude], zoom });
+      },
       () => onTileStatusChange('failed'),
     );
   }
