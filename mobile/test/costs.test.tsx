@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp, startServer } from './support/render-app.tsx';
+import { renderApp } from './support/render-app.tsx';
+import { startServer } from './support/start-server.ts';
 
 async function openLotScreen(screenName) {
   const server = await startServer({ now: () => new Date('2027-02-15T08:00:00Z') });

@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { findMap, moveMap, pressMap, showMap, stubLocation } from './support/native-map.ts';
-import { renderApp, startServer } from './support/render-app.tsx';
+import { stubLocation } from './support/native-location.ts';
+import { findMap, moveMap, pressMap, showMap } from './support/native-map.ts';
+import { pressButton } from './support/press-control.ts';
+import { renderApp } from './support/render-app.tsx';
+import { startServer } from './support/start-server.ts';
 
 const MONZA_LOT = { lng: 9.274, lat: 45.584, starting_price_eur: 135_000, court: 'Tribunale di Monza' };
 const ROME_LOT = { city: 'Roma', lng: 12.49, lat: 41.89, starting_price_eur: 320_000 };
@@ -18,10 +21,6 @@ async function openApp(location) {
   const server = await startServer();
   await server.addLots([MONZA_LOT, ROME_LOT]);
   await renderApp(server, { location });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 afterEach(() => jest.useRealTimers());

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { animateCamera, showMap, stubLocation } from './support/native-map.ts';
-import { renderApp, startServer } from './support/render-app.tsx';
+import { stubLocation } from './support/native-location.ts';
+import { animateCamera, showMap } from './support/native-map.ts';
+import { renderApp } from './support/render-app.tsx';
+import { startServer } from './support/start-server.ts';
 
 async function openMap() {
   const server = await startServer();

@@ -1,12 +1,18 @@
 import { addFavourite, listFavourites } from '@aste/domain/api/favourites';
 import NetInfo from '@react-native-community/netinfo';
-import { cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { getItemAsync } from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { renderApp, startServer } from './support/render-app.tsx';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { pressControl } from './support/press-control.ts';
+import { renderApp, storeSession } from './support/render-app.tsx';
+import { startServer } from './support/start-server.ts';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+// The real component, with its props recorded: its gesture needs the UI thread.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.fn(jest.requireActual('react-native-gesture-handler/ReanimatedSwipeable').default),
+);
 
 /** Sets what NetInfo reports to the running app, and to the next one. */
 function setAirplaneMode(isOn) {
@@ -20,27 +26,25 @@ function setAirplaneMode(isOn) {
 
 beforeEach(() => setAirplaneMode(false));
 
-async function pressControl(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function submitCredentials({ email, password }) {
   await fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
   await fireEvent.changeText(screen.getByLabelText('Password'), password);
   await pressControl('button', 'Sign in');
 }
 
-/** Signs in with one favourite, then restarts the app in airplane mode. */
-async function restartOffline() {
+/** Opens the personal area of a user with one favourite. */
+async function openFavourites() {
   const server = await startServer();
-  const db = globalThis.testHost.openDatabase();
   const [lot, user] = await Promise.all([server.addLot({ description: 'Terzo piano.' }), server.addUser()]);
   await user.call(addFavourite, { params: { id: lot.id } });
+  const db = await storeSession(user);
   await renderApp(server, { db, location: '/personal' });
-  await pressControl('link', 'Sign in or register');
-  await submitCredentials(user);
   await screen.findByText('1 favourite');
+  return { server, db, user };
+}
 
+async function restartOffline() {
+  const { server, db, user } = await openFavourites();
   await cleanup();
   setAirplaneMode(true);
   await renderApp(server, { db, device: { fetch: () => Promise.reject(new TypeError('Network request failed')) } });
@@ -59,6 +63,15 @@ test("check 7: a visitor's heart asks for a sign-in, and is in Favourites afterw
   expect(await screen.findByText('1 favourite')).toBeOnTheScreen();
   await waitFor(async () => expect((await user.call(listFavourites)).items).toMatchObject([{ property_id: lot.id }]));
   expect(await getItemAsync('refresh_token')).toEqual(expect.any(String));
+});
+
+test('a completed swipe removes a favourite', async () => {
+  const { user } = await openFavourites();
+
+  await act(() => ReanimatedSwipeable.mock.lastCall[0].onSwipeableOpen('left'));
+
+  expect(await screen.findByText('Tap the heart on any property')).toBeOnTheScreen();
+  await waitFor(async () => expect((await user.call(listFavourites)).items).toHaveLength(0));
 });
 
 test('check 11: reopened in airplane mode, the app opens favourites and disables search', async () => {

@@ -1,23 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getCalendars, getDefaultCalendarSync, requestCalendarPermissions } from 'expo-calendar';
+import { screen, waitFor } from '@testing-library/react-native';
+import { requestCalendarPermissions } from 'expo-calendar';
 import { Linking, Platform, Share } from 'react-native';
-import { renderApp, startServer } from './support/render-app.tsx';
-
-jest.mock('expo-calendar', () => ({
-  getCalendars: jest.fn(),
-  getDefaultCalendarSync: jest.fn(),
-  requestCalendarPermissions: jest.fn(),
-}));
-
-const addEventWithForm = jest.fn();
-
-beforeEach(() => {
-  addEventWithForm.mockReset().mockResolvedValue({ action: 'saved' });
-  requestCalendarPermissions.mockReset().mockResolvedValue({ granted: true });
-  if (Platform.OS === 'ios') getDefaultCalendarSync.mockReturnValue({ addEventWithForm });
-  else
-    getCalendars.mockResolvedValue([{ allowsModifications: false }, { allowsModifications: true, addEventWithForm }]);
-});
+import { stubCalendar } from './support/native-calendar.ts';
+import { pressButton } from './support/press-control.ts';
+import { renderApp } from './support/render-app.tsx';
+import { startServer } from './support/start-server.ts';
 
 async function openSheet(fields = {}) {
   const server = await startServer({ now: () => new Date('2027-02-15T08:00:00Z') });
@@ -25,10 +12,6 @@ async function openSheet(fields = {}) {
   await renderApp(server, { location: `/property/${lot.id}` });
   await screen.findByText(/^Auction in 3[01]d/);
   return `${server.url}/property/${lot.id}`;
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a cold link shows the lot in Rome time and leads back to the list', async () => {
@@ -41,6 +24,7 @@ test('a cold link shows the lot in Rome time and leads back to the list', async 
 });
 
 test('the calendar permission is requested only on "Add to calendar"', async () => {
+  stubCalendar();
   await openSheet();
   expect(requestCalendarPermissions).not.toHaveBeenCalled();
 
@@ -50,6 +34,7 @@ test('the calendar permission is requested only on "Add to calendar"', async () 
 });
 
 test('with the permission granted, the event form opens for the deadline and for the sale', async () => {
+  const { addEventWithForm } = stubCalendar();
   await openSheet({ offer_deadline_at: '2027-03-16T12:00:00Z' });
 
   await pressButton('Add to calendar');
@@ -62,6 +47,7 @@ test('with the permission granted, the event form opens for the deadline and for
 });
 
 test('a sale with no time keeps its Rome day in the zone of the device', async () => {
+  const { addEventWithForm } = stubCalendar();
   await openSheet({ auction_at: '2027-03-17T23:00:00Z', auction_has_time: false });
 
   await pressButton('Add to calendar');
@@ -72,7 +58,7 @@ test('a sale with no time keeps its Rome day in the zone of the device', async (
 });
 
 test('with the permission denied, a message leads to the settings', async () => {
-  requestCalendarPermissions.mockResolvedValue({ granted: false });
+  const { addEventWithForm } = stubCalendar({ isGranted: false });
   await openSheet();
 
   await pressButton('Add to calendar');
@@ -83,7 +69,7 @@ test('with the permission denied, a message leads to the settings', async () => 
 });
 
 test('a failing calendar is reported', async () => {
-  addEventWithForm.mockRejectedValue(new Error('No calendar app'));
+  stubCalendar().addEventWithForm.mockRejectedValue(new Error('No calendar app'));
   await openSheet();
 
   await pressButton('Add to calendar');

@@ -1,20 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { NativeModules, Platform, RefreshControl } from 'react-native';
-import { renderApp, startServer } from './support/render-app.tsx';
-
-async function press(role, name) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-async function pickDate(label, timestamp) {
-  NativeModules.RNCDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp, utcOffset: 60 });
-  await press('button', label);
-  if (Platform.OS === 'ios') {
-    const [picker] = screen.container.queryAll((element) => element.type === 'RNDateTimePicker');
-    await fireEvent(picker, 'change', { nativeEvent: { timestamp, utcOffset: 60 } });
-    await press('button', 'Done');
-  }
-}
+import { RefreshControl } from 'react-native';
+import { pickDate } from './support/native-date-picker.ts';
+import { openAppLink } from './support/native-link.ts';
+import { pressControl } from './support/press-control.ts';
+import { renderApp } from './support/render-app.tsx';
+import { startServer } from './support/start-server.ts';
 
 test('pull to refresh shows a lot that was added since', async () => {
   const server = await startServer();
@@ -33,11 +23,11 @@ test('a province and a category narrow the list', async () => {
   await server.addLots([{ city: 'Rho' }, { city: 'Milano', category: 'land' }, { city: 'Monza' }]);
   await renderApp(server);
 
-  await press('link', 'Filters');
+  await pressControl('link', 'Filters');
   await fireEvent.changeText(await screen.findByLabelText('City, province or region'), 'MI');
-  await press('button', /^Milano \(MI\) · Province/);
-  await press('checkbox', 'Residential');
-  await press('button', 'Apply · 1 auction');
+  await pressControl('button', /^Milano \(MI\) · Province/);
+  await pressControl('checkbox', 'Residential');
+  await pressControl('button', 'Apply · 1 auction');
 
   await screen.findByText('1 auction');
   expect(screen.getByRole('link', { name: /Starting price/ })).toHaveAccessibleName(/Rho \(MI\)/);
@@ -59,4 +49,29 @@ test('the date picker selects a Rome calendar day, whatever the zone of the devi
   await pickDate('From date', Date.parse('2027-03-18T00:30:00+01:00'));
 
   expect(await screen.findByText('18/03/2027')).toBeOnTheScreen();
+});
+
+describe('a shared search', () => {
+  const SEARCH_PATH = '/?city=Monza_108033&category=land';
+  const LOTS = [{ city: 'Monza' }, { city: 'Monza', category: 'land' }, { city: 'Roma', category: 'land' }];
+
+  test('opens from a cold link', async () => {
+    const server = await startServer();
+    await server.addLots(LOTS);
+
+    await renderApp(server, { location: SEARCH_PATH });
+
+    expect(await screen.findByText('1 auction')).toBeOnTheScreen();
+  });
+
+  test('opens in the running app', async () => {
+    const server = await startServer();
+    await server.addLots(LOTS);
+    await renderApp(server);
+    await screen.findByText('3 auctions');
+
+    await openAppLink(SEARCH_PATH);
+
+    expect(await screen.findByText('1 auction')).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,5 @@
 // Sends the events that the layout engine and the Google Maps SDK send on a phone.
 import { fireEvent, screen } from '@testing-library/react-native';
-import * as Location from 'expo-location';
 import { NativeModules } from 'react-native';
 import MapView from 'react-native-maps';
 
@@ -29,16 +28,4 @@ export async function pressMap(points, action = 'press') {
 export async function moveMap([longitude, latitude], zoom) {
   NativeModules.RNMapsAirModule.getCamera.mockResolvedValue({ center: { longitude, latitude }, zoom });
   await fireEvent(await findMap(), 'regionChangeComplete', { nativeEvent: { region: { longitude, latitude } } });
-}
-
-/** `answer` is the user's reply to the permission prompt. Without `position`, the phone fails to find one. */
-export function stubLocation({ permission = 'undetermined', answer = 'denied', position = undefined } = {}) {
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: permission });
-  Location.requestForegroundPermissionsAsync.mockClear().mockResolvedValue({ status: answer });
-  Location.getLastKnownPositionAsync.mockResolvedValue(null);
-  Location.getCurrentPositionAsync.mockImplementation(async () => {
-    if (!position) throw new Error('Location services are disabled');
-    return { coords: { longitude: position[0], latitude: position[1] } };
-  });
-  return { requestPermission: Location.requestForegroundPermissionsAsync };
 }

@@ -9,6 +9,14 @@ for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', '
 
 jest.mock('expo-location');
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+jest.mock('expo-calendar', () => ({
+  getCalendars: jest.fn(),
+  getDefaultCalendarSync: jest.fn(),
+  requestCalendarPermissions: jest.fn(),
+}));
+
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
@@ -16,8 +24,9 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
     getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, value) => void items.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
     deleteItemAsync: async (key) => void items.delete(key),
   };
 });
