@@ -1,27 +1,29 @@
+import { fastify } from 'fastify';
 import { expect, test } from 'vitest';
 import { registerSitemapRoutes } from '../../src/site/sitemap.ts';
 import { createTestContext } from '../support/test-context.ts';
 
 const URLS_PER_FILE = 2;
 
-function createSitemapContext() {
-  return createTestContext({ extendApp: (app, services) => registerSitemapRoutes(app, services, URLS_PER_FILE) });
-}
-
-async function fetchLocations(sitemapUrl) {
-  return (await (await fetch(sitemapUrl)).text()).match(/(?<=<loc>)[^<]+/g);
+function extractLocations(sitemap) {
+  return sitemap.match(/(?<=<loc>)[^<]+/g);
 }
 
 test('the sitemap lists upcoming lots only', async () => {
-  const { addLots, url } = await createSitemapContext();
+  const { addLots, url } = await createTestContext();
   const [upcomingLot] = await addLots([{}, { status: 'withdrawn' }, { auction_at: '2027-02-15T07:00:00Z' }]);
 
-  expect(await fetchLocations(`${url}/sitemap.xml`)).toEqual([`${url}/property/${upcomingLot.id}`]);
+  const sitemap = await (await fetch(`${url}/sitemap.xml`)).text();
+
+  expect(extractLocations(sitemap)).toEqual([`${url}/property/${upcomingLot.id}`]);
 });
 
 test('past the limit of one file, the sitemap is an index of files that list each lot once', async () => {
-  const { addLots, url } = await createSitemapContext();
+  const { addLots, services, url } = await createTestContext();
   const lots = await addLots([{}, {}, {}]);
+  const app = fastify();
+  registerSitemapRoutes(app, services, URLS_PER_FILE);
+  const fetchLocations = async (sitemapUrl) => extractLocations((await app.inject(sitemapUrl)).body);
 
   const fileUrls = await fetchLocations(`${url}/sitemap.xml`);
   const lotUrls = await Promise.all(fileUrls.map(fetchLocations));
@@ -30,7 +32,7 @@ test('past the limit of one file, the sitemap is an index of files that list eac
 });
 
 test('robots.txt points at the sitemap', async () => {
-  const { url } = await createSitemapContext();
+  const { url } = await createTestContext();
 
   expect(await (await fetch(`${url}/robots.txt`)).text()).toContain(`Sitemap: ${url}/sitemap.xml`);
 });
