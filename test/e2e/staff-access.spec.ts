@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { TOTP } from 'otpauth';
-import { clickButton, expectAccessible, submitDialog, test } from '../support/staff-page.ts';
+import { expectAccessible } from '../support/accessibility.ts';
+import { clickButton, submitDialog, test } from '../support/staff-page.ts';
 
 test('a link opened without a session leads there after sign-in', async ({ page, member }) => {
   await page.context().clearCookies();

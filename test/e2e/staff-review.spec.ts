@@ -1,6 +1,7 @@
 import { confirmFile, previewFile } from '@aste/server/test/support/staff';
 import { expect } from '@playwright/test';
-import { clickButton, expectAccessible, submitDialog, test } from '../support/staff-page.ts';
+import { expectAccessible } from '../support/accessibility.ts';
+import { clickButton, submitDialog, test } from '../support/staff-page.ts';
 
 async function importLot(member, { description = 'Trilocale', source_name } = {}) {
   const csv = `Codice;Comune;Prezzo base;Data asta;Descrizione\nK1;Monza;135000;15/06/${new Date().getFullYear() + 1};${description}\n`;

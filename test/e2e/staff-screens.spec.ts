@@ -4,7 +4,8 @@ import { listHeldRows } from '@aste/domain/api/staff/held-rows';
 import { replyToRequest } from '@aste/domain/api/staff/requests';
 import { confirmFile, previewFile } from '@aste/server/test/support/staff';
 import { expect } from '@playwright/test';
-import { expectAccessible, test } from '../support/staff-page.ts';
+import { expectAccessible } from '../support/accessibility.ts';
+import { test } from '../support/staff-page.ts';
 
 const SALE_DAY = `${new Date().getFullYear() + 1}-06-15`;
 const CSV = `Codice;Comune;Prezzo base;Data asta;Procedura;Descrizione;Note

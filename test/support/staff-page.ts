@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { test as appTest } from './fixtures.ts';
 
@@ -27,17 +26,4 @@ export function clickButton(scope, name) {
 export async function submitDialog(page, buttonName) {
   await clickButton(page.getByRole('dialog'), buttonName);
   await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-export async function expectAccessible(page) {
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  // Colours in the middle of a transition have less contrast than their final values.
-  await page.waitForFunction(() => document.getAnimations().length === 0);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect
-    .soft(
-      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-      page.url(),
-    )
-    .toEqual([]);
 }

@@ -10,7 +10,7 @@ export function useDialogKeyboard(onClose: () => void): (dialog: unknown) => voi
 
   useEffect(() => {
     if (Platform.OS !== 'web' || !(dialog instanceof HTMLElement)) return;
-    dialog.tabIndex = -1;
+    dialog.setAttribute('tabindex', '-1');
     if (!dialog.contains(document.activeElement)) dialog.focus();
     // A Modal closes on keyup, so one that `onClose` opened on keydown would close again.
     const listener = (event: KeyboardEvent) => closeOnEscape(event);
