@@ -17,6 +17,9 @@ import { LotPhoto } from './lot-photo.tsx';
 import { lotTexts } from './texts.ts';
 import { useAreOffersClosed } from './use-countdown.ts';
 
+/** A longer price needs smaller type to fit on a narrow phone. */
+const MAX_PRICE_LENGTH = 11;
+
 interface CompactLotCardProps {
   lot: PropertySummary;
   /** Replaces the border with a shadow, for use over the map. */
@@ -34,6 +37,7 @@ export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCar
   const formatDate = useDateFormatter();
   const areOffersClosed = useAreOffersClosed(lot);
   const isScheduled = lot.status === 'scheduled';
+  const price = formatEuro(lot.starting_price_eur, language);
   const deadline = lot.offer_deadline_at && t('offersByDate', { date: formatDate(lot.offer_deadline_at, false) });
   const topBadge = isScheduled ? badge : <Badge label={STATUS_LABELS[lot.status][language]} />;
   const priceCaption = (
@@ -51,8 +55,12 @@ export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCar
         <View style={layoutStyles.fill}>
           <View style={styles.topLine}>{topBadge ?? priceCaption}</View>
           <View style={[layoutStyles.wrappingRow, styles.priceRow]}>
-            <Text variant="price" color={isScheduled ? 'ink' : 'muted'} isTabular>
-              {formatEuro(lot.starting_price_eur, language)}
+            <Text
+              variant={price.length > MAX_PRICE_LENGTH ? 'section' : 'price'}
+              color={isScheduled ? 'ink' : 'muted'}
+              isTabular
+            >
+              {price}
             </Text>
             {topBadge && priceCaption}
           </View>

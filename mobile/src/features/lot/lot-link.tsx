@@ -2,7 +2,7 @@ import { RIGHT_SOLD_LABELS, STATUS_LABELS } from '@aste/domain/labels';
 import { formatArea, formatEuro } from '@aste/domain/numbers';
 import type { PropertySummary } from '@aste/domain/property';
 import type { ReactNode } from 'react';
-import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useDateFormatter } from '../../clock/use-date-formatter.ts';
 import { useTexts } from '../../i18n/texts.ts';
@@ -37,8 +37,7 @@ export function LotLink({ lot, style, children }: LotLinkProps): ReactNode {
   return (
     <Touchable
       label={label}
-      // A browser names a link by its content, which is what a voice control user reads out.
-      {...(Platform.OS === 'web' && { 'aria-label': undefined })}
+      isNamedByContent
       href={getLotPath(lot)}
       onPress={() => dispatch(openedLotSlice.actions.setOpenedLot(lot))}
       style={style}
