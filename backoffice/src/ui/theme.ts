@@ -1,42 +1,5 @@
+import { DARK_COLORS, LIGHT_COLORS } from '@aste/domain/colors';
 import type { RaThemeOptions } from 'react-admin';
-
-const LIGHT_COLORS = {
-  canvas: '#F7F5F1',
-  surface: '#FFFFFF',
-  sunken: '#EEEBE5',
-  ink: '#172226',
-  muted: '#556166',
-  brand: '#0B5563',
-  brandTint: '#E0F0F2',
-  onBrand: '#FFFFFF',
-  urgent: '#9A3D0B',
-  urgentTint: '#FDEBDD',
-  saving: '#17643A',
-  savingTint: '#E1F3E7',
-  danger: '#B3202C',
-  dangerTint: '#FCE8E9',
-  outline: '#758085',
-  hairline: '#E2DED6',
-};
-
-const DARK_COLORS: typeof LIGHT_COLORS = {
-  canvas: '#101517',
-  surface: '#1A2124',
-  sunken: '#252E32',
-  ink: '#F1F3F2',
-  muted: '#A7B2B6',
-  brand: '#6CC9D6',
-  brandTint: '#14373E',
-  onBrand: '#06262C',
-  urgent: '#FFB584',
-  urgentTint: '#3E2413',
-  saving: '#82D6A4',
-  savingTint: '#153424',
-  danger: '#FF9C9C',
-  dangerTint: '#421B1E',
-  outline: '#7C898E',
-  hairline: '#303A3F',
-};
 
 function createThemeOptions(mode: 'light' | 'dark', colors: typeof LIGHT_COLORS): RaThemeOptions {
   const focusRing = { outline: `2px solid ${colors.brand}`, outlineOffset: 2 };

@@ -10,8 +10,8 @@ export const MAX_REPLIES_PER_REQUEST = 200;
 export const MIN_MESSAGE_LENGTH = 10;
 export const MAX_MESSAGE_LENGTH = 1000;
 
-export const messageSchema = createTextSchema(MAX_MESSAGE_LENGTH).min(MIN_MESSAGE_LENGTH);
-export const replyMessageSchema = createTextSchema(MAX_MESSAGE_LENGTH).min(1);
+const messageSchema = createTextSchema(MAX_MESSAGE_LENGTH).min(MIN_MESSAGE_LENGTH);
+const replyMessageSchema = createTextSchema(MAX_MESSAGE_LENGTH).min(1);
 
 export const contactReplySchema = z.object({
   id: z.guid(),

@@ -1,55 +1,8 @@
+import { DARK_COLORS, LIGHT_COLORS } from '@aste/domain/colors';
 import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
-const LIGHT_COLORS = {
-  canvas: '#F7F5F1',
-  surface: '#FFFFFF',
-  tile: '#F7F5F1',
-  sunken: '#EEEBE5',
-  raised: '#FFFFFF',
-  ink: '#172226',
-  muted: '#556166',
-  brand: '#0B5563',
-  onBrand: '#FFFFFF',
-  brandTint: '#E0F0F2',
-  urgent: '#9A3D0B',
-  urgentTint: '#FDEBDD',
-  saving: '#17643A',
-  savingTint: '#E1F3E7',
-  danger: '#B3202C',
-  dangerTint: '#FCE8E9',
-  heart: '#C92A55',
-  banner: '#3A464B',
-  outline: '#758085',
-  hairline: '#E2DED6',
-  scrim: 'rgba(0, 0, 0, 0.65)',
-  onScrim: '#FFFFFF',
-  photoBackdrop: '#000000',
-};
 export type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
-
-const DARK_COLORS: Colors = {
-  ...LIGHT_COLORS,
-  canvas: '#101517',
-  surface: '#1A2124',
-  tile: '#252E32',
-  sunken: '#252E32',
-  raised: '#414E54',
-  ink: '#F1F3F2',
-  muted: '#A7B2B6',
-  brand: '#6CC9D6',
-  onBrand: '#06262C',
-  brandTint: '#14373E',
-  urgent: '#FFB584',
-  urgentTint: '#3E2413',
-  saving: '#82D6A4',
-  savingTint: '#153424',
-  danger: '#FF9C9C',
-  dangerTint: '#421B1E',
-  heart: '#FF85A5',
-  outline: '#7C898E',
-  hairline: '#303A3F',
-};
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
 export const RADIUS = { control: 12, card: 16, sheet: 24, pill: 999 };
