@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { getErrorStatus, getErrorTextKey, type QueryError } from '../api/api-error.ts';
 import { commonTexts } from '../i18n/common-texts.ts';
 import { useTexts } from '../i18n/texts.ts';
@@ -49,31 +50,41 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const region = (
+    <View aria-live="polite" style={[styles.region, { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}>
+      {toast && (
+        <View style={styles.toast}>
+          <Text variant="label" color="canvas" style={styles.text}>
+            {toast.message}
+          </Text>
+          {toast.action && (
+            <Touchable
+              {...toast.action}
+              onPress={() => {
+                setToast(null);
+                toast.action?.onPress?.();
+              }}
+            >
+              <Text variant="label" weight="semibold" color="canvas" style={[styles.text, styles.action]}>
+                {toast.action.label}
+              </Text>
+            </Touchable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+  // iOS presents a modal screen above the root view, where it would cover the toast.
+  const needsOverlay = toast !== null && Platform.OS === 'ios';
+
   return (
     <ToastContext value={setToast}>
       {children}
-      <View aria-live="polite" style={[styles.region, { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}>
-        {toast && (
-          <View style={styles.toast}>
-            <Text variant="label" color="canvas" style={styles.text}>
-              {toast.message}
-            </Text>
-            {toast.action && (
-              <Touchable
-                {...toast.action}
-                onPress={() => {
-                  setToast(null);
-                  toast.action?.onPress?.();
-                }}
-              >
-                <Text variant="label" weight="semibold" color="canvas" style={[styles.text, styles.action]}>
-                  {toast.action.label}
-                </Text>
-              </Touchable>
-            )}
-          </View>
-        )}
-      </View>
+      {needsOverlay ? (
+        <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{region}</FullWindowOverlay>
+      ) : (
+        region
+      )}
     </ToastContext>
   );
 }
