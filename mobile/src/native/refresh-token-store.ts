@@ -6,7 +6,8 @@ const KEY = 'refresh_token';
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const phoneRefreshTokenStore: Device['refreshTokenStore'] = {
-  get: () => getItemAsync(KEY, OPTIONS),
+  // A token that the keystore cannot decrypt would fail every call, sign-out included. Null leads to a new sign-in.
+  get: () => getItemAsync(KEY, OPTIONS).catch(() => null),
   set: (token) => setItemAsync(KEY, token, OPTIONS),
   clear: () => deleteItemAsync(KEY, OPTIONS),
 };

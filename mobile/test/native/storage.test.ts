@@ -1,4 +1,4 @@
-import { setItemAsync } from 'expo-secure-store';
+import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { phoneRefreshTokenStore } from '../../src/native/refresh-token-store.ts';
 import { createSqliteStorage } from '../../src/native/sqlite-storage.ts';
 
@@ -51,7 +51,13 @@ describe('the refresh token', () => {
     expect(setItemAsync.mock.lastCall[2]).toEqual({ keychainAccessible: 'afterFirstUnlockThisDeviceOnly' });
   });
 
-  test('rejects when the keystore fails', async () => {
+  test('reads as missing when the keystore cannot decrypt it', async () => {
+    getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt the value'));
+
+    expect(await phoneRefreshTokenStore.get()).toBeNull();
+  });
+
+  test('rejects when the keystore cannot encrypt it', async () => {
     setItemAsync.mockRejectedValueOnce(new Error('Could not encrypt the value'));
 
     await expect(phoneRefreshTokenStore.set('token')).rejects.toThrow('Could not encrypt');
