@@ -9,6 +9,9 @@ export async function runWithDatabase(action: (services: CommandServices) => Pro
   const { DATABASE_URL } = parseSettings(settingsSchema.pick({ DATABASE_URL: true }), process.env);
   const logger = createLogger('warn', process.stderr);
   const pool = createPool(DATABASE_URL, logger);
-  await using db = createDatabase(pool);
-  await action({ db, pool, logger, now: () => new Date() });
+  try {
+    await action({ db: createDatabase(pool), pool, logger, now: () => new Date() });
+  } finally {
+    await pool.end();
+  }
 }

@@ -61,7 +61,7 @@ export function createPool(databaseUrl: string, logger: Logger, statementTimeout
   return pool;
 }
 
-/** Destroying the returned database ends `pool`. */
+/** Destroying the returned database ends `pool` only if the database has run a query. */
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
