@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -7,6 +8,8 @@ export default defineConfig({
     setupFiles: ['test/fast-check-setup.ts'],
     // A zone far from Europe/Rome exposes code that depends on the process time zone.
     env: { TZ: 'America/Los_Angeles' },
+    // The default leaves one of two cores idle. More workers could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },
