@@ -32,5 +32,5 @@ test.each(['ios', 'android'])('the %s bundle holds product source only', async (
   const projectSources = sources.filter((source) => source.startsWith('/') && !source.includes('/node_modules/'));
   const sourceRoots = new Set(projectSources.map((source) => source.split('/').slice(1, 3).join('/')));
 
-  expect([...sourceRoots].sort()).toEqual(['domain/src', 'mobile/assets', 'mobile/index.ts', 'mobile/src']);
+  expect([...sourceRoots].sort()).toEqual(['domain/src', 'mobile/index.ts', 'mobile/src']);
 });
