@@ -34,6 +34,7 @@ function disableServerTimeouts({ server }, { pool }) {
 export default class PhoneEnvironment extends NativeEnvironment {
   #serverPromises = [];
   #timers = [];
+  #haveTestsFinished = false;
 
   constructor(config, context) {
     super(config, context);
@@ -48,6 +49,8 @@ export default class PhoneEnvironment extends NativeEnvironment {
     }
     this.global.setTimeout = (callback, delayMs = 0, ...callbackArguments) => {
       const timer = setTickTimeout(() => callback(...callbackArguments), delayMs);
+      // A late response can still request an animation frame.
+      if (this.#haveTestsFinished) timer.close();
       this.#timers.push(timer);
       return timer;
     };
@@ -68,10 +71,15 @@ export default class PhoneEnvironment extends NativeEnvironment {
     await Promise.all(this.#serverPromises.splice(0).map(async (serverPromise) => (await serverPromise).stop()));
   }
 
+  // Jest destroys its runtime before it calls teardown, and fails a run in which a timer fires between the two.
+  handleTestEvent(event) {
+    if (event.name !== 'run_finish') return;
+    this.#haveTestsFinished = true;
+    for (const timer of this.#timers) timer.close();
+  }
+
   async teardown() {
     await this.#stopServers();
-    // The app's cache schedules evictions, which would keep the process alive after the last test.
-    for (const timer of this.#timers) timer.close();
     await super.teardown();
   }
 }
