@@ -4,6 +4,7 @@ import { generateListings } from '../catalogue/generate-listings.ts';
 import { loadDemoCatalogue } from '../catalogue/load-demo-catalogue.ts';
 
 const market = { seed: 3, upcomingLotCount: 1000, pastAuctionCount: 2000 };
+const smallMarket = { ...market, upcomingLotCount: 100, pastAuctionCount: 200 };
 
 const getLotId = (listingId: string) => listingId.replace(/-\d+$/, '');
 
@@ -52,11 +53,11 @@ test('the importer links the rounds of each lot, also across a top-up', async ()
 
 test('a top-up adds auctions and keeps the ids of existing lots', async () => {
   const { db, services, setTime } = await createTestContext();
-  await loadDemoCatalogue(services, market);
+  await loadDemoCatalogue(services, smallMarket);
   const before = await listAuctions(db);
   setTime('2027-02-22T08:00Z');
 
-  await loadDemoCatalogue(services, market);
+  await loadDemoCatalogue(services, smallMarket);
 
   const propertyIdsByKey = new Map((await listAuctions(db)).map((row) => [row.source_key, row.property_id]));
   expect(propertyIdsByKey.size).toBeGreaterThan(before.length);
@@ -65,11 +66,11 @@ test('a top-up adds auctions and keeps the ids of existing lots', async () => {
 
 test('a second load on the same day changes nothing', async () => {
   const { db, services, setTime } = await createTestContext();
-  await loadDemoCatalogue(services, market);
+  await loadDemoCatalogue(services, smallMarket);
   const before = await listAuctions(db);
   setTime('2027-02-15T20:00Z');
 
-  await loadDemoCatalogue(services, market);
+  await loadDemoCatalogue(services, smallMarket);
 
   expect(await listAuctions(db)).toEqual(before);
 });
@@ -78,6 +79,6 @@ test("a database with only another source's lots gets no demo lots", async () =>
   const { db, services, addLot } = await createTestContext();
   await addLot();
 
-  expect(await loadDemoCatalogue(services, market)).toBe(false);
+  expect(await loadDemoCatalogue(services, smallMarket)).toBe(false);
   expect(await listAuctions(db)).toHaveLength(1);
 });

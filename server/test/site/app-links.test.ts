@@ -1,19 +1,19 @@
+import { fastify } from 'fastify';
 import { expect, test } from 'vitest';
 import { appLinkSettingsSchema, registerAppLinkRoutes } from '../../src/site/app-links.ts';
-import { createTestContext } from '../support/test-context.ts';
 
 const buildFingerprint = (pair) => Array(32).fill(pair).join(':');
 
-async function fetchWellKnownFile(fileName, environment) {
-  const settings = appLinkSettingsSchema.parse(environment);
-  const { url } = await createTestContext({ extendApp: (app) => registerAppLinkRoutes(app, settings) });
-  return fetch(`${url}/.well-known/${fileName}`);
+function fetchWellKnownFile(fileName, environment) {
+  const app = fastify();
+  registerAppLinkRoutes(app, appLinkSettingsSchema.parse(environment));
+  return app.inject(`/.well-known/${fileName}`);
 }
 
 test('iOS is told which app opens links to lots', async () => {
   const response = await fetchWellKnownFile('apple-app-site-association', { APPLE_TEAM_ID: 'ABCDE12345' });
 
-  expect((await response.json()).applinks.details).toEqual([
+  expect(response.json().applinks.details).toEqual([
     { appIDs: ['ABCDE12345.it.aste.app'], components: expect.arrayContaining([{ '/': '/property/*' }]) },
   ]);
 });
@@ -21,7 +21,7 @@ test('iOS is told which app opens links to lots', async () => {
 test('Android is told every signing certificate', async () => {
   const ANDROID_CERT_FINGERPRINTS = `${buildFingerprint('ab')}, ${buildFingerprint('01')}`;
 
-  const [statement] = await (await fetchWellKnownFile('assetlinks.json', { ANDROID_CERT_FINGERPRINTS })).json();
+  const [statement] = (await fetchWellKnownFile('assetlinks.json', { ANDROID_CERT_FINGERPRINTS })).json();
 
   expect(statement.target).toEqual({
     namespace: 'android_app',
@@ -31,5 +31,5 @@ test('Android is told every signing certificate', async () => {
 });
 
 test.each(['apple-app-site-association', 'assetlinks.json'])('%s is a 404 until it is configured', async (fileName) => {
-  expect((await fetchWellKnownFile(fileName, {})).status).toBe(404);
+  expect((await fetchWellKnownFile(fileName, {})).statusCode).toBe(404);
 });
