@@ -18,6 +18,9 @@ export const PLAN_STEPS = [
 ] as const;
 export type PlanStep = (typeof PLAN_STEPS)[number];
 
+/** The steps that a buyer repeats for each round of a lot. */
+export const ROUND_STEPS: PlanStep[] = ['deposit', 'offer', 'auction', 'balance'];
+
 const DAYS_BEFORE_DEADLINE = { appraisal: 32, visit: 29, mortgage: 25, signature: 14, deposit: 7 };
 
 export interface DatedStep {
@@ -55,10 +58,13 @@ export function buildPlan(sale: SaleDates): DatedStep[] {
   return PLAN_STEPS.map((step) => scheduleStep(step, sale));
 }
 
-/** With no stated deadline, offers count as open until the sale. */
+/** Offers close at the deadline, and no later than the sale, which decides where the deadline or its time is unknown. */
 export function isOpenForOffers(lot: PropertySummary, nowMs: number): boolean {
-  const { phase } = lot.offer_deadline_at
-    ? getCountdown(lot.offer_deadline_at, lot.offer_deadline_has_time, nowMs)
-    : getCountdown(lot.auction_at, lot.auction_has_time, nowMs);
-  return lot.status === 'scheduled' && phase !== 'past';
+  const isPast = (instant: string | null, hasTime: boolean): boolean =>
+    instant !== null && getCountdown(instant, hasTime, nowMs).phase === 'past';
+  return (
+    lot.status === 'scheduled' &&
+    !isPast(lot.offer_deadline_at, lot.offer_deadline_has_time) &&
+    !isPast(lot.auction_at, lot.auction_has_time)
+  );
 }

@@ -47,3 +47,15 @@ test.each([
 
   expect(isOpenForOffers(lot, Date.parse('2027-03-16T15:00:00Z'))).toBe(expected);
 });
+
+test('a deadline with no time on the day of the sale closes when the sale starts', () => {
+  const lot = {
+    status: 'scheduled',
+    auction_at: '2027-03-18T09:30:00Z',
+    auction_has_time: true,
+    offer_deadline_at: '2027-03-17T23:00:00Z',
+    offer_deadline_has_time: false,
+  };
+
+  expect(isOpenForOffers(lot, Date.parse(lot.auction_at))).toBe(false);
+});
