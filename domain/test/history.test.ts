@@ -16,9 +16,16 @@ test('an insolvency sale can halve after the third round', () => {
   expect(getLowestNextBase({ ...AUCTION, sale_type: 'competitive' })).toBe(50_000);
 });
 
-test.each([{ round_number: null }, { status: 'sold' }, { status: 'withdrawn' }, { sale_type: 'open_bidding' }])(
-  'a round with %o has no lowest next base',
-  (fields) => {
-    expect(getLowestNextBase({ ...AUCTION, ...fields })).toBeNull();
-  },
-);
+test('a court sale of unstated type follows the rule of sealed offers', () => {
+  expect(getLowestNextBase({ ...AUCTION, sale_type: null, court: 'Tribunale di Monza' })).toBe(75_000);
+});
+
+test.each([
+  { round_number: null },
+  { status: 'sold' },
+  { status: 'withdrawn' },
+  { sale_type: 'open_bidding' },
+  { sale_type: null, court: null },
+])('a round with %o has no lowest next base', (fields) => {
+  expect(getLowestNextBase({ ...AUCTION, ...fields })).toBeNull();
+});

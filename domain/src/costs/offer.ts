@@ -15,7 +15,7 @@ export type OfferTerms = Pick<
 export type OfferVerdict = 'void' | 'unknown' | 'refusable' | 'admissible' | 'binding';
 
 /** A court sells by sealed offers unless it says otherwise. Any other seller may be the tax collector. */
-function isSealedOfferSale({ sale_type, court }: OfferTerms): boolean {
+export function isSealedOfferSale({ sale_type, court }: Pick<OfferTerms, 'sale_type' | 'court'>): boolean {
   if (sale_type !== null) return sale_type === 'sealed_offers';
   return COURT_SEATS.some((seat) => court === `Tribunale di ${seat}`);
 }
