@@ -1,8 +1,8 @@
 import type { Language } from '@aste/domain/language';
 import { formatEuro } from '@aste/domain/numbers';
 import type { PropertySummary } from '@aste/domain/property';
-import type { MailCard, MailContent } from '../mail/render-mail.ts';
 import type { FavouriteChange } from '../favourites/lot-state.ts';
+import type { MailCard, MailContent } from '../mail/render-mail.ts';
 import type { Services } from '../services.ts';
 import { detectNews, type NewsKind } from './favourite-news.ts';
 import { buildLotCard } from './lot-card.ts';

@@ -12,17 +12,18 @@ export type NewsKind =
   | 'withdrawn'
   | 'sold';
 
-/** Returns what a change means to the user, most pressing first. */
-export function detectNews({ known_state, state, target_price_eur }: FavouriteChange): NewsKind[] {
+/** Returns what a change means to the user, most urgent first. */
+export function detectNews({ known_state, state, is_past, target_price_eur }: FavouriteChange): NewsKind[] {
   const known = known_state ?? { ...state, reminder_days: null };
   const hasSaleMoved = state.auction_at_ms !== known.auction_at_ms;
   const hasDeadlineMoved = state.offer_deadline_at_ms !== known.offer_deadline_at_ms;
-  // Merging duplicate lots changes the id of a round but not its date.
-  const isNewRound = state.auction_id !== known.auction_id && hasSaleMoved;
+  // Merging duplicate lots changes the id of a round but not its date. Deleting a round reveals an earlier one.
+  const isNewRound = state.auction_id !== known.auction_id && state.auction_at_ms > known.auction_at_ms;
   const hasStatusChanged = state.status !== known.status;
 
   if (state.status === 'deserted') return [];
   if (state.status !== 'scheduled') return hasStatusChanged || isNewRound ? [state.status] : [];
+  if (is_past) return [];
 
   const isAtTarget = (priceEur: number) => target_price_eur !== null && priceEur <= target_price_eur;
   const news: NewsKind[] = [];

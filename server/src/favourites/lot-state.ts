@@ -18,6 +18,8 @@ export interface FavouriteChange extends FavouriteKey {
   /** Null if the row was not written by the API. The next alert run fills it. */
   known_state: LotState | null;
   state: LotState;
+  /** True if the sale dates of `state` and of `known_state` have both passed. */
+  is_past: boolean;
   target_price_eur: number | null;
   mail_on: boolean;
 }
@@ -43,16 +45,14 @@ export async function initializeKnownState(trx: Database, { user_id, property_id
 /** Returns the favourites, of everyone or of `userId`, whose lot is no longer in its known state. */
 export async function findFavouriteChanges(db: Database, now: Date, userId?: string): Promise<FavouriteChange[]> {
   const { rows } = await sql<FavouriteChange>`
-    select user_id, favourite.property_id, known_state, state, target_price_eur, mail_on is not false as mail_on
+    select user_id, favourite.property_id, known_state, state, target_price_eur, mail_on is not false as mail_on,
+      greatest(entry.ends_at, to_timestamp((known_state -> 'auction_at_ms')::float8 / 1000)) <= ${now} as is_past
     from favourite
     left join favourite_details using (user_id, property_id)
     left join watch_settings using (user_id)
     join search_entry entry using (property_id)
     join auction on auction.id = entry.auction_id
-    cross join lateral (
-      select (offer_deadline_at at time zone 'Europe/Rome')::date
-        - (${now}::timestamptz at time zone 'Europe/Rome')::date as days_left
-    ) deadline
+    cross join lateral (select get_rome_day(offer_deadline_at) - get_rome_day(${now}) as days_left) deadline
     cross join lateral (
       select ${STATE_WITHOUT_REMINDER} || jsonb_build_object('reminder_days', case
         when status <> 'scheduled' or days_left < 0 or (offer_deadline_has_time and offer_deadline_at <= ${now}) then null

@@ -6,7 +6,7 @@ import { addFavouriteUser, createFavouriteContext } from '../favourites/favourit
 import { createImportContext, createRow, PAST_DAY } from '../import/import-context.ts';
 import { startSmtpServer } from '../support/smtp-server.ts';
 
-test('a favourite that returns cheaper under a new source id keeps its heart and note, and yields one mail', async () => {
+test('a favourite that returns cheaper under a new source id stays a favourite with its note, and yields one mail', async () => {
   const caseFields = { court: 'Monza', case_code: '50/2024', lot_number: 'unico', address: 'Via G. Verdi 4' };
   const server = await createImportContext();
   await server.importRows([createRow({ ...caseFields, auction_at: PAST_DAY })]);
@@ -21,7 +21,7 @@ test('a favourite that returns cheaper under a new source id keeps its heart and
   expect(mails[0].text).toContain('Starting price (was €100,000): €75,000');
 });
 
-test('a change made before the heart, or to another field, sends nothing', async () => {
+test('a change made before the lot became a favourite, or to another field, sends nothing', async () => {
   const { user, addLot, updateLot, changeLot, collectMails } = await createFavouriteContext();
   const otherLot = await addLot();
   await updateLot(otherLot.id, { starting_price_eur: 90_000 });
@@ -31,7 +31,7 @@ test('a change made before the heart, or to another field, sends nothing', async
   expect(await collectMails()).toEqual([]);
 });
 
-test('a replayed heart does not swallow news', async () => {
+test('adding a favourite again does not discard its news', async () => {
   const { user, lot, changeLot, collectMails } = await createFavouriteContext();
   await changeLot({ status: 'suspended' });
 
@@ -76,6 +76,23 @@ test('news waits for a confirmed address', async () => {
   await user.confirmEmail();
 
   expect(await collectMails()).toHaveLength(1);
+});
+
+test('a price cut is not mailed once the sale is over', async () => {
+  const { changeLot, setTime, collectMails } = await createFavouriteContext({ auction_at: '2027-02-16T09:00:00Z' });
+  await changeLot({ starting_price_eur: 90_000 });
+
+  setTime('2027-02-17T07:00:00Z');
+
+  expect(await collectMails()).toEqual([]);
+});
+
+test('an upcoming sale whose date is corrected to a past one is mailed', async () => {
+  const { changeLot, collectMails } = await createFavouriteContext();
+
+  await changeLot({ auction_at: '2027-02-03T09:00:00Z' });
+
+  expect(await collectMails()).toMatchObject([{ subject: 'Dates changed: Apartment · Monza (MB)' }]);
 });
 
 test('news whose mail fails twice goes out with the next run', async () => {

@@ -17,6 +17,7 @@ test.each([
   [{ starting_price_eur: 135_000 }, { starting_price_eur: 120_000 }, ['cheaper']],
   [{}, { starting_price_eur: 190_000 }, []],
   [{ status: 'deserted' }, NEXT_ROUND, ['new_round']],
+  [NEXT_ROUND, {}, ['moved']],
   [{}, { auction_id: 'duplicate' }, []],
   [{}, { auction_at_ms: 3000 }, ['moved']],
   [{}, { offer_deadline_at_ms: 500 }, ['moved']],
