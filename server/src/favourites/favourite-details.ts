@@ -1,4 +1,5 @@
 import type { FavouriteDetails } from '@aste/domain/api/favourites';
+import { ROUND_STEPS } from '@aste/domain/plan';
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { Services } from '../services.ts';
@@ -6,6 +7,25 @@ import type { Services } from '../services.ts';
 export interface FavouriteKey {
   user_id: string;
   property_id: string;
+}
+
+/** The plan_ticks of a favourite_details row, without the steps that were completed for an earlier round. */
+export const CURRENT_PLAN_TICKS = sql<FavouriteDetails['plan_ticks'] | null>`
+  case when exists (
+    select from auction planned join auction later using (property_id)
+    where planned.id = plan_auction_id and get_rome_day(later.auction_at) > get_rome_day(planned.auction_at)
+  ) then plan_ticks - ${ROUND_STEPS}::text[] else plan_ticks end`;
+
+/** Makes the plans that match `filter` refer to the latest round of `lotId`. */
+async function advancePlans(db: Database, filter: Partial<FavouriteKey>, lotId: string): Promise<void> {
+  await db
+    .updateTable('favourite_details')
+    .set({
+      plan_ticks: sql`${CURRENT_PLAN_TICKS}`,
+      plan_auction_id: sql`(select id from auction where property_id = ${lotId} order by auction_at desc limit 1)`,
+    })
+    .where((query) => query.and(filter))
+    .execute();
 }
 
 /** Changes only the given fields and plan steps, so that edits from two devices do not overwrite each other. */
@@ -16,12 +36,14 @@ export async function saveFavouriteDetails(
 ): Promise<void> {
   await db
     .insertInto('favourite_details')
-    .values({ ...key, ...fields, plan_ticks: JSON.stringify(plan_ticks) })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['user_id', 'property_id'])
-        .doUpdateSet({ ...fields, plan_ticks: sql`favourite_details.plan_ticks || excluded.plan_ticks` }),
-    )
+    .values(key)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await advancePlans(db, key, key.property_id);
+  await db
+    .updateTable('favourite_details')
+    .set({ ...fields, plan_ticks: sql`plan_ticks || ${JSON.stringify(plan_ticks)}::jsonb` })
+    .where((query) => query.and(key))
     .execute();
 }
 
@@ -48,9 +70,10 @@ export async function pruneRemovedDetails({ db, now }: Pick<Services, 'db' | 'no
 
 /**
  * Moves every user's details from `duplicateId` to `lotId`. A user with both keeps both notes, every completed step,
- * the target that is reached first and the more cautious limit.
+ * the target that is reached first and the lower limit. Call it after the rounds have moved.
  */
 export async function mergeFavouriteDetails(trx: Database, lotId: string, duplicateId: string): Promise<void> {
+  for (const property_id of [lotId, duplicateId]) await advancePlans(trx, { property_id }, lotId);
   await sql`
     with moved as (delete from favourite_details where property_id = ${duplicateId} returning *)
     insert into favourite_details as kept

@@ -1,8 +1,7 @@
 import type { Favourite } from '@aste/domain/api/favourites';
 import { OCCUPANCY_LABELS, RIGHT_SOLD_LABELS, STATUS_LABELS } from '@aste/domain/labels';
 import type { Language } from '@aste/domain/language';
-import { ROME_TIME_ZONE } from '@aste/domain/rome-time';
-import { Temporal } from 'temporal-polyfill';
+import { formatRomeTime, getRomeDay } from '@aste/domain/rome-time';
 
 const HEADERS = {
   title: { it: 'Titolo', en: 'Title' },
@@ -28,9 +27,7 @@ const COLUMNS = Object.keys(HEADERS) as (keyof typeof HEADERS)[];
 
 /** Returns "2027-03-16 13:00" or "2027-03-16", which a spreadsheet reads as a date in every locale. */
 function formatDateCell(instant: string, hasTime: boolean): string {
-  const dateTime = Temporal.Instant.from(instant).toZonedDateTimeISO(ROME_TIME_ZONE);
-  const day = dateTime.toPlainDate().toString();
-  return hasTime ? `${day} ${dateTime.toPlainTime().toString({ smallestUnit: 'minute' })}` : day;
+  return hasTime ? `${getRomeDay(instant)} ${formatRomeTime(instant, 'en')}` : getRomeDay(instant);
 }
 
 /** Returns a header row, and one row per favourite. */

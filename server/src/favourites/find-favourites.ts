@@ -1,6 +1,7 @@
 import type { Favourite } from '@aste/domain/api/favourites';
 import { findProperties } from '../catalogue/find-properties.ts';
 import type { Database } from '../db/database.ts';
+import { CURRENT_PLAN_TICKS } from './favourite-details.ts';
 
 /** Returns a user's favourites, or only that of `propertyId`: newest first, without those whose lot was deleted. */
 export async function findFavourites(db: Database, userId: string, propertyId?: string): Promise<Favourite[]> {
@@ -11,7 +12,8 @@ export async function findFavourites(db: Database, userId: string, propertyId?: 
         .onRef('details.user_id', '=', 'favourite.user_id')
         .onRef('details.property_id', '=', 'favourite.property_id'),
     )
-    .select(['favourite.property_id', 'created_at', 'note', 'target_price_eur', 'offer_limit_eur', 'plan_ticks'])
+    .select(['favourite.property_id', 'created_at', 'note', 'target_price_eur', 'offer_limit_eur'])
+    .select(CURRENT_PLAN_TICKS.as('plan_ticks'))
     .where('favourite.user_id', '=', userId)
     .orderBy('created_at', 'desc')
     .orderBy('favourite.property_id');

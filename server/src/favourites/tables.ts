@@ -6,6 +6,7 @@ interface FavouriteDetailsTable extends Omit<FavouriteDetails, 'plan_ticks'> {
   user_id: string;
   property_id: string;
   plan_ticks: JSONColumnType<FavouriteDetails['plan_ticks'], string | undefined>;
+  plan_auction_id: string | null;
   removed_at: Timestamp | null;
 }
 

@@ -1,5 +1,5 @@
 import { getNearbyPrices } from '@aste/domain/api/nearby-prices';
-import { assertPropertyExists } from '../favourites/assert-property-exists.ts';
+import { resolvePropertyId } from '../catalogue/resolve-property-id.ts';
 import type { Api } from '../http/api.ts';
 import type { Services } from '../services.ts';
 import { compareNearbyPrices } from './compare-prices.ts';
@@ -8,8 +8,8 @@ export function registerNearbyPriceRoutes(api: Api, { db, now }: Pick<Services, 
   api.route({
     ...getNearbyPrices,
     async handler({ params }) {
-      await assertPropertyExists(db, params.id);
-      return { comparison: await compareNearbyPrices(db, params.id, now()) };
+      const propertyId = await resolvePropertyId(db, params.id);
+      return { comparison: await compareNearbyPrices(db, propertyId, now()) };
     },
   });
 }

@@ -1,7 +1,7 @@
 import { listContactRequests, MAX_REQUESTS_PER_HOUR, sendContactRequest } from '@aste/domain/api/contact-requests';
 import { runWithAccountLock } from '../accounts/account-queries.ts';
+import { resolvePropertyId } from '../catalogue/resolve-property-id.ts';
 import type { Database } from '../db/database.ts';
-import { assertPropertyExists } from '../favourites/assert-property-exists.ts';
 import type { Api } from '../http/api.ts';
 import { ProblemError } from '../http/problem.ts';
 import type { Services } from '../services.ts';
@@ -44,11 +44,11 @@ export function registerRequestRoutes(api: Api, { db, queue, now }: Pick<Service
           throw new ProblemError(409, 'request_already_sent', `Request ${params.id} was sent with other content`);
         }
 
-        if (body.property_id) await assertPropertyExists(trx, body.property_id);
+        const propertyId = body.property_id && (await resolvePropertyId(trx, body.property_id));
         await assertBelowHourlyLimit(trx, user.id, now());
         await trx
           .insertInto('contact_request')
-          .values({ ...body, ...key, created_at: now() })
+          .values({ ...body, ...key, property_id: propertyId, created_at: now() })
           .onConflict((conflict) => conflict.doNothing())
           .execute();
 

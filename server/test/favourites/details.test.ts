@@ -35,6 +35,13 @@ test('an update keeps the fields and steps that it omits', async () => {
   expect(favourite).toMatchObject({ ...DETAILS, note: null, plan_ticks: { visit: true, deposit: true } });
 });
 
+test('an empty update stores no details', async () => {
+  const { saveDetails, db } = await createFavouriteContext();
+
+  expect(await saveDetails({})).toMatchObject(EMPTY_FAVOURITE_DETAILS);
+  expect(await db.selectFrom('favourite_details').selectAll().execute()).toEqual([]);
+});
+
 test('invalid details are refused and change nothing', async () => {
   const { user, lot, listItems } = await createContextWithDetails();
 
@@ -49,7 +56,7 @@ test('invalid details are refused and change nothing', async () => {
   expect(await listItems()).toMatchObject([DETAILS]);
 });
 
-test('a replayed heart keeps the details', async () => {
+test('adding a favourite again keeps the details', async () => {
   const { user, lot, listItems } = await createContextWithDetails();
 
   await user.call(addFavourite, { params: lot });

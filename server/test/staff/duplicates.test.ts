@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { getProperty } from '@aste/domain/api/catalogue';
-import { addFavourite, listFavourites } from '@aste/domain/api/favourites';
+import { sendContactRequest } from '@aste/domain/api/contact-requests';
+import { addFavourite, listFavourites, removeFavourite, updateFavourite } from '@aste/domain/api/favourites';
 import { searchProperties } from '@aste/domain/api/search';
 import { keepLotsApart, listDuplicates, mergeLots } from '@aste/domain/api/staff/duplicates';
+import { listLots } from '@aste/domain/api/staff/lots';
 import { expect, test } from 'vitest';
 import { createRow, LATER_DAY, PAST_DAY } from '../import/import-context.ts';
 import { createStaffContext } from './staff-context.ts';
@@ -76,6 +79,54 @@ test('a merge leaves one favourite to each user who saved either lot', async () 
 
   for (const user of users)
     expect((await user.call(listFavourites)).items).toMatchObject([{ property_id: pair.lot_id }]);
+});
+
+test("the duplicate's id edits and removes the favourite of the merged lot", async () => {
+  const { pair, mergePair, addUser } = await createPairContext();
+  const user = await addUser();
+  const params = { id: pair.duplicate_id };
+  await mergePair();
+
+  const favourite = await user.call(updateFavourite, { params, body: { note: 'Da visitare' } });
+  await user.call(removeFavourite, { params });
+
+  expect(favourite).toMatchObject({ property_id: pair.lot_id, note: 'Da visitare' });
+  expect((await user.call(listFavourites)).items).toEqual([]);
+});
+
+test("a request with the duplicate's id is about the merged lot", async () => {
+  const { pair, mergePair, addUser } = await createPairContext();
+  const user = await addUser();
+  const body = { property_id: pair.duplicate_id, message: 'Posso vedere la casa?' };
+  await mergePair();
+
+  const request = await user.call(sendContactRequest, { params: { id: randomUUID() }, body });
+
+  expect(request.property_id).toBe(pair.lot_id);
+});
+
+test("staff find the merged lot by the duplicate's link", async () => {
+  const { pair, mergePair, member, url } = await createPairContext();
+  await mergePair();
+
+  const { items } = await member.call(listLots, { querystring: { q: `${url}/property/${pair.duplicate_id}` } });
+
+  expect(items).toMatchObject([{ id: pair.lot_id }]);
+});
+
+test("the duplicate's source cannot move the merged lot to a town that staff had corrected", async () => {
+  const { member, importLot, editLot, getLot } = await createStaffContext();
+  const misplacedRow = { ...DUPLICATE_ROW, city: 'Lecco', auction_at: LATER_DAY };
+  const pair = {
+    lot_id: await importLot(createRow({ ...CASE, lat: 45.584, lng: 9.274 })),
+    duplicate_id: await importLot(misplacedRow, 'agency'),
+  };
+  await editLot(pair.duplicate_id, { town_code: '108033' });
+  await member.call(mergeLots, { body: pair });
+
+  await importLot({ ...misplacedRow, rooms: 4 }, 'agency');
+
+  expect(await getLot()).toMatchObject({ rooms: 4, city: 'Monza', lat: 45.584, lng: 9.274 });
 });
 
 test('a suspension from either source reaches the merged lot', async () => {

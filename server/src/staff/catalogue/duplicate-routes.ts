@@ -1,6 +1,6 @@
 import { keepLotsApart, listDuplicates, mergeLots } from '@aste/domain/api/staff/duplicates';
 import { publishCatalogueChanges } from '../../catalogue/publish.ts';
-import { assertPropertyExists } from '../../favourites/assert-property-exists.ts';
+import { resolvePropertyId } from '../../catalogue/resolve-property-id.ts';
 import type { Api } from '../../http/api.ts';
 import type { Services } from '../../services.ts';
 import { recordAudit } from '../audit/record-audit.ts';
@@ -28,11 +28,12 @@ export function registerDuplicateRoutes(api: Api, { db, now }: Pick<Services, 'd
     ...keepLotsApart,
     async handler({ actor, body: { lot_id, duplicate_id } }, reply) {
       await db.transaction().execute(async (trx) => {
-        await assertPropertyExists(trx, lot_id);
-        await assertPropertyExists(trx, duplicate_id);
         await trx
           .insertInto('distinct_lot_pair')
-          .values({ first_id: lot_id, second_id: duplicate_id })
+          .values({
+            first_id: await resolvePropertyId(trx, lot_id),
+            second_id: await resolvePropertyId(trx, duplicate_id),
+          })
           .onConflict((conflict) => conflict.doNothing())
           .execute();
         await recordAudit(trx, actor, 'lots_kept_apart', lot_id, [{ field: 'id', to: duplicate_id }]);

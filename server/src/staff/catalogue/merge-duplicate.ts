@@ -6,41 +6,28 @@ import { readStoredLot, type StoredLot } from './stored-lot.ts';
 
 type PropertyRow = StoredLot['property'];
 
-const MERGED_COLUMNS = [
-  'title',
-  'description',
-  'category',
-  'subtype',
-  'address',
-  'exact_lat',
-  'exact_lng',
-  'area_m2',
-  'rooms',
-  'occupancy',
-  'right_sold',
-  'appraised_value_eur',
-  'court',
-  'case_code',
-  'case_number',
-  'case_year',
-  'lot_number',
-  'photos',
-  'source_photos',
-] as const satisfies (keyof PropertyRow)[];
-
 function isUnknown(value: unknown): boolean {
   return value === null || (Array.isArray(value) && value.length === 0);
 }
 
 /** Gives `lot` what only `duplicate` knows, and what staff corrected only in `duplicate`. */
 async function mergeFacts(trx: Database, lot: PropertyRow, duplicate: PropertyRow): Promise<void> {
-  const openColumns = MERGED_COLUMNS.filter((column) => !lot.corrected_fields.includes(column));
-  const correctedColumns = openColumns.filter((column) => duplicate.corrected_fields.includes(column));
+  const { id, created_at, updated_at, deleted_at, merged_into_id, inferred_fields, corrected_fields, ...facts } =
+    duplicate;
+  const openColumns = (Object.keys(facts) as (keyof typeof facts)[]).filter(
+    (column) => !lot.corrected_fields.includes(column),
+  );
+  const correctedColumns = openColumns.filter((column) => corrected_fields.includes(column));
   const copiedColumns = [...correctedColumns, ...openColumns.filter((column) => isUnknown(lot[column]))];
+  // Correcting the town marks the position as corrected even if staff gave none.
+  if (corrected_fields.includes('town_code')) {
+    facts.exact_lat ??= lot.exact_lat;
+    facts.exact_lng ??= lot.exact_lng;
+  }
   await trx
     .updateTable('property')
     .set({
-      ...Object.fromEntries(copiedColumns.map((column) => [column, duplicate[column]])),
+      ...Object.fromEntries(copiedColumns.map((column) => [column, facts[column]])),
       corrected_fields: [...lot.corrected_fields, ...correctedColumns],
     })
     .where('id', '=', lot.id)

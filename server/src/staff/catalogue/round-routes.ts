@@ -54,6 +54,7 @@ export function registerRoundRoutes(api: Api, services: Pick<Services, 'db' | 'n
         if (isMoved) assertDayUnused(lot, body.round.sale_day);
         const columns = toRoundColumns(body.round);
         const changes = listChanges(round, columns);
+        if (changes.length === 0) return;
         await updateRoundRecords(trx, lot, round, {
           ...columns,
           corrected_fields: addCorrections(round.corrected_fields, changes),

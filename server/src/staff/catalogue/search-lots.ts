@@ -3,6 +3,7 @@ import type { PropertySummary } from '@aste/domain/property';
 import { sql, type RawBuilder } from 'kysely';
 import type { z } from 'zod';
 import { findProperties } from '../../catalogue/find-properties.ts';
+import { findCurrentPropertyId } from '../../catalogue/resolve-property-id.ts';
 import type { Database } from '../../db/database.ts';
 import { buildCriteria } from '../../search/criteria.ts';
 import { buildMatchCondition, buildUpcomingCondition } from '../../search/match-condition.ts';
@@ -18,7 +19,9 @@ async function buildTextCondition(db: Database, text: string): Promise<RawBuilde
     .where('source_id', '=', sql<number>`any(array(select id from source))`)
     .where('source_key', '=', text)
     .execute();
-  const ids = auctions.map((auction) => auction.property_id).concat(UUID_PATTERN.exec(text)?.[0] ?? []);
+  const ids = auctions.map((auction) => auction.property_id);
+  const linkedId = UUID_PATTERN.exec(text)?.[0];
+  if (linkedId) ids.push((await findCurrentPropertyId(db, linkedId)) ?? linkedId);
   return ids.length > 0
     ? sql`entry.property_id = any(${ids})`
     : buildMatchCondition(buildCriteria({ filters: { text } }));
