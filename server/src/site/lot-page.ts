@@ -1,6 +1,6 @@
 import { getProperty } from '@aste/domain/api/catalogue';
 import { getSaleCountdown } from '@aste/domain/countdown';
-import { STATUS_LABELS } from '@aste/domain/labels';
+import { RIGHT_SOLD_LABELS, STATUS_LABELS } from '@aste/domain/labels';
 import { formatArea, formatEuro } from '@aste/domain/numbers';
 import type { Property } from '@aste/domain/property';
 import { formatRomeDateTime } from '@aste/domain/rome-time';
@@ -15,10 +15,16 @@ const DESCRIPTION_ELEMENT = /<meta name="description"[^>]*>/;
 
 const templates = new Eta({ views: import.meta.dirname, cache: true });
 
+/** The price of a share or of bare ownership would mislead without the right that it buys. */
+function describePrice({ starting_price_eur, right_sold }: Property): string {
+  const price = formatEuro(starting_price_eur, 'it');
+  return right_sold && right_sold !== 'whole' ? `${price} · ${RIGHT_SOLD_LABELS[right_sold].it}` : price;
+}
+
 function describeLot(lot: Property): string {
   const saleDate = formatRomeDateTime(lot.auction_at, { language: 'it', style: 'long', hasTime: lot.auction_has_time });
   return [
-    `Prezzo base ${formatEuro(lot.starting_price_eur, 'it')}`,
+    `Prezzo base ${describePrice(lot)}`,
     `${lot.city} (${lot.province})`,
     lot.area_m2 && formatArea(lot.area_m2, 'it'),
     lot.status === 'scheduled' ? `Asta di ${saleDate}` : STATUS_LABELS[lot.status].it,
@@ -31,7 +37,7 @@ function describeLot(lot: Property): string {
 function renderLotHead(lot: Property, publicUrl: string, now: Date): string {
   const { phase } = getSaleCountdown(lot, now.getTime());
   return templates.render('lot-head.html.eta', {
-    title: `${lot.title} · ${formatEuro(lot.starting_price_eur, 'it')}`,
+    title: `${lot.title} · ${describePrice(lot)}`,
     description: describeLot(lot),
     url: `${publicUrl}/property/${lot.id}`,
     imageUrl: new URL(lot.photos[0] ?? DEFAULT_PREVIEW_PATH, publicUrl).href,

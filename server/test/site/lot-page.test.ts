@@ -21,6 +21,12 @@ test('the title of the page names the lot and its price', async () => {
   expect(html).toContain('<title>Trilocale con balcone · 135.000\u00a0€</title>');
 });
 
+test('the price of a partial right says what it buys', async () => {
+  const { html } = await fetchLotPage({ title: 'Villa', right_sold: 'share' });
+
+  expect(html).toContain('<title>Villa · 135.000\u00a0€ · Solo una quota</title>');
+});
+
 test('the only description of the page gives the facts of the lot, in Rome time', async () => {
   const { html } = await fetchLotPage({ area_m2: 82, auction_at: '2027-06-17T08:30:00Z', court: 'Tribunale di Monza' });
 
