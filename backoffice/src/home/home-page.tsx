@@ -20,12 +20,12 @@ import { DayChart } from './day-chart.tsx';
 function Figure({
   label,
   count,
-  isFault,
+  isError,
   children,
 }: {
   label: ReactNode;
   count: number;
-  isFault?: boolean;
+  isError?: boolean;
   children: ReactNode;
 }): ReactNode {
   return (
@@ -33,7 +33,7 @@ function Figure({
       <Typography variant="body2" component="h2" fontWeight={600}>
         {label}
       </Typography>
-      <Typography fontSize="2rem" fontWeight={700} color={isFault ? 'error' : undefined}>
+      <Typography fontSize="2rem" fontWeight={700} color={isError ? 'error' : undefined}>
         {formatNumber(count, useI18n().language)}
       </Typography>
       <Hint>{children}</Hint>
@@ -71,7 +71,7 @@ export function HomePage(): ReactNode {
         <Figure
           label={translate('home.failedMail')}
           count={failures.reduce((sum, { count }) => sum + count, 0)}
-          isFault={failures.length > 0}
+          isError={failures.length > 0}
         >
           {translate('home.lastWeek')}
         </Figure>

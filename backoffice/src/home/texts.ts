@@ -20,7 +20,7 @@ export const HOME_TEXTS = {
   'home.today': { it: 'Oggi', en: 'Today' },
   'home.lastImport': { it: 'Ultima importazione', en: 'Last import' },
   'home.firstImport': { it: 'Carica il primo file', en: 'Upload the first file' },
-  'mail.alert': { it: 'Avvisi delle ricerche', en: 'Search alerts' },
+  'mail.alert': { it: 'Avvisi su ricerche e preferiti', en: 'Alerts on searches and favourites' },
   'mail.verify_email': { it: 'Conferme dell’indirizzo', en: 'Address confirmations' },
   'mail.reset_password': { it: 'Recuperi della password', en: 'Password resets' },
   'mail.request_reply': { it: 'Risposte agli utenti', en: 'Replies to users' },

@@ -9,11 +9,11 @@ import { selectInbox } from './inbox/select-inbox.ts';
 
 async function countFailedMail(db: Database, now: Date): Promise<Overview['failed_mail']> {
   const { rows } = await sql<Overview['failed_mail'][number]>`
-    select kind, count(*), max(failed_at) as last_failed_at
+    select kind, sum(failed_count) as count, max(failed_at) as last_failed_at
     from (
-      select kind, failed_at from mail_failure
+      select kind, failed_at, 1 as failed_count from mail_failure
       union all
-      select 'alert', sent_at from alert_log where result = 'failed'
+      select 'alert', finished_at, failed_count from alert_run where failed_count > 0
     ) failure
     where failed_at > ${now}::timestamptz - interval '7 days'
     group by kind order by last_failed_at desc`.execute(db);

@@ -5,6 +5,7 @@ import { getOverview } from '@aste/domain/api/staff/overview';
 import { expect, test } from 'vitest';
 import { runAlerts } from '../../src/alerts/run-alerts.ts';
 import { createLogger } from '../../src/logger.ts';
+import { addFavouriteUser } from '../favourites/favourite-context.ts';
 import { createRows } from '../import/import-context.ts';
 import { startSmtpServer } from '../support/smtp-server.ts';
 import { createStaffContext } from './staff-context.ts';
@@ -42,4 +43,17 @@ test('the overview shows mail that the SMTP server refuses', async () => {
   await expect
     .poll(() => member.call(getOverview), { timeout: 60_000 })
     .toMatchObject({ failed_mail: [{ kind: 'staff_invitation', count: 1 }] });
+});
+
+test('the overview shows a favourites mail that failed', async () => {
+  const context = await createStaffContext();
+  const lot = await context.addLot();
+  await addFavouriteUser(context, lot);
+  await context.updateLot(lot.id, { status: 'sold' });
+  const smtp = await startSmtpServer();
+  smtp.rejectionCount = Infinity;
+
+  await runAlerts({ ...context.services, mailer: smtp.mailer }, 0);
+
+  expect((await context.member.call(getOverview)).failed_mail).toMatchObject([{ kind: 'alert', count: 1 }]);
 });
