@@ -21,9 +21,9 @@ const DISABLED_FEATURES = [
 ];
 
 function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
-  );
+  const candidates = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   return executablePath;
