@@ -11,3 +11,5 @@ export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH)
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const currentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+
+export const tokenSchema = z.string().min(1).max(200);

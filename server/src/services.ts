@@ -17,6 +17,6 @@ export interface Services {
   now: () => Date;
   site: Site;
   photos: PhotoSettings;
-  /** The key that signs unsubscribe links and hashes rate limit keys. */
+  /** The key for signed links, keyed hashes and the encryption of TOTP secrets. */
   appSecret: string;
 }

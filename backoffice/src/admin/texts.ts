@@ -32,8 +32,8 @@ export const ADMIN_TEXTS = {
   'members.enableHint': { it: '%{email} potrà accedere di nuovo.', en: '%{email} can sign in again.' },
   'users.title': { it: 'Dati degli utenti', en: 'User data' },
   'users.subtitle': {
-    it: 'Per chi chiede per lettera una copia o la cancellazione dei propri dati. Verifica prima la sua identità.',
-    en: 'For people who ask by letter for a copy or the erasure of their data. Check their identity first.',
+    it: 'Per chi chiede una copia o la cancellazione dei propri dati, o ha perso un dispositivo. Verifica prima la sua identità.',
+    en: 'For people who ask for a copy or the erasure of their data, or who lost a device. Check their identity first.',
   },
   'users.find': { it: 'Trova un utente', en: 'Find a user' },
   'users.registered': { it: 'Registrazione', en: 'Registered' },
@@ -42,6 +42,12 @@ export const ADMIN_TEXTS = {
     it: 'Il file contiene dati personali: consegnalo solo all’interessato. L’esportazione resta nel registro.',
     en: 'The file holds personal data: give it only to its owner. The export is recorded in the audit trail.',
   },
+  'users.signOut': { it: 'Chiudi gli accessi', en: 'Sign out everywhere' },
+  'users.signOutHint': {
+    it: '%{email} esce da tutti i dispositivi. La password non cambia: se altri la conoscono, chiedi all’utente di reimpostarla.',
+    en: '%{email} is signed out on every device. The password stays the same: if others know it, ask the user to reset it.',
+  },
+  'users.signedOut': { it: 'Accessi chiusi', en: 'User signed out' },
   'users.erase': { it: 'Cancella l’utente', en: 'Erase user' },
   'users.eraseHint': {
     it: 'Account, preferiti, ricerche e messaggi di %{email} vengono cancellati per sempre.',
@@ -82,5 +88,6 @@ export const ADMIN_TEXTS = {
   'audit.import_confirmed': { it: 'Importazione confermata', en: 'Import confirmed' },
   'audit.source_updated': { it: 'Fonte modificata', en: 'Source edited' },
   'audit.user_exported': { it: 'Dati di un utente esportati', en: 'User data exported' },
+  'audit.user_signed_out': { it: 'Accessi di un utente chiusi', en: 'User signed out' },
   'audit.user_erased': { it: 'Utente cancellato', en: 'User erased' },
 };

@@ -1,7 +1,7 @@
 import type { Account } from '@aste/domain/api/account';
-import { eraseUser, exportUser, findUser } from '@aste/domain/api/staff/users';
+import { eraseUser, exportUser, findUser, signOutUser } from '@aste/domain/api/staff/users';
 import { Stack } from '@mui/material';
-import { Download, Trash2 } from 'lucide-react';
+import { Download, LogOut, Trash2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useNotify } from 'react-admin';
 import { callApi } from '../api/call-api.ts';
@@ -49,6 +49,13 @@ export function UserPage(): ReactNode {
                 description={translate('users.exportHint')}
                 save={() => callApi(exportUser, { params: { id: user.id } })}
                 onSaved={(data) => downloadFile(`aste-${user.id}.json`, JSON.stringify(data, null, 2))}
+              />
+              <DialogButton
+                button={{ variant: 'outlined', startIcon: <LogOut /> }}
+                label={translate('users.signOut')}
+                description={translate('users.signOutHint', { email: user.email })}
+                save={() => callApi(signOutUser, { params: { id: user.id } })}
+                onSaved={() => notify('users.signedOut')}
               />
               <DialogButton
                 isDestructive

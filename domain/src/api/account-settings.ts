@@ -7,6 +7,7 @@ import { contactRequestSchema } from './contact-requests.ts';
 import type { Contract } from './contract.ts';
 import { favouriteSchema } from './favourites.ts';
 import { savedSearchSchema } from './saved-searches.ts';
+import { sessionDetailsSchema } from './sessions.ts';
 import { watchExportSchema } from './watch-settings.ts';
 
 export const updateAccount = {
@@ -32,7 +33,7 @@ export const exportAccount = {
       200: z.object({
         exported_at: z.iso.datetime(),
         account: accountSchema,
-        sessions: z.array(z.object({ created_at: z.iso.datetime() })),
+        sessions: z.array(sessionDetailsSchema),
         favourites: z.array(favouriteSchema),
         ...watchExportSchema.shape,
         saved_searches: z.array(savedSearchSchema),

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { currentPasswordSchema, emailSchema, newPasswordSchema } from '../credentials.ts';
+import { currentPasswordSchema, emailSchema, newPasswordSchema, tokenSchema } from '../credentials.ts';
 import { LANGUAGES } from '../language.ts';
 import { accountSchema } from './account.ts';
 import type { Contract } from './contract.ts';
 
-const tokenSchema = z.string().min(1).max(200);
 const refreshTokenBodySchema = z
   .object({ refresh_token: tokenSchema.nullish().describe('Omitted by the web app, which has it in a cookie.') })
   .nullish();

@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Api } from '../http/api.ts';
 import { ProblemError } from '../http/problem.ts';
 import type { Services } from '../services.ts';
+import { registerSecurityLog } from './security-log.ts';
 import { hashToken } from './tokens.ts';
 
 declare module 'fastify' {
@@ -25,8 +26,8 @@ export function getBearerToken(request: FastifyRequest): string | undefined {
   return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 }
 
-/** Enforces `access: 'user'` for every contract in the scope, before the request body is read. */
-export function registerAccessHook(api: Api, { db, now }: Pick<Services, 'db' | 'now'>): void {
+/** Enforces `access: 'user'` for every contract in the scope, before the request body is read, and logs refusals. */
+export function registerAccessHook(api: Api, { db, now, appSecret }: Pick<Services, 'db' | 'now' | 'appSecret'>): void {
   function findUser(accessToken: string): Promise<FastifyRequest['user'] | undefined> {
     return db
       .selectFrom('session_token')
@@ -38,6 +39,7 @@ export function registerAccessHook(api: Api, { db, now }: Pick<Services, 'db' | 
       .executeTakeFirst();
   }
 
+  registerSecurityLog(api, appSecret);
   api.decorateRequest('user');
   api.addHook('onRequest', async (request, reply) => {
     if (request.routeOptions.config.access !== 'user') return;

@@ -8,6 +8,7 @@ import { findContactRequests } from '../requests/find-contact-requests.ts';
 import { findSavedSearches } from '../saved-searches/saved-search-queries.ts';
 import type { Services } from '../services.ts';
 import { readAccount, runWithAccountLock } from './account-queries.ts';
+import { SESSION_DETAIL_COLUMNS } from './sessions.ts';
 
 export async function exportPersonalData(
   { db, now }: Pick<Services, 'db' | 'now'>,
@@ -17,7 +18,7 @@ export async function exportPersonalData(
   return {
     exported_at: now().toISOString(),
     account: await readAccount(db, userId),
-    sessions: await db.selectFrom('session').select('created_at').where('user_id', '=', userId).execute(),
+    sessions: await db.selectFrom('session').select(SESSION_DETAIL_COLUMNS).where('user_id', '=', userId).execute(),
     favourites: await findFavourites(db, userId),
     ...(await exportWatchData(db, userId)),
     saved_searches: await findSavedSearches(db, userId),

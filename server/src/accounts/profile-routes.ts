@@ -19,12 +19,19 @@ export function registerProfileRoutes(api: Api, services: Pick<Services, 'db' | 
     },
   });
 
-  api.route({ ...exportAccount, handler: ({ user }) => exportPersonalData(services, user.id) });
+  api.route({
+    ...exportAccount,
+    handler(request) {
+      request.logSecurityEvent('data_exported');
+      return exportPersonalData(services, request.user.id);
+    },
+  });
 
   api.route({
     ...deleteAccount,
-    async handler({ user }, reply) {
-      await erasePersonalData(services, user.id);
+    async handler(request, reply) {
+      await erasePersonalData(services, request.user.id);
+      request.logSecurityEvent('account_deleted');
       clearRefreshCookie(reply, site);
       return reply.code(204).send();
     },

@@ -14,7 +14,12 @@ interface RateLimit {
 }
 
 export type AuthRateLimits = Record<
-  'mailsPerIp' | 'resetMailsPerEmail' | 'verificationMailsPerUser' | 'failuresPerIp' | 'failuresPerEmail',
+  | 'mailsPerIp'
+  | 'resetMailsPerEmail'
+  | 'verificationMailsPerUser'
+  | 'failuresPerIp'
+  | 'failuresPerEmail'
+  | 'failuresPerSession',
   RateLimit
 >;
 
@@ -49,5 +54,6 @@ export function createAuthRateLimits(
     verificationMailsPerUser: createLimit('verification_mails_per_user', 3),
     failuresPerIp: createLimit('failures_per_ip', attemptsPerIp, getAddressKey),
     failuresPerEmail: createLimit('failures_per_email', 10),
+    failuresPerSession: createLimit('failures_per_session', 10),
   };
 }

@@ -2,7 +2,8 @@ import type { Session } from '@aste/domain/api/auth';
 import type { Site } from '@aste/domain/api/client-config';
 import { API_PREFIX } from '@aste/domain/api/contract';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { TOKEN_LIFETIME_SECONDS } from './sessions.ts';
+import type { Database } from '../db/database.ts';
+import { endSession, TOKEN_LIFETIME_SECONDS } from './sessions.ts';
 import { defineTokenCookie, type TokenCookie } from './token-cookie.ts';
 
 function getRefreshCookie(site: Site): TokenCookie {
@@ -16,6 +17,12 @@ export function isFromOwnOrigin({ headers }: FastifyRequest, site: Site): boolea
 
 export function readRefreshCookie(request: FastifyRequest, site: Site): string | undefined {
   return isFromOwnOrigin(request, site) ? request.cookies[getRefreshCookie(site).name] : undefined;
+}
+
+/** A sign-in overwrites the browser's cookie, which would leave the session of the old one open. */
+export async function endReplacedSession(db: Database, request: FastifyRequest, site: Site): Promise<void> {
+  const refreshToken = readRefreshCookie(request, site);
+  if (refreshToken) await endSession(db, refreshToken);
 }
 
 export function clearRefreshCookie(reply: FastifyReply, site: Site): void {

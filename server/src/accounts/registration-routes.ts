@@ -7,7 +7,7 @@ import { markEmailVerified, readAccount, runWithAccountLock } from './account-qu
 import { verifyLinkToken } from './link-tokens.ts';
 import { hashNewPassword } from './passwords.ts';
 import type { AuthRateLimits } from './rate-limits.ts';
-import { buildSessionResponse } from './refresh-cookie.ts';
+import { buildSessionResponse, endReplacedSession } from './refresh-cookie.ts';
 import { createSession } from './sessions.ts';
 
 export function registerRegistrationRoutes(
@@ -17,7 +17,8 @@ export function registerRegistrationRoutes(
 ): void {
   api.route({
     ...registerAccount,
-    async handler({ body, headers, ip }, reply) {
+    async handler(request, reply) {
+      const { body, headers, ip } = request;
       await limits.mailsPerIp.consume(ip);
       const passwordHash = await hashNewPassword(body.password);
       const language = body.language ?? (headers['accept-language']?.startsWith('it') ? 'it' : 'en');
@@ -31,8 +32,10 @@ export function registerRegistrationRoutes(
           .executeTakeFirst();
         if (!account) throw new ProblemError(409, 'email_taken', 'An account with this email already exists');
         await enqueueMail(queue, trx, { kind: 'verify_email', user_id: account.id });
-        return createSession(trx, account.id, now());
+        return createSession(trx, account.id, now(), headers['user-agent']);
       });
+      await endReplacedSession(db, request, site);
+      request.logSecurityEvent('registered', { userId: session.account.id });
       return reply.code(201).send(buildSessionResponse(reply, site, session));
     },
   });

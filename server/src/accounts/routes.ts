@@ -6,6 +6,7 @@ import { registerProfileRoutes } from './profile-routes.ts';
 import { createAuthRateLimits } from './rate-limits.ts';
 import { registerRegistrationRoutes } from './registration-routes.ts';
 import { registerSessionRoutes } from './session-routes.ts';
+import { registerSignInRoutes } from './sign-in-routes.ts';
 
 export function registerAccountRoutes(api: Api, services: Services, publicRateLimit: number): void {
   const limits = createAuthRateLimits(services, publicRateLimit);
@@ -14,6 +15,7 @@ export function registerAccountRoutes(api: Api, services: Services, publicRateLi
   api.register(async (scope: Api) => {
     await scope.register(cookie);
     registerRegistrationRoutes(scope, services, limits);
+    registerSignInRoutes(scope, services, limits);
     registerSessionRoutes(scope, services, limits);
     registerPasswordRoutes(scope, services, limits);
     registerProfileRoutes(scope, services);

@@ -1,69 +1,45 @@
-import { logIn, logOut, refreshSession } from '@aste/domain/api/auth';
+import { endOtherSessions, listSessions, MAX_LISTED_SESSIONS } from '@aste/domain/api/sessions';
 import type { Api } from '../http/api.ts';
-import { ProblemError } from '../http/problem.ts';
 import type { Services } from '../services.ts';
-import { getBearerToken } from './access-hook.ts';
-import { verifyPassword } from './passwords.ts';
+import { confirmPassword } from './confirm-password.ts';
 import type { AuthRateLimits } from './rate-limits.ts';
-import { buildSessionResponse, clearRefreshCookie, readRefreshCookie } from './refresh-cookie.ts';
-import { createSession, endSession, rotateRefreshToken } from './sessions.ts';
-
-function createCredentialsError(): ProblemError {
-  return new ProblemError(401, 'invalid_credentials', 'The email or the password is incorrect');
-}
+import { SESSION_DETAIL_COLUMNS } from './sessions.ts';
 
 export function registerSessionRoutes(
   api: Api,
-  { db, now, site }: Pick<Services, 'db' | 'now' | 'site'>,
+  { db, now }: Pick<Services, 'db' | 'now'>,
   limits: AuthRateLimits,
 ): void {
   api.route({
-    ...logIn,
-    async handler({ body, ip }, reply) {
-      await limits.failuresPerIp.consume(ip);
-      await limits.failuresPerEmail.consume(body.email);
-
-      const account = await db
-        .selectFrom('account')
-        .select(['id', 'password_hash'])
-        .where('email', '=', body.email)
-        .executeTakeFirst();
-      const isCorrect = await verifyPassword(body.password, account?.password_hash);
-      if (!account || !isCorrect) throw createCredentialsError();
-
-      const session = await db.transaction().execute(async (trx) => {
-        // A password reset that commits during verification must not leave this session behind.
-        await trx
-          .selectFrom('account')
-          .select('id')
-          .where('id', '=', account.id)
-          .where('password_hash', '=', account.password_hash)
-          .forShare()
-          .executeTakeFirstOrThrow(() => createCredentialsError());
-        return createSession(trx, account.id, now());
-      });
-      await limits.failuresPerIp.refund(ip);
-      await limits.failuresPerEmail.refund(body.email);
-      return buildSessionResponse(reply, site, session);
+    ...listSessions,
+    async handler({ user }) {
+      const activeSessionIds = db
+        .selectFrom('session_token')
+        .select('session_id')
+        .where('expires_at', '>', now().toISOString());
+      const items = await db
+        .selectFrom('session')
+        .select(SESSION_DETAIL_COLUMNS)
+        .select((query) => query('id', '=', user.sessionId).$castTo<boolean>().as('is_current'))
+        .where('user_id', '=', user.id)
+        .where('id', 'in', activeSessionIds)
+        .orderBy('is_current', 'desc')
+        .orderBy('last_used_at', 'desc')
+        .limit(MAX_LISTED_SESSIONS)
+        .execute();
+      return { items };
     },
   });
 
   api.route({
-    ...refreshSession,
+    ...endOtherSessions,
     async handler(request, reply) {
-      const refreshToken = request.body?.refresh_token ?? readRefreshCookie(request, site);
-      const session = refreshToken ? await rotateRefreshToken(db, refreshToken, now()) : undefined;
-      if (!session) throw new ProblemError(401, 'invalid_refresh_token', 'The refresh token is missing or not valid');
-      return buildSessionResponse(reply, site, session);
-    },
-  });
+      const { user, body } = request;
+      await confirmPassword(db, limits, request, body.current_password);
 
-  api.route({
-    ...logOut,
-    async handler(request, reply) {
-      const token = request.body?.refresh_token ?? readRefreshCookie(request, site) ?? getBearerToken(request);
-      if (token) await endSession(db, token);
-      clearRefreshCookie(reply, site);
+      const deletion = db.deleteFrom('session').where('user_id', '=', user.id).where('id', '!=', user.sessionId);
+      await (body.session_id ? deletion.where('id', '=', body.session_id) : deletion).execute();
+      request.logSecurityEvent('sessions_ended');
       return reply.code(204).send();
     },
   });

@@ -17,7 +17,10 @@ interface AccountTable {
 interface SessionTable {
   id: Generated<string>;
   user_id: string;
+  client: string | null;
+  system: string | null;
   created_at: Timestamp;
+  last_used_at: Timestamp;
 }
 
 interface SessionTokenTable {

@@ -1,13 +1,14 @@
 import { getAccount } from '@aste/domain/api/account';
 import { changePassword, logIn, requestPasswordReset, resetPassword } from '@aste/domain/api/auth';
 import { expect, test } from 'vitest';
-import { createTestContext } from '../support/test-context.ts';
 import { createUserClient } from '../support/users.ts';
+import { shareTestServer } from './shared-server.ts';
 
 const NEW_PASSWORD = 'quattro cani in cortile';
 
+const server = shareTestServer();
+
 async function createResetContext() {
-  const server = await createTestContext();
   const user = await server.addUser();
   await server.call(requestPasswordReset, { body: { email: user.email } });
   const token = await server.waitForLinkToken(user.email, '/reset-password');
@@ -69,7 +70,7 @@ test('a reset lifts the block that failed sign-ins caused', async () => {
 });
 
 test('reset requests get the same responses for known and unknown addresses', async () => {
-  const { addUser, send } = await createTestContext();
+  const { addUser, send } = server;
   const user = await addUser();
 
   for (const email of [user.email, 'nobody@example.test']) {
@@ -93,7 +94,7 @@ test('changing the password keeps this session, and ends other sessions and rese
 });
 
 test('changing the password requires the current one', async () => {
-  const user = await (await createTestContext()).addUser();
+  const user = await server.addUser();
 
   const { body } = await user.send(changePassword, { body: { current_password: 'incorrect', password: NEW_PASSWORD } });
 
@@ -101,7 +102,7 @@ test('changing the password requires the current one', async () => {
 });
 
 test('a password matches in either Unicode form of its accents', async () => {
-  const { addUser, send } = await createTestContext();
+  const { addUser, send } = server;
   const { email, password } = await addUser({ password: 'caffè in città'.normalize('NFC') });
 
   expect((await send(logIn, { body: { email, password: password.normalize('NFD') } })).status).toBe(200);

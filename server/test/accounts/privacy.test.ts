@@ -31,8 +31,11 @@ async function createPersonalData() {
   await runAlerts(server.services);
 
   vi.spyOn(server.mailbox, 'send').mockRejectedValueOnce(new Error(`550 <${user.email}> is unknown`));
+  // A successful retry would erase the error from the job.
+  await server.services.queue.updateQueue('send-mail', { retryLimit: 0 });
   await server.call(requestPasswordReset, { body: { email: user.email } });
-  await expect.poll(() => dumpDatabase(server.db), { timeout: 60_000 }).toContain('Mail delivery failed');
+  const failedJobs = sql`select from pgboss.job where output::text like '%Mail delivery failed%'`;
+  await expect.poll(async () => (await failedJobs.execute(server.db)).rows, { timeout: 60_000 }).toHaveLength(1);
   return { ...server, user, search, lot, request, logLines };
 }
 
@@ -98,7 +101,7 @@ test('the export holds every kind of personal data', async () => {
 
   expect(await user.call(exportAccount)).toMatchObject({
     account: { email: user.email, phone: `+39${PHONE}` },
-    sessions: [{ created_at: '2027-02-15T08:00:00.000Z' }],
+    sessions: [{ created_at: '2027-02-15T08:00:00.000Z', last_used_at: '2027-02-15T08:00:00.000Z', client: null }],
     favourites: [{ property_id: lot.id }],
     saved_searches: [{ name: SEARCH_NAME }],
     contact_requests: [{ message: MESSAGE }],

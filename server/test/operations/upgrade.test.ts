@@ -1,7 +1,9 @@
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { exportAccount } from '@aste/domain/api/account-settings';
+import { refreshSession } from '@aste/domain/api/auth';
 import { searchProperties } from '@aste/domain/api/search';
+import { listSessions } from '@aste/domain/api/sessions';
 import { expect, onTestFinished, test } from 'vitest';
 import { runStatement } from '../../../dev/database-server.ts';
 import { runAlerts } from '../../src/alerts/run-alerts.ts';
@@ -51,6 +53,22 @@ test('the data of release 1 is served after an upgrade', async () => {
     contact_requests: [{ replies: [{ message: 'La richiamiamo.' }] }],
   });
   expect(await runAlerts(server.services)).toMatchObject({ sent: 1 });
+});
+
+test('a session of release 1 can be refreshed and listed after an upgrade', async () => {
+  const { url, db } = await createReleasedDatabase();
+  await runStatement(
+    url,
+    `insert into session_token select sha256('release-1-refresh'), id, 'refresh', '2027-04-05Z' from session`,
+  );
+
+  await migrateDatabase(db);
+
+  const server = await createTestContext({ sharedDatabaseUrl: url });
+  const session = await server.call(refreshSession, { body: { refresh_token: 'release-1-refresh' } });
+  expect((await createUserClient(server.url, session).call(listSessions)).items).toMatchObject([
+    { is_current: true, client: null, created_at: '2027-01-05T00:00:00.000Z' },
+  ]);
 });
 
 test('a migration that fails halfway changes nothing', async () => {

@@ -4,7 +4,7 @@ import { getAccount } from '@aste/domain/api/account';
 import { listAuditEntries } from '@aste/domain/api/staff/audit';
 import { getProfile, logInStaff, openInvitation } from '@aste/domain/api/staff/auth';
 import { inviteMember, resetMember, updateMember } from '@aste/domain/api/staff/members';
-import { eraseUser, exportUser, findUser } from '@aste/domain/api/staff/users';
+import { eraseUser, exportUser, findUser, signOutUser } from '@aste/domain/api/staff/users';
 import { expect, test } from 'vitest';
 import { createRow } from '../import/import-context.ts';
 import { enrolMember } from '../support/staff.ts';
@@ -95,6 +95,19 @@ test('an admin finds, exports and erases a user, and the audit trail says so', a
   expect((await member.call(listAuditEntries, { querystring: { target_id: id } })).items).toMatchObject([
     { action: 'user_erased', staff_email: member.email },
     { action: 'user_exported', staff_email: member.email },
+  ]);
+});
+
+test('an admin signs out one user, and the audit trail says so', async () => {
+  const { member, addUser } = await createStaffContext({ role: 'admin' });
+  const [user, otherUser] = [await addUser(), await addUser()];
+
+  await member.call(signOutUser, { params: { id: user.id } });
+
+  expect((await user.send(getAccount)).status).toBe(401);
+  expect((await otherUser.send(getAccount)).status).toBe(200);
+  expect((await member.call(listAuditEntries, { querystring: { target_id: user.id } })).items).toMatchObject([
+    { action: 'user_signed_out', staff_email: member.email },
   ]);
 });
 

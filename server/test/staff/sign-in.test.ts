@@ -1,9 +1,15 @@
 import { getProfile, logInStaff, logOutStaff, renewCredentials } from '@aste/domain/api/staff/auth';
 import { expect, test } from 'vitest';
+import { shareTestServer } from '../accounts/shared-server.ts';
 import { createTestContext } from '../support/test-context.ts';
-import { createStaffContext } from './staff-context.ts';
 
 const MINUTE_MS = 60_000;
+
+const server = shareTestServer();
+
+async function addMember() {
+  return { ...server, member: await server.addStaff() };
+}
 
 async function getSignInStatus({ send, member }, fields = {}) {
   const { email, password, generateCode } = member;
@@ -11,7 +17,7 @@ async function getSignInStatus({ send, member }, fields = {}) {
 }
 
 test('signing in needs both the password and a current code', async () => {
-  const context = await createStaffContext();
+  const context = await addMember();
 
   expect(await getSignInStatus(context, { password: 'wrong password' })).toBe(401);
   expect(await getSignInStatus(context, { code: context.member.generateCode(2) })).toBe(401);
@@ -19,7 +25,7 @@ test('signing in needs both the password and a current code', async () => {
 });
 
 test('a TOTP code works once, also under concurrent calls', async () => {
-  const context = await createStaffContext();
+  const context = await addMember();
 
   const statuses = await Promise.all(Array.from({ length: 3 }, () => getSignInStatus(context)));
 
@@ -27,7 +33,7 @@ test('a TOTP code works once, also under concurrent calls', async () => {
 });
 
 test('a recovery code works once, in any case', async () => {
-  const context = await createStaffContext();
+  const context = await addMember();
   const [code] = context.member.recoveryCodes;
 
   expect(await getSignInStatus(context, { code: code.toLowerCase() })).toBe(200);
@@ -35,7 +41,7 @@ test('a recovery code works once, in any case', async () => {
 });
 
 test('under another APP_SECRET the TOTP secret is unreadable and recovery codes still work', async () => {
-  const { member, databaseUrl } = await createStaffContext();
+  const { member, databaseUrl } = await addMember();
   const { send } = await createTestContext({ sharedDatabaseUrl: databaseUrl, appSecret: 'another-secret'.repeat(3) });
 
   expect(await getSignInStatus({ send, member })).toBe(401);
@@ -43,14 +49,14 @@ test('under another APP_SECRET the TOTP secret is unreadable and recovery codes 
 });
 
 test('ten wrong codes block the address', async () => {
-  const context = await createStaffContext();
+  const context = await addMember();
   for (let attempt = 0; attempt < 10; attempt++) await getSignInStatus(context, { code: 'wrong' });
 
   expect(await getSignInStatus(context)).toBe(429);
 });
 
 test('a session ends after an idle hour', async () => {
-  const { member, setTime, services } = await createStaffContext();
+  const { member, setTime, services } = await addMember();
 
   setTime(services.now().getTime() + 60 * MINUTE_MS);
 
@@ -58,7 +64,7 @@ test('a session ends after an idle hour', async () => {
 });
 
 test('a session in use ends after twelve hours', async () => {
-  const { member, setTime, services } = await createStaffContext();
+  const { member, setTime, services } = await addMember();
   const statuses = [];
 
   for (let callCount = 0; callCount < 16; callCount++) {
@@ -70,15 +76,23 @@ test('a session in use ends after twelve hours', async () => {
 });
 
 test('signing out ends the session', async () => {
-  const { member } = await createStaffContext();
+  const { member } = await addMember();
 
   await member.call(logOutStaff);
 
   expect((await member.send(getProfile)).status).toBe(401);
 });
 
+test('signing in again ends the session of the replaced cookie', async () => {
+  const { member } = await addMember();
+
+  expect(await getSignInStatus({ send: member.send, member })).toBe(200);
+
+  expect((await member.send(getProfile)).status).toBe(401);
+});
+
 test('renewing credentials revokes the old password, recovery codes and sessions', async () => {
-  const context = await createStaffContext();
+  const context = await addMember();
   const { member } = context;
   const password = 'una frase tutta nuova';
 

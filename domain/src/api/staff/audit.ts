@@ -27,6 +27,7 @@ export const AUDIT_ACTIONS = [
   'import_confirmed',
   'source_updated',
   'user_exported',
+  'user_signed_out',
   'user_erased',
 ] as const;
 

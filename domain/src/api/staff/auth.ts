@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { currentPasswordSchema, emailSchema, newPasswordSchema } from '../../credentials.ts';
+import { currentPasswordSchema, emailSchema, newPasswordSchema, tokenSchema } from '../../credentials.ts';
 import { LANGUAGES } from '../../language.ts';
 import type { Contract } from '../contract.ts';
 import { memberSchema } from './members.ts';
 
-const tokenSchema = z.string().min(1).max(200);
 const codeSchema = z.string().trim().min(1).max(50).describe('A TOTP code or a recovery code. Each works once.');
 const recoveryCodesSchema = z.object({ recovery_codes: z.array(z.string()) });
 

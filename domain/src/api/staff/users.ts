@@ -29,6 +29,18 @@ export const exportUser = {
   },
 } as const satisfies Contract;
 
+export const signOutUser = {
+  method: 'DELETE',
+  url: '/staff/users/:id/sessions',
+  config: { access: 'admin' },
+  schema: {
+    summary: 'End every session of a user',
+    tags: ['Staff'],
+    params: idParamsSchema,
+    response: { 204: z.undefined() },
+  },
+} as const satisfies Contract;
+
 export const eraseUser = {
   method: 'DELETE',
   url: '/staff/users/:id',

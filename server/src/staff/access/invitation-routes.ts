@@ -8,7 +8,7 @@ import type { Services } from '../../services.ts';
 import { recordAudit } from '../audit/record-audit.ts';
 import { lockInvitedMember } from './invitations.ts';
 import { replaceRecoveryCodes, spendCode } from './second-factor.ts';
-import { createStaffSession, getSessionCookie } from './sessions.ts';
+import { createStaffSession, replaceSessionCookie } from './sessions.ts';
 import { decryptTotpSecret, encryptTotpSecret } from './totp.ts';
 
 export function registerInvitationRoutes(
@@ -63,8 +63,7 @@ export function registerInvitationRoutes(
         };
       });
       await limits.failuresPerIp.refund(ip);
-      const cookie = getSessionCookie(site);
-      reply.setCookie(cookie.name, token, cookie.options);
+      await replaceSessionCookie(db, reply, site, token);
       return { recovery_codes: recoveryCodes };
     },
   });

@@ -2,7 +2,6 @@ import { getProfile, logInStaff, logOutStaff, renewCredentials, updateProfile } 
 import type { FastifyReply } from 'fastify';
 import { hashNewPassword, verifyPassword } from '../../accounts/passwords.ts';
 import type { AuthRateLimits } from '../../accounts/rate-limits.ts';
-import { hashToken } from '../../accounts/tokens.ts';
 import type { Database } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
 import { ProblemError } from '../../http/problem.ts';
@@ -10,7 +9,7 @@ import type { Services } from '../../services.ts';
 import { recordAudit } from '../audit/record-audit.ts';
 import { readMember } from './members.ts';
 import { replaceRecoveryCodes, spendCode } from './second-factor.ts';
-import { createStaffSession, endStaffSessions, getSessionCookie } from './sessions.ts';
+import { createStaffSession, endStaffSessions, replaceSessionCookie } from './sessions.ts';
 
 export function registerStaffSessionRoutes(
   api: Api,
@@ -25,12 +24,13 @@ export function registerStaffSessionRoutes(
     { email, password, code }: { email: string; password: string; code: string },
     action: (trx: Database, memberId: string) => Promise<Result>,
   ): Promise<Result> {
+    const { request } = reply;
     const limitKey = `staff:${email}`;
-    await limits.failuresPerIp.consume(reply.request.ip);
+    await limits.failuresPerIp.consume(request.ip);
     await limits.failuresPerEmail.consume(limitKey);
     const stored = await db
       .selectFrom('staff_member')
-      .select('password_hash')
+      .select(['id', 'password_hash'])
       .where('email', '=', email)
       .executeTakeFirst();
     const isPasswordCorrect = await verifyPassword(password, stored?.password_hash ?? undefined);
@@ -46,15 +46,15 @@ export function registerStaffSessionRoutes(
       const canSignIn =
         member && isPasswordCorrect && !member.is_disabled && member.password_hash === stored?.password_hash;
       if (!canSignIn || !(await spendCode(trx, services, member, code))) {
-        reply.log.warn({ staffId: member?.id }, 'Staff sign-in refused');
+        request.logSecurityEvent('credentials_refused', { staffId: member?.id });
         throw new ProblemError(401, 'invalid_credentials', 'The email, the password or the code is incorrect');
       }
       return { result: await action(trx, member.id), token: await createStaffSession(trx, member.id, now()) };
     });
-    await limits.failuresPerIp.refund(reply.request.ip);
+    await limits.failuresPerIp.refund(request.ip);
     await limits.failuresPerEmail.refund(limitKey);
-    const cookie = getSessionCookie(site);
-    reply.setCookie(cookie.name, token, cookie.options);
+    await replaceSessionCookie(db, reply, site, token);
+    request.logSecurityEvent('signed_in', { staffId: stored?.id });
     return result;
   }
 
@@ -69,13 +69,8 @@ export function registerStaffSessionRoutes(
 
   api.route({
     ...logOutStaff,
-    async handler({ cookies }, reply) {
-      const cookie = getSessionCookie(site);
-      const token = cookies[cookie.name];
-      if (token) {
-        await db.deleteFrom('staff_session').where('token_hash', '=', hashToken(token)).execute();
-        reply.clearCookie(cookie.name, cookie.options);
-      }
+    async handler(_request, reply) {
+      await replaceSessionCookie(db, reply, site, null);
       return reply.code(204).send();
     },
   });

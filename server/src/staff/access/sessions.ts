@@ -1,6 +1,7 @@
 import type { Site } from '@aste/domain/api/client-config';
 import { API_PREFIX } from '@aste/domain/api/contract';
 import type { Member } from '@aste/domain/api/staff/members';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { defineTokenCookie, type TokenCookie } from '../../accounts/token-cookie.ts';
 import { generateToken, hashToken } from '../../accounts/tokens.ts';
 import type { Database } from '../../db/database.ts';
@@ -8,8 +9,28 @@ import type { Database } from '../../db/database.ts';
 const IDLE_TIMEOUT_MS = 3_600_000;
 const MAX_LIFETIME_MS = 12 * 3_600_000;
 
-export function getSessionCookie(site: Site): TokenCookie {
+function getSessionCookie(site: Site): TokenCookie {
   return defineTokenCookie(site, 'aste_staff_session', `${API_PREFIX}/staff`);
+}
+
+export function readSessionCookie(request: FastifyRequest, site: Site): string | undefined {
+  return request.cookies[getSessionCookie(site).name];
+}
+
+/** Ends the session of the request's cookie, and sets the cookie to `newToken`, or clears it if that is null. */
+export async function replaceSessionCookie(
+  db: Database,
+  reply: FastifyReply,
+  site: Site,
+  newToken: string | null,
+): Promise<void> {
+  const oldToken = readSessionCookie(reply.request, site);
+  if (oldToken) await db.deleteFrom('staff_session').where('token_hash', '=', hashToken(oldToken)).execute();
+
+  const { name, options } = getSessionCookie(site);
+  if (newToken) reply.setCookie(name, newToken, options);
+  // A request from another site carries no cookie, and must not clear it.
+  else if (oldToken) reply.clearCookie(name, options);
 }
 
 /** Returns the token of the new session. */

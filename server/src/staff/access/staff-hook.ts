@@ -3,7 +3,7 @@ import type { Api } from '../../http/api.ts';
 import { ProblemError } from '../../http/problem.ts';
 import type { Services } from '../../services.ts';
 import type { Actor } from '../audit/record-audit.ts';
-import { getSessionCookie, resumeStaffSession } from './sessions.ts';
+import { readSessionCookie, resumeStaffSession } from './sessions.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,15 +20,13 @@ export function registerStaffHook(api: Api, { db, now, site }: Pick<Services, 'd
     const { access } = request.routeOptions.config;
     if (access !== 'staff' && access !== 'admin') return;
 
-    const token = request.cookies[getSessionCookie(site).name];
+    const token = readSessionCookie(request, site);
     const member = token ? await resumeStaffSession(db, token, now()) : undefined;
     if (!member) throw new ProblemError(401, 'unauthenticated', 'Expected the cookie of a valid staff session');
+    request.actor = { id: member.id, time: now() };
     if (request.method !== 'GET' && !isFromOwnOrigin(request, site))
       throw new ProblemError(403, 'forbidden', 'Expected the Origin header of this site');
-    if (access === 'admin' && member.role !== 'admin') {
-      request.log.warn({ staffId: member.id }, 'Admin access refused');
+    if (access === 'admin' && member.role !== 'admin')
       throw new ProblemError(403, 'forbidden', 'Expected the admin role');
-    }
-    request.actor = { id: member.id, time: now() };
   });
 }
