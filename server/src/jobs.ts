@@ -20,6 +20,7 @@ import { pruneStaffRecords } from './staff/prune-staff-records.ts';
 export async function openJobQueue(databaseUrl: string, logger: Logger): Promise<PgBoss> {
   const queue = new PgBoss({ connectionString: addDefaultRole(databaseUrl), max: 3, useListenNotify: true });
   queue.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
+  queue.on('warning', ({ message }) => logger.warn(`Job queue warning: ${message}`));
   await queue.start();
   await createMailQueue(queue);
   await createUploadQueue(queue);

@@ -1,23 +1,26 @@
 import type { Mailer } from './mailer.ts';
 
-const MAX_CONSECUTIVE_TIMEOUTS = 8;
-/** The codes with which nodemailer reports its timeouts. */
-const TIMEOUT_CODES = ['ETIMEDOUT', 'EDNS'];
+const MAX_CONSECUTIVE_FAILURES = 8;
+/** nodemailer's codes for a connection that failed, as opposed to one mail that was refused. */
+const CONNECTION_ERROR_CODES = ['ETIMEDOUT', 'EDNS', 'ESOCKET', 'ECONNECTION', 'ETLS', 'EAUTH'];
 
-/** Returns a mailer that fails at once after several timeouts in a row, instead of waiting again for every mail. */
+/**
+ * Returns a mailer that fails at once after several failed connections in a row, instead of waiting for a timeout or
+ * repeating a wrong password for every mail.
+ */
 export function addCircuitBreaker(mailer: Mailer): Mailer {
-  let timeoutCount = 0;
+  let failureCount = 0;
   return {
     async send(...mail) {
-      if (timeoutCount >= MAX_CONSECUTIVE_TIMEOUTS) {
-        throw Object.assign(new Error('The SMTP server keeps timing out'), { code: 'CIRCUIT_OPEN' });
+      if (failureCount >= MAX_CONSECUTIVE_FAILURES) {
+        throw Object.assign(new Error('Connections to the SMTP server keep failing'), { code: 'CIRCUIT_OPEN' });
       }
       try {
         await mailer.send(...mail);
-        timeoutCount = 0;
+        failureCount = 0;
       } catch (error) {
         const { code = '' } = error as NodeJS.ErrnoException;
-        timeoutCount = TIMEOUT_CODES.includes(code) ? timeoutCount + 1 : 0;
+        failureCount = CONNECTION_ERROR_CODES.includes(code) ? failureCount + 1 : 0;
         throw error;
       }
     },

@@ -1,9 +1,9 @@
-import { fromKysely, type PgBoss } from 'pg-boss';
+import { fromKysely, type Job, type PgBoss } from 'pg-boss';
 import type { Database } from '../db/database.ts';
 import { runJob } from '../schedule-job.ts';
 import type { Services } from '../services.ts';
 import type { MailContent } from './render-mail.ts';
-import { sendMail, type Recipient } from './send-mail.ts';
+import { MailDeliveryError, sendMail, type Recipient } from './send-mail.ts';
 
 const QUEUE_NAME = 'send-mail';
 
@@ -31,7 +31,7 @@ export async function createMailQueue(queue: PgBoss): Promise<void> {
   });
 }
 
-/** Queues a mail to a user. It is sent if and only if `trx` commits. */
+/** Queues a mail, which is sent if and only if `trx` commits. */
 export async function enqueueMail(queue: PgBoss, trx: Database, job: MailJob): Promise<void> {
   await queue.send(QUEUE_NAME, job, { db: fromKysely(trx) });
 }
@@ -55,7 +55,7 @@ export async function workMailQueue(
   services: Services,
   composers: Record<MailJob['kind'], ComposeMail>,
 ): Promise<void> {
-  async function sendQueuedMail(id: string, job: MailJob): Promise<void> {
+  async function sendQueuedMail({ id, data: job, retryCount }: Job<MailJob>): Promise<void> {
     const recipient = await services.db
       .selectFrom('user_id' in job ? 'account' : 'staff_member')
       .select(['id', 'email', 'language'])
@@ -66,13 +66,16 @@ export async function workMailQueue(
       await sendMail(services, { id, recipient, content: await composers[job.kind](services, recipient, job) });
     } catch (error) {
       await recordMailFailure(services, id, job.kind);
-      throw error;
+      if (!(error instanceof MailDeliveryError && error.isRecipientUnknown)) throw error;
+      // A retry cannot succeed, and each one lowers the sender's reputation.
+      services.logger.warn({ jobId: id }, error.message);
+      return;
     }
-    await services.db.deleteFrom('mail_failure').where('job_id', '=', id).execute();
+    if (retryCount > 0) await services.db.deleteFrom('mail_failure').where('job_id', '=', id).execute();
   }
 
   const options = { localConcurrency: 2, burstWhenBatchFull: true };
   await services.queue.work<MailJob>(QUEUE_NAME, options, async (jobs) => {
-    for (const job of jobs) await runJob(services.logger, QUEUE_NAME, () => sendQueuedMail(job.id, job.data));
+    for (const job of jobs) await runJob(services.logger, QUEUE_NAME, () => sendQueuedMail(job));
   });
 }

@@ -14,11 +14,23 @@ interface Mail {
   content: MailContent;
 }
 
+interface SmtpError {
+  code?: string;
+  responseCode?: number;
+  response?: string;
+}
+
+/** RFC 3463 and 7505: no such mailbox or domain. Other 5xx replies, such as a denied relay, can be the operator's fault. */
+const UNKNOWN_RECIPIENT_REPLY = /^5\d\d[ -]5\.1\.(1|2|3|6|10)\b/;
+
 /** Keeps only the codes of a mailer's error: an SMTP reply quotes the address, and errors reach logs and job records. */
 export class MailDeliveryError extends Error {
+  readonly isRecipientUnknown: boolean;
+
   constructor(mailerError: unknown) {
-    const { code = 'unknown', responseCode = 'none' } = mailerError as { code?: string; responseCode?: number };
+    const { code = 'unknown', responseCode = 'none', response = '' } = mailerError as SmtpError;
     super(`Mail delivery failed (error code ${code}, SMTP response code ${responseCode})`);
+    this.isRecipientUnknown = UNKNOWN_RECIPIENT_REPLY.test(response);
   }
 }
 

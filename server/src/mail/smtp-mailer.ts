@@ -2,6 +2,7 @@ import { createTransport } from 'nodemailer';
 import { isLoopbackUrl } from '../settings.ts';
 import type { Mailer } from './mailer.ts';
 
+/** Covers the DNS lookup, the connection, the greeting and STARTTLS. */
 const CONNECT_TIMEOUT_MS = 10_000;
 const SOCKET_TIMEOUT_MS = 30_000;
 
@@ -11,22 +12,16 @@ export function createSmtpMailer(
   from: string,
   connectTimeoutMs = CONNECT_TIMEOUT_MS,
 ): Mailer & Disposable {
-  const url = new URL(smtpUrl);
+  const isLoopback = isLoopbackUrl(new URL(smtpUrl));
   const transport = createTransport({
+    url: smtpUrl,
+    // When a connection closes, the pool moves its mail to a new one only if no byte of that mail was sent.
     pool: true,
-    host: url.hostname.replace(/^\[|\]$/g, ''),
-    port: url.port ? Number(url.port) : undefined,
-    auth: url.username ? { user: decodeURIComponent(url.username), pass: decodeURIComponent(url.password) } : undefined,
-    secure: url.protocol === 'smtps:',
-    requireTLS: !isLoopbackUrl(url),
+    requireTLS: !isLoopback,
     // A relay on loopback often offers STARTTLS with a certificate that cannot be verified.
-    ignoreTLS: isLoopbackUrl(url),
-    dnsTimeout: connectTimeoutMs,
+    ignoreTLS: isLoopback,
     connectionTimeout: connectTimeoutMs,
-    greetingTimeout: connectTimeoutMs,
     socketTimeout: SOCKET_TIMEOUT_MS,
-    // Callers count the attempts, so the pool must not resend after a dropped connection.
-    maxRequeues: 0,
   });
 
   return {
