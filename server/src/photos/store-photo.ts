@@ -27,7 +27,7 @@ export async function storePhoto(image: Buffer, photoDirectory: string): Promise
     // Clients cache a photo for ever, so they must never see a partly written file.
     const temporaryPath = path.join(directory, `${randomUUID()}.tmp`);
     await mkdir(directory, { recursive: true });
-    await writeFile(temporaryPath, webp);
+    await writeFile(temporaryPath, webp, { flush: true });
     await rename(temporaryPath, path.join(directory, `${sizeName}.webp`));
   }
   return contentHash;
