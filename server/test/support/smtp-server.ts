@@ -8,10 +8,11 @@ import { createSmtpMailer } from '../../src/mail/smtp-mailer.ts';
  * Starts an SMTP server on loopback for the current test. It rejects the first `rejectionCount` mails that it receives,
  * and withholds each reply until the promise `replyGate` resolves.
  */
-export async function startSmtpServer() {
+export async function startSmtpServer(addCleanup = onTestFinished) {
   const smtp = { acceptedMails: [], rejectedMails: [], rejectionCount: 0, replyGate: Promise.resolve() };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, { envelope }, callback) {
       const mail = { ...(await simpleParser(stream)), recipients: envelope.rcptTo.map(({ address }) => address) };
@@ -28,7 +29,7 @@ export async function startSmtpServer() {
 
   const url = `smtp://127.0.0.1:${listener.address().port}`;
   const mailer = createSmtpMailer(url, 'Aste <avvisi@example.test>');
-  onTestFinished(() => {
+  addCleanup(() => {
     mailer[Symbol.dispose]();
     server.close();
   });
