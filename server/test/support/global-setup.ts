@@ -1,15 +1,13 @@
-import { existsSync } from 'node:fs';
 import { createDatabase, createPool } from '../../src/db/database.ts';
 import { migrateDatabase } from '../../src/db/migrate.ts';
 import { openJobQueue } from '../../src/jobs.ts';
 import { createLogger } from '../../src/logger.ts';
+import { loadEnvironmentFile } from '../../src/run-entry-point.ts';
 import { createTestDatabase } from './test-database.ts';
-
-const ENV_FILE = new URL('../../../.env', import.meta.url);
 
 /** Creates the migrated template that each test database copies, and returns the function that drops it. */
 export default async function createTemplateDatabase() {
-  if (existsSync(ENV_FILE)) process.loadEnvFile(ENV_FILE);
+  loadEnvironmentFile();
   const template = await createTestDatabase('template0');
   const db = createDatabase(createPool(template.url, createLogger('silent')));
   try {
