@@ -40,26 +40,22 @@ function selectAsIsoText(column: string): string {
   return `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column.split('.')[1]}`;
 }
 
-// Prepared, because planning the join takes as long as running it. One JSON value, because pg takes over twice as
-// long to parse the same fields as rows.
+// Prepared, because planning the join takes as long as running it.
 const FIND_SUMMARIES_STATEMENT = {
   name: 'find-property-summaries',
   text: `
-    select array_to_json(array(
-      select summary
-      from unnest($1::uuid[]) with ordinality requested (property_id, ordinal)
-      join search_entry entry using (property_id) ${SUMMARY_JOINS}
-      cross join lateral (select ${OTHER_COLUMNS}, ${TIMESTAMP_COLUMNS.map(selectAsIsoText).join()}) summary
-      order by ordinal
-    )) as summaries`,
+    select summary.id, to_json(summary)::text as json
+    from unnest($1::uuid[]) requested (property_id)
+    join search_entry entry using (property_id) ${SUMMARY_JOINS}
+    cross join lateral (select ${OTHER_COLUMNS}, ${TIMESTAMP_COLUMNS.map(selectAsIsoText).join()}) summary`,
 };
 
-/** Returns the summaries of the given lots, in that order. Unknown and deleted ids are left out. */
-export async function findPropertySummaries(pool: Pool, propertyIds: string[]): Promise<PropertySummary[]> {
-  if (propertyIds.length === 0) return [];
-  const { rows } = await pool.query<{ summaries: PropertySummary[] }>({
+/** Returns the JSON text of each lot's PropertySummary, by id. Unknown and deleted ids are left out. */
+export async function findSerializedSummaries(pool: Pool, propertyIds: string[]): Promise<Map<string, string>> {
+  if (propertyIds.length === 0) return new Map();
+  const { rows } = await pool.query<{ id: string; json: string }>({
     ...FIND_SUMMARIES_STATEMENT,
     values: [propertyIds],
   });
-  return rows[0]?.summaries ?? [];
+  return new Map(rows.map(({ id, json }) => [id, json]));
 }

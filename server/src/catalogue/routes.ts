@@ -2,7 +2,7 @@ import { getProperty, listCourts } from '@aste/domain/api/catalogue';
 import { getClientConfig } from '@aste/domain/api/client-config';
 import { sql } from 'kysely';
 import type { Api } from '../http/api.ts';
-import { ProblemError } from '../http/problem.ts';
+import { NotFoundError } from '../http/problem.ts';
 import type { Services } from '../services.ts';
 import { findProperty } from './find-properties.ts';
 
@@ -11,7 +11,7 @@ export function registerCatalogueRoutes(api: Api, { db, now, site }: Pick<Servic
     ...getProperty,
     async handler({ params }) {
       const property = await findProperty(db, params.id);
-      if (!property) throw new ProblemError(404, 'not_found', `No property has id ${params.id}`);
+      if (!property) throw new NotFoundError('property', params.id);
       return property;
     },
   });

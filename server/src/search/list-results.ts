@@ -1,5 +1,4 @@
-import type { ResponseOf } from '@aste/domain/api/contract';
-import { PAGE_SIZE, type searchProperties } from '@aste/domain/api/search';
+import { PAGE_SIZE } from '@aste/domain/api/search';
 import type { Database } from '../db/database.ts';
 import { countMatches } from './count-matches.ts';
 import { encodeCursor } from './cursor.ts';
@@ -7,11 +6,8 @@ import { readPageKeys } from './page-keys.ts';
 import type { ListQuery } from './read-segment.ts';
 import type { SearchCache } from './search-cache.ts';
 
-export async function listResults(
-  db: Database,
-  cache: SearchCache,
-  query: ListQuery,
-): Promise<ResponseOf<typeof searchProperties>> {
+/** Returns the response of searchProperties as JSON text. */
+export async function listResults(db: Database, cache: SearchCache, query: ListQuery): Promise<string> {
   const { criteria, showPast, sort, asOf, cursor, offset } = query;
   const { getResult, getSummaries } = cache.createReader(asOf);
 
@@ -21,10 +17,11 @@ export async function listResults(
   const pageCacheKey = ['page', criteria, showPast, sort, offset, { ...cursor, startedAt: undefined }];
   const { keys, total } = await getResult(pageCacheKey, () => readPageKeys(db, query, getTotal));
 
+  const ids = keys.slice(0, PAGE_SIZE).map(({ id }) => id);
+  const summaries = await getSummaries(ids);
+  const items = ids.flatMap((id) => summaries.get(id) ?? []);
   const lastKey = keys.length > PAGE_SIZE ? keys[PAGE_SIZE - 1] : undefined;
-  return {
-    items: await getSummaries(keys.slice(0, PAGE_SIZE).map(({ id }) => id)),
-    next_cursor: lastKey ? encodeCursor({ ...lastKey, sort, startedAt: asOf.getTime(), total }) : null,
-    total: cursor ? undefined : total,
-  };
+  const nextCursor = lastKey ? encodeCursor({ ...lastKey, sort, startedAt: asOf.getTime(), total }) : null;
+  const totalField = cursor ? '' : `,"total":${total}`;
+  return `{"items":[${items.join()}],"next_cursor":${JSON.stringify(nextCursor)}${totalField}}`;
 }

@@ -15,18 +15,23 @@ const MIN_CACHED_CELL_WIDTH_DEGREES = 1 / 8;
 
 const countLots = (points: MapPoint[]): number => points.reduce((total, point) => total + point.count, 0);
 
-/** Returns a point for each lot, or undefined if there are over MAX_MAP_POINTS. */
-async function readLotPoints(db: Database, scope: SearchScope): Promise<MapPoint[] | undefined> {
-  const { rows } = await sql<{ points: MapPoint[] }>`
-    with point as materialized (
+function serializeCells(cells: MapPoint[]): string {
+  const response: ResponseOf<typeof getMapPoints> = { points: cells, total: countLots(cells), truncated: true };
+  return JSON.stringify(response);
+}
+
+/** Returns a response with a point for each lot, or undefined if there are over MAX_MAP_POINTS. */
+async function readLotPoints(db: Database, scope: SearchScope): Promise<string | undefined> {
+  const { rows } = await sql<{ json: string }>`
+    select json_build_object('points', coalesce(to_json(array_agg(point)), '[]'), 'total', count(*), 'truncated', false)::text as json
+    from (
       select
         property_id as id, lat, lng, starting_price_eur, 1 as count, null as bbox,
         case when has_exact_position then 'exact' else 'town' end as position
       from search_entry entry where ${buildScopeCondition(scope)} limit ${MAX_MAP_POINTS + 1}
-    )
-    select (select coalesce(json_agg(point), '[]') from point) as points
-    where (select count(*) from point) <= ${MAX_MAP_POINTS}`.execute(db);
-  return rows[0]?.points;
+    ) point
+    having count(*) <= ${MAX_MAP_POINTS}`.execute(db);
+  return rows[0]?.json;
 }
 
 /** Restricts the cells of all of `scope` to a viewport. Only those that its edges cut are read from the database. */
@@ -41,13 +46,13 @@ async function clipCells(db: Database, scope: SearchScope, cells: MapPoint[], vi
   return [...wholeCells, ...(await groupByBox(db, scope, clippedBoxes))];
 }
 
-/** `scope` is not yet restricted to `viewport`. */
+/** Returns the response of getMapPoints as JSON text. `scope` is not yet restricted to `viewport`. */
 export async function findMapPoints(
   db: Database,
   cache: SearchCache,
   scope: SearchScope,
   viewport: Bounds,
-): Promise<ResponseOf<typeof getMapPoints>> {
+): Promise<string> {
   const cellSize = chooseCellSize(viewport);
   const visibleScope = { ...scope, criteria: restrictToBounds(scope.criteria, viewport) };
 
@@ -57,11 +62,8 @@ export async function findMapPoints(
       .createReader(scope.asOf)
       .getResultIfFrequent(key, () => groupByCell(db, scope, cellSize));
     const cells = await (allCells ? clipCells(db, scope, allCells, viewport) : groupByCell(db, visibleScope, cellSize));
-    if (countLots(cells) > MAX_MAP_POINTS) return { points: cells, total: countLots(cells), truncated: true };
+    if (countLots(cells) > MAX_MAP_POINTS) return serializeCells(cells);
   }
 
-  const points = await readLotPoints(db, visibleScope);
-  if (points) return { points, total: points.length, truncated: false };
-  const cells = await groupByCell(db, visibleScope, cellSize);
-  return { points: cells, total: countLots(cells), truncated: true };
+  return (await readLotPoints(db, visibleScope)) ?? serializeCells(await groupByCell(db, visibleScope, cellSize));
 }

@@ -1,5 +1,6 @@
 import { getMapPoints, PAGE_SIZE, searchProperties } from '@aste/domain/api/search';
 import type { Api } from '../http/api.ts';
+import { sendJsonText } from '../http/send-json-text.ts';
 import type { Services } from '../services.ts';
 import { buildCriteria } from './criteria.ts';
 import { decodeCursor } from './cursor.ts';
@@ -18,12 +19,12 @@ export function registerSearchRoutes(
 ): void {
   api.route({
     ...searchProperties,
-    handler(request) {
+    async handler(request, reply) {
       const body = request.body ?? {};
       const sort = body.sort ?? 'auction_date';
       const showPast = body.filters?.show_past ?? false;
       const cursor = body.cursor == null ? undefined : decodeCursor(body.cursor, sort);
-      return listResults(db, searchCache, {
+      const json = await listResults(db, searchCache, {
         criteria: buildCriteria(body),
         showPast,
         sort,
@@ -32,14 +33,15 @@ export function registerSearchRoutes(
         cursor,
         offset: ((body.page ?? 1) - 1) * PAGE_SIZE,
       });
+      return sendJsonText(reply, json);
     },
   });
 
   api.route({
     ...getMapPoints,
-    handler({ body: { bbox, ...search } }) {
+    async handler({ body: { bbox, ...search } }, reply) {
       const scope = { criteria: buildCriteria(search), showPast: search.filters?.show_past ?? false, asOf: now() };
-      return findMapPoints(db, searchCache, scope, bbox);
+      return sendJsonText(reply, await findMapPoints(db, searchCache, scope, bbox));
     },
   });
 }

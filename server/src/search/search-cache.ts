@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
-import type { PropertySummary } from '@aste/domain/property';
 import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
-import { findPropertySummaries } from '../catalogue/public-property.ts';
+import { findSerializedSummaries } from '../catalogue/public-property.ts';
+import { createCatalogueStateReader, type CatalogueState } from './catalogue-state.ts';
 
 /** A key is frequent once it is requested this often without leaving the RECENT_KEY_COUNT most recent keys. */
 export const FREQUENT_REQUEST_COUNT = 5;
@@ -23,8 +23,8 @@ interface CacheReader {
     key: unknown[],
     compute: () => Promise<Result>,
   ) => Promise<Result | undefined>;
-  /** Gives the result of findPropertySummaries, and reads only the lots that are not cached. */
-  getSummaries: (propertyIds: string[]) => Promise<PropertySummary[]>;
+  /** Gives the result of findSerializedSummaries, and reads only the lots that are not cached. */
+  getSummaries: (propertyIds: string[]) => Promise<Map<string, string>>;
 }
 
 export interface SearchCache {
@@ -32,23 +32,11 @@ export interface SearchCache {
   createReader: (asOf: Date) => CacheReader;
 }
 
-/** Two calls return the same text only if the catalogue is unchanged and no sale ends between their `asOf` values. */
-async function readCatalogueState(pool: Pool, asOf: Date): Promise<string> {
-  const { rows } = await pool.query<{ state: string }>({
-    name: 'read-catalogue-state',
-    text: `
-      select concat(version, ' ', (select min(ends_at) from search_entry_live where is_live and ends_at > $1)) as state
-      from search_version`,
-    values: [asOf],
-  });
-  if (!rows[0]) throw new Error('The table search_version has no row');
-  return rows[0].state;
-}
-
 const hashKey = (key: unknown[]): string => hash('sha256', JSON.stringify(key), 'base64');
 
 /** Every reader asks the database for the catalogue's state, so no server copy ever returns an outdated value. */
 export function createSearchCache(pool: Pool): SearchCache {
+  const readCatalogueState = createCatalogueStateReader(pool);
   const requestCounts = new LRUCache<string, number>({ max: RECENT_KEY_COUNT });
   // Concurrent requests for a missing result share one computation.
   const results = new LRUCache<string, CachedResult, () => Promise<CachedResult>>({
@@ -59,17 +47,17 @@ export function createSearchCache(pool: Pool): SearchCache {
     // Eviction must not fail the requests that wait for the computation.
     ignoreFetchAbort: true,
   });
-  const summaries = new LRUCache<string, { catalogueState: string; summary: PropertySummary }>({
+  const summaries = new LRUCache<string, { version: number; json: string }>({
     maxSize: MAX_SUMMARIES_LENGTH,
-    sizeCalculation: ({ summary }) => JSON.stringify(summary).length,
+    sizeCalculation: ({ json }) => json.length,
   });
 
   function createReader(asOf: Date): CacheReader {
     // The state is read before any value, so a value is never older than the state that it is stored under.
-    let catalogueState: string | undefined;
+    let catalogueState: CatalogueState | undefined;
 
     async function getResult<Result extends CachedResult>(key: unknown[], compute: () => Promise<Result>) {
-      catalogueState ??= await readCatalogueState(pool, asOf);
+      catalogueState ??= await readCatalogueState(asOf);
       return (await results.forceFetch(hashKey([catalogueState, key]), { context: compute })) as Result;
     }
 
@@ -80,19 +68,19 @@ export function createSearchCache(pool: Pool): SearchCache {
       return requestCount >= FREQUENT_REQUEST_COUNT ? await getResult(key, compute) : undefined;
     }
 
-    async function getSummaries(propertyIds: string[]): Promise<PropertySummary[]> {
-      catalogueState ??= await readCatalogueState(pool, asOf);
-      const summariesById = new Map<string, PropertySummary>();
+    async function getSummaries(propertyIds: string[]): Promise<Map<string, string>> {
+      const { version } = (catalogueState ??= await readCatalogueState(asOf));
+      const jsonById = new Map<string, string>();
       for (const id of propertyIds) {
         const cached = summaries.get(id);
-        if (cached?.catalogueState === catalogueState) summariesById.set(id, cached.summary);
+        if (cached?.version === version) jsonById.set(id, cached.json);
       }
-      const missingIds = propertyIds.filter((id) => !summariesById.has(id));
-      for (const summary of await findPropertySummaries(pool, missingIds)) {
-        summariesById.set(summary.id, summary);
-        summaries.set(summary.id, { catalogueState, summary });
+      const missingIds = propertyIds.filter((id) => !jsonById.has(id));
+      for (const [id, json] of await findSerializedSummaries(pool, missingIds)) {
+        jsonById.set(id, json);
+        summaries.set(id, { version, json });
       }
-      return propertyIds.flatMap((id) => summariesById.get(id) ?? []);
+      return jsonById;
     }
 
     return { getResult, getResultIfFrequent, getSummaries };

@@ -1,4 +1,5 @@
 import { getMapPoints, searchProperties } from '@aste/domain/api/search';
+import { ITALY_BOUNDS } from '@aste/domain/geometry';
 import { SORTS } from '@aste/domain/search';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -74,5 +75,19 @@ test('the map accounts for exactly the matching lots inside its bounds', async (
       if (!truncated) expect(getIds(points).sort()).toEqual(expectedIds.sort());
     }),
     { numRuns: 300, examples: [[{ filters: {}, polygon: null }, [6, 35, 19, 48]]] },
+  );
+});
+
+test.each([
+  ['list', searchProperties],
+  ['map', getMapPoints],
+])('a %s reply has exactly the fields and types of its contract', async (_name, contract) => {
+  await fc.assert(
+    fc.asyncProperty(fc.boolean(), bboxArbitrary, async (show_past, bbox) => {
+      const reply = await server.call(contract, { body: { filters: { show_past }, bbox } });
+
+      expect(contract.schema.response[200].parse(reply)).toEqual(reply);
+    }),
+    { numRuns: 20, examples: [[true, ITALY_BOUNDS]] },
   );
 });
