@@ -62,7 +62,7 @@ async function runStages(
   if (requireWholeFiles) assertAllPages(pages);
 
   if (isComplete) await withdrawMissingAuctions(context, files, isConfirmed);
-  const restoredAuctionIds = await restorePresentAuctions(context);
+  const restoredAuctionIds = await restorePresentAuctions(context, files, isComplete);
   await mergeStagedRows(context, files, restoredAuctionIds);
   await storeHeldRows(context);
   if (context.report.rejected.length > 0) await storeRejectedRows(context.trx, context.runId);

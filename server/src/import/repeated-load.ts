@@ -6,18 +6,14 @@ import type { ImportContext, LoadFile } from './import-context.ts';
 
 /**
  * Returns the report of a load that repeats one earlier run exactly, without reading its files again. Returns null if
- * the rows could still change the result: an absent auction may return, and a lot may have been deleted since.
+ * a lot was deleted since, which may change the counts.
  */
-export async function reportRepeatedLoad(
-  { trx, sourceId }: ImportContext,
-  files: LoadFile[],
-): Promise<ImportReport | null> {
+export async function reportRepeatedLoad({ trx }: ImportContext, files: LoadFile[]): Promise<ImportReport | null> {
   const runId = files[0]?.earlierRunId;
   if (runId == null || files.some((file) => file.earlierRunId !== runId)) return null;
   const { rows } = await sql<{ file_names: string[]; report: ImportReport | null }>`
     select file_names, report from import_run
     where id = ${runId}
-      and not exists (select from auction where source_id = ${sourceId} and missing_from_load is not null)
       and not exists (select from property where deleted_at >= import_run.started_at)`.execute(trx);
   const [run] = rows;
   if (

@@ -53,9 +53,20 @@ export async function withdrawMissingAuctions(
   await markPropertiesChanged(context, withdrawn);
 }
 
+/** A file that was loaded before is no evidence of what is on sale now, unless it is part of a new complete load. */
+function listCurrentFileIndexes(files: LoadFile[], isComplete: boolean): number[] {
+  const newFileIndexes = files.flatMap((file, index) => (file.earlierRunId === null ? index : []));
+  return isComplete && newFileIndexes.length > 0 ? [...files.keys()] : newFileIndexes;
+}
+
 /** Clears the absence of every auction that the load lists, and returns the ids of those that it puts back on sale. */
-export async function restorePresentAuctions(context: ImportContext): Promise<Set<string>> {
+export async function restorePresentAuctions(
+  context: ImportContext,
+  files: LoadFile[],
+  isComplete: boolean,
+): Promise<Set<string>> {
   const { trx, sourceId, now } = context;
+  const isCurrentRow = sql`file_index = any(${listCurrentFileIndexes(files, isComplete)})`;
   // A withdrawn round whose day has passed stays withdrawn when its id returns for another round.
   const { rows: restored } = await sql<{ id: string; property_id: string }>`
     update auction set status = 'scheduled', is_withdrawn_for_absence = false, status_changed_at = ${now}
@@ -63,14 +74,14 @@ export async function restorePresentAuctions(context: ImportContext): Promise<Se
       and is_withdrawn_for_absence and status = 'withdrawn' and 'status' <> all (corrected_fields)
       and exists (
         select from staged_row
-        where source_key = auction.source_key
+        where source_key = auction.source_key and ${isCurrentRow}
           and (auction_at > ${now} or sale_day = to_char(auction_at at time zone 'Europe/Rome', 'YYYY-MM-DD'))
       )
     returning id, property_id`.execute(trx);
   await sql`
     update auction set missing_from_load = null
     where source_id = ${sourceId} and missing_from_load is not null and not is_withdrawn_for_absence
-      and source_key in (select source_key from staged_row)`.execute(trx);
+      and source_key in (select source_key from staged_row where ${isCurrentRow})`.execute(trx);
   await markPropertiesChanged(context, restored);
   return new Set(restored.map((auction) => auction.id));
 }

@@ -66,6 +66,31 @@ test('a lot that vanishes and returns is on sale again, and still a favourite', 
   expect((await user.call(listFavourites)).items).toMatchObject([{ property: { id, status: 'scheduled' } }]);
 });
 
+test.each([
+  ['a partial load', false],
+  ['a complete load', true],
+])('an old file, loaded again as %s, does not put a withdrawn lot back on sale', async (_kind, isComplete) => {
+  const { importComplete, importRows, getLot } = await createLoadedContext();
+  await importRows(ALL_ROWS);
+  await importComplete(ROWS_WITHOUT_K1);
+  await importComplete(ROWS_WITHOUT_K1);
+
+  await importRows(ALL_ROWS, { isComplete });
+
+  expect((await getLot()).status).toBe('withdrawn');
+});
+
+test('an old file that the source saves again puts a withdrawn lot back on sale', async () => {
+  const { importComplete, importRows, getLot } = await createLoadedContext();
+  await importRows(ALL_ROWS);
+  await importComplete(ROWS_WITHOUT_K1);
+  await importComplete(ROWS_WITHOUT_K1);
+
+  await importRows(ALL_ROWS, { modifiedAt: new Date('2027-02-10') });
+
+  expect((await getLot()).status).toBe('scheduled');
+});
+
 test('a past sale is not withdrawn by its absence', async () => {
   const { importComplete, getLot, setTime } = await createLoadedContext();
   setTime('2027-05-01');
