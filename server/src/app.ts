@@ -1,6 +1,6 @@
 import { API_PREFIX } from '@aste/domain/api/contract';
-import helmet from '@fastify/helmet';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { registerAccessHook } from './accounts/access-hook.ts';
 import { registerAccountRoutes } from './accounts/routes.ts';
 import { registerUnsubscribeRoutes } from './alerts/unsubscribe.ts';
@@ -16,6 +16,7 @@ import { createOverloadHook } from './http/overload-hook.ts';
 import { createAddressRateLimitHook } from './http/rate-limit.ts';
 import { compileSerializer } from './http/serialization.ts';
 import { compileValidator } from './http/validation.ts';
+import { RequestLogController } from './logger.ts';
 import { registerNearbyPriceRoutes } from './nearby/routes.ts';
 import { registerPhotoRoutes } from './photos/routes.ts';
 import { registerRequestRoutes } from './requests/routes.ts';
@@ -49,6 +50,7 @@ export async function createApp({
   const loggerInstance: FastifyBaseLogger = services.logger;
   const app = fastify({
     loggerInstance,
+    logController: new RequestLogController(),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
@@ -61,7 +63,8 @@ export async function createApp({
   app.setNotFoundHandler(rejectUnknownRoute);
 
   // Each route that serves HTML sets its own content security policy.
-  await app.register(helmet, { contentSecurityPolicy: false });
+  const setSecurityHeaders = helmet({ contentSecurityPolicy: false });
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   app.addHook('onRequest', createAddressRateLimitHook(publicRateLimit));
   await registerOpenApi(app);
   registerHealthRoutes(app, services);

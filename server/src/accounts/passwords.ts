@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import pLimit from 'p-limit';
@@ -10,8 +11,8 @@ const REPEATED_PATTERN = /^(.{1,4})\1+$/su;
 const CONTEXT_WORD = /^\P{L}*(ast[ae]( ?giudiziari[ae])?|auctions?|tribunale|staff|admin|back ?office)\P{L}*$/u;
 
 const commonPasswords = new Set(dictionary['passwords-common']);
-// Hashing runs on the libuv thread pool. Two at a time leaves threads and cores for other requests.
-const hashQueue = pLimit(2);
+// Hashing takes at most half of the cores, and half of libuv's four threads. The rest stays free for other requests.
+const hashQueue = pLimit(availableParallelism() >= 4 ? 2 : 1);
 
 function enqueueHash<Result>(task: () => Promise<Result>): Promise<Result> {
   if (hashQueue.pendingCount >= MAX_QUEUED_HASHES) throw new RateLimitError(5000);
