@@ -138,6 +138,16 @@ test('a suspension from either source reaches the merged lot', async () => {
   expect(await getLot()).toMatchObject({ status: 'suspended', auctions: [{ status: 'suspended' }] });
 });
 
+test("a price corrected before the merge does not hide the other source's suspension", async () => {
+  const { pair, mergePair, editRound, importLot, getLot } = await createPairContext();
+  await editRound(pair.lot_id, { starting_price_eur: 110_000 });
+  await mergePair();
+
+  await importLot({ ...DUPLICATE_ROW, status: 'suspended' }, 'agency');
+
+  expect(await getLot()).toMatchObject({ status: 'suspended', starting_price_eur: 110_000 });
+});
+
 test("a later round from the duplicate's source joins the merged lot", async () => {
   const { pair, mergePair, importLot, setTime, call } = await createPairContext();
   await mergePair();

@@ -1,3 +1,4 @@
+import { getRomeDay } from '@aste/domain/rome-time';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import { mergeFavouriteDetails } from '../../favourites/favourite-details.ts';
@@ -34,13 +35,32 @@ async function mergeFacts(trx: Database, lot: PropertyRow, duplicate: PropertyRo
     .execute();
 }
 
+/** Copies corrections between two records of a round, so that the corrected one cannot hide the other's suspension. */
+async function copyRoundCorrections(trx: Database, from: StoredLot, to: StoredLot): Promise<void> {
+  for (const target of to.auctions) {
+    const origin = from.auctions.find(({ auction_at }) => getRomeDay(auction_at) === getRomeDay(target.auction_at));
+    if (!origin) continue;
+    const columns = origin.corrected_fields.filter((column) => !target.corrected_fields.includes(column));
+    await trx
+      .updateTable('auction')
+      .set({
+        ...Object.fromEntries(Object.entries(origin).filter(([column]) => columns.includes(column))),
+        corrected_fields: [...target.corrected_fields, ...columns],
+      })
+      .where('id', '=', target.id)
+      .execute();
+  }
+}
+
 /** Moves everything that points at `duplicateId` to `lotId`, and deletes it. The caller holds the catalogue lock. */
 export async function mergeDuplicate(trx: Database, lotId: string, duplicateId: string, now: Date): Promise<void> {
-  const { property: lot } = await readStoredLot(trx, lotId);
-  const { property: duplicate } = await readStoredLot(trx, duplicateId);
-  if (lot.town_code !== duplicate.town_code)
+  const lot = await readStoredLot(trx, lotId);
+  const duplicate = await readStoredLot(trx, duplicateId);
+  if (lot.property.town_code !== duplicate.property.town_code)
     throw new ProblemError(409, 'edit_conflict', 'Expected two lots in the same town');
-  await mergeFacts(trx, lot, duplicate);
+  await mergeFacts(trx, lot.property, duplicate.property);
+  await copyRoundCorrections(trx, lot, duplicate);
+  await copyRoundCorrections(trx, duplicate, lot);
 
   // Publishing reveals each of these rounds that the lot does not already have.
   await trx
