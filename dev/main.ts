@@ -58,7 +58,9 @@ await runEntryPoint(async () => {
   if (!isBundleBuilt) console.log('The app does not build. Open it to see the error.');
   const staffHint = isDemo
     ? `${DEMO_STAFF.email} / ${DEMO_STAFF.password} / the code at ${publicUrl}${DEMO_CODE_PATH}`
-    : `set DATABASE_URL and PUBLIC_URL=${publicUrl}, then run "npm run cli -- staff add EMAIL"`;
+    : 'run the CLI line with "staff add EMAIL"';
+  // A URL that the developer set reaches the command line too, and may hold a password.
+  const databaseSetting = process.env.DATABASE_URL ? '' : `DATABASE_URL='${settings.DATABASE_URL}' `;
   console.log(`
   App       ${publicUrl}
   API docs  ${publicUrl}/api/docs
@@ -66,6 +68,7 @@ await runEntryPoint(async () => {
   Sign in   ${isDemo ? `${DEMO_USER.email} / ${DEMO_USER.password}` : 'register in the app'}
   Staff     ${publicUrl}/staff
             ${staffHint}
+  CLI       ${databaseSetting}PUBLIC_URL=${publicUrl} npm run cli -- --help
   Phone     ${phoneHint}
 
 Press Ctrl-C to stop.`);
