@@ -1,9 +1,10 @@
 // Draws the app icons, the splash mark and the default link preview. Run it with `npm run icons --workspace dev`.
 import path from 'node:path';
+import { LIGHT_COLORS } from '@aste/domain/colors';
 import sharp from 'sharp';
 
 const PROJECT_DIRECTORY = path.join(import.meta.dirname, '..');
-const BRAND_COLOR = '#0B5563';
+const BRAND_COLOR = LIGHT_COLORS.brand;
 
 /** Draws a house on a 1024-pixel square. `scale` is the share of the square that the house spans. */
 function drawIcon(scale: number, background: string): Buffer {

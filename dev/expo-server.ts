@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { findFreePort, LOOPBACK_HOST } from './network.ts';
 
 const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
@@ -49,7 +49,7 @@ export async function startExpoServer(
 
   async function waitUntilListening(): Promise<void> {
     while (!(await fetch(`${url}/status`).catch(() => null))) {
-      const error = await Promise.race([failure, setTimeout(POLL_INTERVAL_MS)]);
+      const error = await Promise.race([failure, sleep(POLL_INTERVAL_MS)]);
       if (error) throw error;
     }
   }

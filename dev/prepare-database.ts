@@ -4,8 +4,7 @@ import { runOnServer, runStatement } from './database-server.ts';
 const UNKNOWN_DATABASE = '3D000';
 const INSUFFICIENT_PRIVILEGE = '42501';
 const AUTHORIZATION_ERROR_CLASS = '28';
-/** PostgreSQL 15 reports a missing extension with the first code, and earlier versions with the second. */
-const MISSING_EXTENSION_CODES = ['0A000', '58P01'];
+const MISSING_EXTENSION = '0A000';
 
 type ConnectionTarget = Pick<pg.Client, 'host' | 'port' | 'user' | 'database'>;
 
@@ -26,7 +25,7 @@ async function enablePostgis(databaseUrl: string): Promise<void> {
 
 function describeFailure(error: unknown, { host, port, user }: ConnectionTarget): string {
   const { code = '', message } = error as NodeJS.ErrnoException;
-  if (MISSING_EXTENSION_CODES.includes(code)) {
+  if (code === MISSING_EXTENSION) {
     return 'The PostgreSQL server has no PostGIS. Install it (on Debian 12: postgresql-15-postgis-3) and start again.';
   }
   // When the server asks for a password and there is none, the driver fails with a SASL error of its own.

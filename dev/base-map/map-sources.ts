@@ -12,7 +12,7 @@ type SourceName = (typeof SOURCE_NAMES)[number];
 
 /** ISO 3166 numeric code. */
 const ITALY_ID = '380';
-const NEIGHBOURHOOD: Bounds = [-10, 28, 30, 53];
+const MAP_BOUNDS: Bounds = [-10, 28, 30, 53];
 
 const AREA_LABELS: [kind: 'sea' | 'country', name: string, lng: number, lat: number][] = [
   ['sea', 'Mar Ligure', 8.7, 43.5],
@@ -36,7 +36,7 @@ function createCollection(features: Feature[]): FeatureCollection {
 }
 
 function isNearItaly([outerRing = []]: Position[][]): boolean {
-  return outerRing.some((position) => isInsideBounds(position as Point, NEIGHBOURHOOD));
+  return outerRing.some((position) => isInsideBounds(position as Point, MAP_BOUNDS));
 }
 
 function createDisc(centre: Point): Polygon {

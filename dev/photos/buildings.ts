@@ -1,9 +1,9 @@
 import type { Random } from '../random.ts';
 import { pickPalette, type Palette } from './palette.ts';
 import { BUSH, CYPRESS, drawLandscape, STREET, TREE } from './scenery.ts';
-import { COLOURS, drawAt, drawRect, drawRepeated, fillPath, strokePath, type Markup } from './shapes.ts';
+import { COLORS, drawAt, drawRect, drawRepeated, fillPath, strokePath, type Markup } from './shapes.ts';
 
-const { trim, glass, iron, terracotta, wood, shadow } = COLOURS;
+const { trim, glass, iron, terracotta, wood, shadow } = COLORS;
 const BAY_WIDTH = 58;
 const FLOOR_HEIGHT = 54;
 const GROUND_Y = 338;

@@ -1,9 +1,9 @@
 import type { Random } from '../random.ts';
 import type { Palette } from './palette.ts';
 import { BUSH } from './scenery.ts';
-import { COLOURS, drawAt, drawCircle, drawRect, drawRepeated, fillPath, strokePath, type Markup } from './shapes.ts';
+import { COLORS, drawAt, drawCircle, drawRect, drawRepeated, fillPath, strokePath, type Markup } from './shapes.ts';
 
-const { trim, glass, paleGlass, iron, terracotta, wood, paleWood, leaf, darkLeaf, shadow } = COLOURS;
+const { trim, glass, paleGlass, iron, terracotta, wood, paleWood, leaf, darkLeaf, shadow } = COLORS;
 
 const POTTED_PLANT = [
   fillPath('M0-30Q-42-56-30-96-2-74 0-30Q42-52 32-90 4-72 0-30', leaf),
@@ -27,11 +27,11 @@ function drawRoom(random: Random, { sky, wall, wallShade }: Palette): Markup {
   ];
 }
 
-function drawLamp(x: number, colour: string): Markup {
+function drawLamp(x: number, color: string): Markup {
   return drawAt(x, 0, [
     strokePath('M0 0v56', iron, 2),
     drawCircle(0, 82, 8, '#FDF8EA'),
-    fillPath('M-28 82a28 28 0 0 1 56 0z', colour),
+    fillPath('M-28 82a28 28 0 0 1 56 0z', color),
   ]);
 }
 

@@ -1,7 +1,7 @@
 import { Random } from '../random.ts';
 import type { Palette } from './palette.ts';
 import {
-  COLOURS,
+  COLORS,
   drawAt,
   drawCircle,
   drawRect,
@@ -12,7 +12,7 @@ import {
   type Markup,
 } from './shapes.ts';
 
-const { trim, iron, glass, paleGlass, paleWood, terracotta } = COLOURS;
+const { trim, iron, glass, paleGlass, paleWood, terracotta } = COLORS;
 const PAPER = '#F3EFE6';
 const NORTH_ARROW = drawAt(556, 84, [drawCircle(0, 0, 16, trim), fillPath('M0-12l7 21-7-5-7 5z', iron)]);
 const DOOR = [drawRect(0, -5, 30, 10, trim), strokePath('M0 0v-30a30 30 0 0 1 30 30', glass, 1.2)];

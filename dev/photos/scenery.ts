@@ -1,8 +1,8 @@
 import type { Random } from '../random.ts';
 import type { Palette } from './palette.ts';
-import { COLOURS, drawAt, drawCircle, drawRect, drawRepeated, fillPath, strokePath, type Markup } from './shapes.ts';
+import { COLORS, drawAt, drawCircle, drawRect, drawRepeated, fillPath, strokePath, type Markup } from './shapes.ts';
 
-const { leaf, paleLeaf, darkLeaf, trim } = COLOURS;
+const { leaf, paleLeaf, darkLeaf, trim } = COLORS;
 const BARK = '#7A6552';
 
 const CLOUD = fillPath('M0 0a13 13 0 0 1 10-22 24 24 0 0 1 45-8 18 18 0 0 1 26 10A10 10 0 0 1 82 0z', '#FFFFFFB3');
@@ -56,7 +56,7 @@ export function drawOrchard(random: Random, palette: Palette): Markup {
       const y = 280 + row * (30 + row * 10);
       const spacing = 70 + row * 35;
       return [
-        strokePath(`M0 ${y}H600`, COLOURS.shadow, 4 + row * 2),
+        strokePath(`M0 ${y}H600`, COLORS.shadow, 4 + row * 2),
         drawRepeated(9, (column) => drawAt(column * spacing + random.nextInteger(20, 44), y, plant, 0.36 + row * 0.17)),
       ];
     }),

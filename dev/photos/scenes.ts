@@ -10,35 +10,35 @@ import { joinMarkup, transformMarkup, type Markup } from './shapes.ts';
 type DrawScene = (random: Random, palette: Palette) => Markup;
 
 /** `roles` maps colours of the file illustrations/`name`.svg to the palette entries that replace them. */
-function recolourIllustration(name: string, roles: Record<string, keyof Palette>): DrawScene {
+function recolorIllustration(name: string, roles: Record<string, keyof Palette>): DrawScene {
   return (_random, palette) =>
     readFileSync(new URL(`illustrations/${name}.svg`, import.meta.url), 'utf8')
       .replace(/<\/?svg[^>]*>/g, '')
-      .replace(/#[0-9A-F]{6}/g, (colour) => (roles[colour] ? palette[roles[colour]] : colour));
+      .replace(/#[0-9A-F]{6}/g, (color) => (roles[color] ? palette[roles[color]] : color));
 }
 
 const SCENES = {
-  'apartment-block': recolourIllustration('apartment-block', {
+  'apartment-block': recolorIllustration('apartment-block', {
     '#D6E7EA': 'sky',
     '#F0D7A6': 'wall',
     '#E0C28E': 'wallShade',
     '#6F9A88': 'accent',
   }),
-  garage: recolourIllustration('garage', {
+  garage: recolorIllustration('garage', {
     '#EAE6DC': 'sky',
     '#F8F1E2': 'wall',
     '#DDD2BC': 'wallShade',
     '#4F8790': 'accent',
   }),
-  land: recolourIllustration('land', { '#F4E9D6': 'sky' }),
-  shop: recolourIllustration('shop', { '#E3E6EE': 'sky', '#E6BFAD': 'wallShade', '#2F6F7A': 'accent' }),
-  villa: recolourIllustration('villa', {
+  land: recolorIllustration('land', { '#F4E9D6': 'sky' }),
+  shop: recolorIllustration('shop', { '#E3E6EE': 'sky', '#E6BFAD': 'wallShade', '#2F6F7A': 'accent' }),
+  villa: recolorIllustration('villa', {
     '#DCEAE6': 'sky',
     '#FBF3E2': 'wall',
     '#EEDDBF': 'wallShade',
     '#5F8F8C': 'accent',
   }),
-  warehouse: recolourIllustration('warehouse', { '#D9E4EC': 'sky', '#4F8790': 'accent', '#62818A': 'accent' }),
+  warehouse: recolorIllustration('warehouse', { '#D9E4EC': 'sky', '#4F8790': 'accent', '#62818A': 'accent' }),
   condominium: drawCondominium,
   'terraced-houses': drawTerracedHouses,
   'country-house': drawCountryHouse,

@@ -1,7 +1,7 @@
 /** Every drawing is SVG markup for a canvas of 600 by 400. */
 export type Markup = string | Markup[];
 
-export const COLOURS = {
+export const COLORS = {
   trim: '#FCF9F2',
   glass: '#4A6A73',
   paleGlass: '#A9C8CC',

@@ -95,7 +95,7 @@ test("a court's own town is in its district", () => {
   );
 });
 
-test('a later round follows a dearer round that had no offers', () => {
+test('a later round follows a more expensive round that had no offers', () => {
   const inconsistent = listings.filter((listing, index) => {
     if (listing.id.endsWith('-1')) return false;
     const previous = listings[index - 1];

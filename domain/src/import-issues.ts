@@ -26,7 +26,7 @@ export interface ImportIssue extends IssueLocation {
   reason: string;
 }
 
-function formatReason(code: IssueCode, params: IssueParams, language: Language): string {
+export function formatReason(code: IssueCode, params: IssueParams, language: Language): string {
   return TEXTS[language].issues[code]
     .replace(/{{(\w+)}}/g, (_, name: string) => String(params[name]))
     .replaceAll('  ', ' ')

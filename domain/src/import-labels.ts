@@ -1,5 +1,5 @@
 import type { ImportField } from './import-fields.ts';
-import { formatIssue, type ImportIssue, type IssueCode } from './import-issues.ts';
+import { formatReason, type ImportIssue, type IssueCode } from './import-issues.ts';
 import type { Language } from './language.ts';
 import { formatEuro } from './numbers.ts';
 
@@ -75,10 +75,6 @@ export function explainIssue(issue: ImportIssue, language: Language): string {
     if (typeof params[name] === 'number') params[name] = formatEuro(params[name], language);
   }
   const reason =
-    STAFF_TEXTS[issue.code]?.[language] ??
-    formatIssue({ ...issue, params, file: null, sheet: undefined, row: null, field: null }, language).replace(
-      COMMAND_LINE_ADVICE,
-      '',
-    );
+    STAFF_TEXTS[issue.code]?.[language] ?? formatReason(issue.code, params, language).replace(COMMAND_LINE_ADVICE, '');
   return issue.field ? `${FIELD_LABELS[issue.field][language]}: ${reason}` : reason;
 }
