@@ -1,6 +1,6 @@
 import { API_PREFIX } from '@aste/domain/api/contract';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import helmet from 'helmet';
+import helmet, { contentSecurityPolicy } from 'helmet';
 import { registerAccessHook } from './accounts/access-hook.ts';
 import { registerAccountRoutes } from './accounts/routes.ts';
 import { registerUnsubscribeRoutes } from './alerts/unsubscribe.ts';
@@ -32,6 +32,19 @@ const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 300_000;
 const IDLE_SOCKET_TIMEOUT_MS = 120_000;
 
+/** Each route that serves HTML replaces this content security policy with one that also lists its sources. */
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: contentSecurityPolicy.dangerouslyDisableDefaultSrc,
+      baseUri: "'none'",
+      objectSrc: "'none'",
+      frameAncestors: "'none'",
+    },
+  },
+});
+
 interface AppOptions extends Services {
   /** API calls per minute from one client address. */
   publicRateLimit: number;
@@ -56,14 +69,14 @@ export async function createApp({
     connectionTimeout: IDLE_SOCKET_TIMEOUT_MS,
     trustProxy: trustedProxies,
     frameworkErrors: sendProblem,
+    // Fastify's own 503 is no problem document, and the pools stay open until the process exits.
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler(rejectUnknownRoute);
 
-  // Each route that serves HTML sets its own content security policy.
-  const setSecurityHeaders = helmet({ contentSecurityPolicy: false });
   app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   app.addHook('onRequest', createAddressRateLimitHook(publicRateLimit));
   await registerOpenApi(app);

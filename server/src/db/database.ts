@@ -27,6 +27,17 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 
+const SESSION_SETTINGS = [
+  // PostGIS functions declare high costs, which trigger JIT compilation that takes longer than the query.
+  'jit=off',
+  // Starting parallel workers also costs more than these queries take.
+  'max_parallel_workers_per_gather=0',
+  // PostgreSQL then releases the locks of a machine that lost power within two minutes, instead of two hours.
+  'tcp_keepalives_idle=60',
+  'tcp_keepalives_interval=10',
+  'tcp_keepalives_count=6',
+];
+
 function createTypeParsers(): pg.TypeOverrides {
   const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
   const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
@@ -49,9 +60,7 @@ export function createPool(databaseUrl: string, logger: Logger, statementTimeout
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
-    // PostGIS functions declare high costs, which trigger JIT compilation that takes longer than the query.
-    // Starting parallel workers also costs more than these queries take.
-    options: '-c jit=off -c max_parallel_workers_per_gather=0',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // An 'error' event with no listener ends the process. The pool listens only while a connection is idle.
   pool.on('connect', (client) =>
