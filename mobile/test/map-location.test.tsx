@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getCurrentPositionAsync } from 'expo-location';
+import { AccessibilityInfo } from 'react-native';
 import { stubLocation } from './support/native-location.ts';
 import { animateCamera, showMap } from './support/native-map.ts';
 import { renderApp } from './support/render-app.tsx';
@@ -46,6 +48,27 @@ test('a user abroad sees Italy', async () => {
   await openMap();
 
   expect(await screen.findByText('2 auctions')).toBeOnTheScreen();
+  expect(animateCamera).not.toHaveBeenCalled();
+});
+
+test('only the location button may ask to turn location services on', async () => {
+  stubLocation({ permission: 'granted', position: [9.27, 45.58] });
+  await openMap();
+  await screen.findByText('1 auction');
+  expect(getCurrentPositionAsync.mock.lastCall).toMatchObject([{ mayShowUserSettingsDialog: false }]);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'My location' }));
+
+  expect(getCurrentPositionAsync.mock.lastCall).toMatchObject([{ mayShowUserSettingsDialog: true }]);
+});
+
+test('with reduced motion, the map reaches the position without an animation', async () => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+  stubLocation({ permission: 'granted', position: [9.27, 45.58] });
+
+  await openMap();
+
+  expect(await screen.findByText('1 auction')).toBeOnTheScreen();
   expect(animateCamera).not.toHaveBeenCalled();
 });
 

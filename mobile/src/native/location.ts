@@ -6,10 +6,13 @@ const MAX_POSITION_AGE_MS = 60_000;
 export const phoneLocation: LocationAdapter = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-  async getPosition() {
+  async getPosition({ canPrompt }) {
     const { coords } =
       (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+      (await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+        mayShowUserSettingsDialog: canPrompt,
+      }));
     return [coords.longitude, coords.latitude];
   },
 };

@@ -19,18 +19,18 @@ test.each(['granted', 'denied'])('the prompt reports the answer "%s"', async (an
 test('a position is longitude, then latitude', async () => {
   stubLocation({ position: [9.27, 45.58] });
 
-  expect(await phoneLocation.getPosition()).toEqual([9.27, 45.58]);
+  expect(await phoneLocation.getPosition({ canPrompt: false })).toEqual([9.27, 45.58]);
 });
 
 test('a recent position is used without waiting for a new one', async () => {
   stubLocation({ position: [9.27, 45.58] });
   getLastKnownPositionAsync.mockResolvedValue({ coords: { longitude: 12.49, latitude: 41.89 } });
 
-  expect(await phoneLocation.getPosition()).toEqual([12.49, 41.89]);
+  expect(await phoneLocation.getPosition({ canPrompt: false })).toEqual([12.49, 41.89]);
 });
 
 test('with location services off, the position rejects', async () => {
   stubLocation({ permission: 'granted' });
 
-  await expect(phoneLocation.getPosition()).rejects.toThrow('Location services are disabled');
+  await expect(phoneLocation.getPosition({ canPrompt: false })).rejects.toThrow('Location services are disabled');
 });

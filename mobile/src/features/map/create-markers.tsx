@@ -1,49 +1,45 @@
 import type { Point } from '@aste/domain/geometry';
 import type { Translator } from '../../i18n/texts.ts';
 import type { Highlight } from '../search/highlight-context.ts';
-import { getGroupKey, isLotInGroup, type LotGroup } from './group-lots.ts';
+import { getGroupKey, isLotInGroup, type LotGroup } from './lot-group.ts';
 import type { MapMarker } from './map-adapter.ts';
-import { findCrowdedGroups, getAppearance, getMarkerLabel, getMarkerSize } from './marker-appearance.ts';
+import { getAppearance, getMarkerLabel, getMarkerSize } from './marker-appearance.ts';
 import { LotMarker, PositionMarker, VertexMarker } from './marker-views.tsx';
 import type { mapTexts } from './texts.ts';
-import type { VisibleLots } from './use-visible-lots.ts';
 
-const Z_INDEXES = { position: 1, dot: 2, approximatePill: 3, pill: 4, disc: 5, highlighted: 6, vertex: 7 };
+const Z_INDEXES = { position: 1, approximate: 2, exact: 3, highlighted: 4, vertex: 5 };
 
 interface LotMarkerOptions {
   translator: Translator<typeof mapTexts>;
   selectedGroup: LotGroup | undefined;
-  highlight: Highlight | undefined;
+  highlight: Highlight | null;
   /** Without it the markers let presses through to the map. */
   onPress: ((group: LotGroup) => void) | undefined;
 }
 
 export function createLotMarkers(
-  { groups, zoom }: VisibleLots,
+  groups: LotGroup[],
   { translator, selectedGroup, highlight, onPress }: LotMarkerOptions,
 ): MapMarker[] {
   const selectedKey = selectedGroup && getGroupKey(selectedGroup);
   // The marker of an open preview stays visible when a reload merges its lots into a cluster.
   const isSelectionMerged = selectedGroup && !groups.some((group) => getGroupKey(group) === selectedKey);
   const visibleGroups = isSelectionMerged ? [...groups, selectedGroup] : groups;
-  const markers = visibleGroups.map((group) => ({ group, appearance: getAppearance(group, translator) }));
-  const crowdedGroups = findCrowdedGroups(markers, zoom);
 
-  return markers.map(({ group, appearance: fullAppearance }) => {
+  return visibleGroups.map((group) => {
     const key = getGroupKey(group);
     const isSelected = key === selectedKey;
     const isHighlighted =
       isSelected || (highlight?.lot ? isLotInGroup(highlight.lot, group) : highlight?.group === group);
-    const shape = crowdedGroups.has(group) && !isHighlighted ? 'dot' : fullAppearance.shape;
-    const appearance = { ...fullAppearance, shape };
-    const layer = shape === 'pill' && group.isApproximate ? 'approximatePill' : shape;
+    const appearance = getAppearance(group, translator);
+    const layer = group.isApproximate ? 'approximate' : 'exact';
     return {
       key,
       point: group.point,
       size: getMarkerSize(appearance, isHighlighted),
       zIndex: Z_INDEXES[isHighlighted ? 'highlighted' : layer],
       content: <LotMarker appearance={appearance} isHighlighted={isHighlighted} />,
-      appearanceKey: [shape, appearance.text, appearance.suffix, isHighlighted].join(),
+      appearanceKey: [appearance.shape, appearance.text, appearance.suffix, isHighlighted].join(),
       button: onPress && {
         label: getMarkerLabel(group, translator),
         isSelected,

@@ -1,28 +1,23 @@
 import type { MapPoint } from '@aste/domain/api/search';
-import { isInsideBounds, type Bounds, type Point } from '@aste/domain/geometry';
-import type { PropertySummary } from '@aste/domain/property';
+import type { Bounds } from '@aste/domain/geometry';
 import Supercluster from 'supercluster';
-import { measureBounds, mergeBounds, WORLD_SIZE } from './camera.ts';
-import { MAX_ZOOM } from './map-adapter.ts';
+import { TOUCH_TARGET } from '../../ui/theme.ts';
+import { measureBounds, mergeBounds, projectToPixel, WORLD_SIZE } from './camera.ts';
+import type { LotGroup } from './lot-group.ts';
+import { MAX_ZOOM, type Size } from './map-adapter.ts';
 
 const MAX_UNCLUSTERED_LOTS = 100;
-/** The least distance on screen between two groups: the diameter of the largest cluster disc. */
-const CLUSTER_RADIUS = 52;
+/** The least distance on screen between two clusters. */
+const CLUSTER_RADIUS = 60;
+/** Lots that are this close on screen at the highest zoom are on one spot. */
+const MAX_STACK_SIZE = 160;
+/** The room that the largest marker of each shape needs, in either language. */
+const MARKER_FOOTPRINTS = {
+  disc: { width: 60, height: 60 },
+  pill: { width: 112, height: TOUCH_TARGET },
+  approximatePill: { width: 160, height: 64 },
+};
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
-
-/** The lots behind one marker. */
-export interface LotGroup {
-  point: Point;
-  bounds: Bounds;
-  count: number;
-  /** Omits the lots that the server sent as grid cells. */
-  lotIds: string[];
-  /** The bounds of each of those cells. */
-  cellBounds: Bounds[];
-  lowestPrice: number;
-  /** True when every lot is placed at the centre of its town. */
-  isApproximate: boolean;
-}
 
 function createGroup({ id, lng, lat, bbox, count, position, starting_price_eur }: MapPoint): LotGroup {
   return {
@@ -74,26 +69,49 @@ function mergeNearbyGroups(groups: LotGroup[], zoom: number): LotGroup[] {
   return merged.length === groups.length ? groups : mergeNearbyGroups(merged, zoom);
 }
 
-/** Clusters above 100 lots. Up to 100, it groups only the lots that no zoom level separates. */
+interface PlacedGroup extends Size {
+  group: LotGroup;
+  x: number;
+  y: number;
+}
+
+function placeGroup(group: LotGroup, zoom: number): PlacedGroup {
+  const [x, y] = projectToPixel(group.point, zoom);
+  const pillShape = group.isApproximate ? 'approximatePill' : 'pill';
+  return { group, x, y, ...MARKER_FOOTPRINTS[getGroupKind(group) === 'cluster' ? 'disc' : pillShape] };
+}
+
+function doMarkersOverlap(first: PlacedGroup, second: PlacedGroup): boolean {
+  return (
+    2 * Math.abs(first.x - second.x) < first.width + second.width &&
+    2 * Math.abs(first.y - second.y) < first.height + second.height
+  );
+}
+
+function mergeOverlappingGroups(groups: LotGroup[], zoom: number): LotGroup[] {
+  const placedGroups: PlacedGroup[] = [];
+  for (const group of groups) {
+    const candidate = placeGroup(group, zoom);
+    const overlapped = placedGroups.find((placed) => doMarkersOverlap(placed, candidate));
+    if (overlapped) Object.assign(overlapped, placeGroup(mergeGroups(overlapped.group, group), zoom));
+    else placedGroups.push(candidate);
+  }
+  const merged = placedGroups.map(({ group }) => group);
+  return merged.length === groups.length ? groups : mergeOverlappingGroups(merged, zoom);
+}
+
+/** Clusters above 100 lots. Up to 100, it groups only the lots whose markers would cover each other. */
 export function groupLots(points: MapPoint[], zoom: number): LotGroup[] {
   const total = points.reduce((sum, point) => sum + point.count, 0);
   // Clusters grow from the first points, so a fixed order keeps them still when the map reloads.
   const sortedPoints = [...points].sort((a, b) => b.count - a.count || b.lat - a.lat || a.lng - b.lng);
-  return mergeNearbyGroups(sortedPoints.map(createGroup), total > MAX_UNCLUSTERED_LOTS ? zoom : MAX_ZOOM);
+  const groups = mergeNearbyGroups(sortedPoints.map(createGroup), total > MAX_UNCLUSTERED_LOTS ? zoom : MAX_ZOOM);
+  return mergeOverlappingGroups(groups, zoom);
 }
 
 /** Zooming in splits a cluster. A stack is several lots on one spot, which open as a list. */
 export function getGroupKind({ count, bounds }: LotGroup): 'lot' | 'stack' | 'cluster' {
   if (count === 1) return 'lot';
   const { width, height } = measureBounds(bounds, MAX_ZOOM);
-  return Math.max(width, height) <= 2 * CLUSTER_RADIUS ? 'stack' : 'cluster';
-}
-
-export function isLotInGroup({ id, lng, lat }: PropertySummary, { lotIds, cellBounds }: LotGroup): boolean {
-  return lotIds.includes(id) || cellBounds.some((bounds) => isInsideBounds([lng, lat], bounds));
-}
-
-/** Stays the same across reloads while the group covers the same lots. */
-export function getGroupKey({ bounds }: LotGroup): string {
-  return bounds.join();
+  return Math.max(width, height) <= MAX_STACK_SIZE ? 'stack' : 'cluster';
 }

@@ -13,7 +13,7 @@ import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, useColors } from '../../u
 import { CompactLotCard } from '../lot/compact-lot-card.tsx';
 import { useResults, type Results } from '../search/use-results.ts';
 import { useSearch } from '../search/use-search.ts';
-import type { LotGroup } from './group-lots.ts';
+import type { LotGroup } from './lot-group.ts';
 import { MapNotice } from './map-notice.tsx';
 import { getMarkerLabel } from './marker-appearance.ts';
 import { mapTexts } from './texts.ts';

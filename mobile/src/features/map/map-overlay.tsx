@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_DIALOG_WIDTH, useBreakpoints } from '../../ui/layout.ts';
+import { layoutStyles, MAX_DIALOG_WIDTH, useBreakpoints } from '../../ui/layout.ts';
 import { SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
 import type { Padding } from './camera.ts';
 
@@ -26,6 +26,8 @@ interface MapOverlayProps {
   actions: ReactNode;
   cameraButtons: ReactNode;
   preview: ReactNode;
+  /** Shown on desktops only. */
+  legend: ReactNode;
 }
 
 /** Lays out the controls over the map. Touches between them reach the map. */
@@ -48,14 +50,19 @@ export function MapOverlay({ header, notices, actions, cameraButtons, preview }:
 }
 
 /** The desktop layout: the controls are in the top corners, and stay there while a preview is open. */
-export function DesktopMapOverlay({ notices, actions, cameraButtons, preview }: MapOverlayProps): ReactNode {
+export function DesktopMapOverlay({ notices, actions, cameraButtons, preview, legend }: MapOverlayProps): ReactNode {
   return (
     <View style={styles.overlay}>
       <View style={styles.desktopTop}>
         {actions}
         <View style={styles.cameraButtons}>{cameraButtons}</View>
       </View>
-      {preview ?? <View style={styles.notices}>{notices}</View>}
+      {preview ?? (
+        <View style={styles.desktopBottom}>
+          {legend}
+          <View style={[styles.desktopNotices, !legend && layoutStyles.fill]}>{notices}</View>
+        </View>
+      )}
     </View>
   );
 }
@@ -66,10 +73,7 @@ const styles = StyleSheet.create({
   overlay: {
     ...PASS_THROUGH,
     position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
+    inset: 0,
     justifyContent: 'space-between',
     gap: SPACE.md,
     paddingTop: SPACE.md,
@@ -79,5 +83,14 @@ const styles = StyleSheet.create({
   notices: { ...PASS_THROUGH, width: '100%', maxWidth: MAX_DIALOG_WIDTH, alignSelf: 'center', gap: SPACE.md },
   bottom: { ...PASS_THROUGH, flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
   cameraButtons: { ...PASS_THROUGH, gap: SPACE.sm },
+  desktopBottom: {
+    ...PASS_THROUGH,
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
+  desktopNotices: { ...PASS_THROUGH, maxWidth: '100%', gap: SPACE.md },
   desktopTop: { ...PASS_THROUGH, flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md, marginTop: SPACE.xs },
 });

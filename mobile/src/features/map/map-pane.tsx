@@ -1,21 +1,23 @@
 import { isInsideBounds, ITALY_BOUNDS } from '@aste/domain/geometry';
 import type { Search } from '@aste/domain/search';
 import MapPinOffIcon from 'lucide-react-native/icons/map-pin-off';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useDevice } from '../../device/use-device.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { useBreakpoints } from '../../ui/layout.ts';
 import { SPACE, useColors, useThemeName } from '../../ui/theme.ts';
-import type { Highlight } from '../search/highlight-context.ts';
+import { HighlightContext } from '../search/highlight-context.ts';
 import { useSearch } from '../search/use-search.ts';
 import { getViewport } from './camera.ts';
 import { createLotMarkers, createPositionMarker, createVertexMarker } from './create-markers.tsx';
 import { DrawingBar } from './drawing-bar.tsx';
-import { getGroupKey, getGroupKind, type LotGroup } from './group-lots.ts';
+import { getGroupKind } from './group-lots.ts';
+import { getGroupKey, type LotGroup } from './lot-group.ts';
 import { estimatePreviewHeight, LotPreview } from './lot-preview.tsx';
 import type { MapHandle, Size, TileStatus } from './map-adapter.ts';
 import { LocationButton, MapActions, ZoomButtons } from './map-controls.tsx';
+import { MapLegend } from './map-legend.tsx';
 import { MapNotice } from './map-notice.tsx';
 import { ATTRIBUTION_HEIGHT, DesktopMapOverlay, MapOverlay, useOverlayPadding } from './map-overlay.tsx';
 import { MapStatus } from './map-status.tsx';
@@ -37,19 +39,11 @@ interface MapPaneProps {
   header?: ReactNode;
   /** The route of the result list. Omit it when the list is beside the map. */
   listHref?: string;
-  /** Connects the markers to the cards beside the map. */
-  highlight?: Highlight;
   /** Asks for the location permission. Set it only where the user chose to open a map. */
   promptsForLocation?: boolean;
 }
 
-function MeasuredMapPane({
-  header,
-  listHref,
-  highlight,
-  promptsForLocation = false,
-  size,
-}: MapPaneProps & { size: Size }) {
+function MeasuredMapPane({ header, listHref, promptsForLocation = false, size }: MapPaneProps & { size: Size }) {
   const translator = useTexts(mapTexts);
   const { t } = translator;
   const colors = useColors();
@@ -57,6 +51,7 @@ function MeasuredMapPane({
   const { isWide, isDesktop } = useBreakpoints();
   const { MapView, needsZoomButtons } = useDevice().map;
   const { search } = useSearch();
+  const highlight = use(HighlightContext);
 
   const mapRef = useRef<MapHandle>(null);
   const { camera, ...cameraControls } = useCamera(mapRef, { search, size, padding: useOverlayPadding(!isDesktop) });
@@ -109,7 +104,7 @@ function MeasuredMapPane({
           initialCamera={camera}
           colorScheme={colorScheme}
           markers={[
-            ...(query.lots ? createLotMarkers(query.lots, markerOptions) : []),
+            ...createLotMarkers(query.lots?.groups ?? [], markerOptions),
             ...(location.position ? [createPositionMarker(location.position)] : []),
             ...(drawing?.points.map((point) => createVertexMarker(point, strokeColor)) ?? []),
           ]}
@@ -141,6 +136,7 @@ function MeasuredMapPane({
             <LocationButton location={location} />
           </>
         }
+        legend={!drawing && <MapLegend />}
         preview={
           selectedGroup && (
             <LotPreview key={getGroupKey(selectedGroup)} group={selectedGroup} onClose={clearSelection} />

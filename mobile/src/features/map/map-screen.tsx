@@ -4,7 +4,7 @@ import { useTexts } from '../../i18n/texts.ts';
 import { OfflineOutcome } from '../../offline/offline-outcome.tsx';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { layoutStyles } from '../../ui/layout.ts';
-import { Screen } from '../../ui/screen.tsx';
+import { ScrollingScreen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SearchBar } from '../search/search-bar.tsx';
 import { useSearchQuery } from '../search/use-search.ts';
@@ -16,9 +16,9 @@ export function MapScreen(): ReactNode {
   const listHref = `/${useSearchQuery()}`;
   if (!useIsOnline()) {
     return (
-      <Screen>
+      <ScrollingScreen>
         <OfflineOutcome feature="map" />
-      </Screen>
+      </ScrollingScreen>
     );
   }
   return (

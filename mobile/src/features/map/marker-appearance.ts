@@ -2,8 +2,8 @@ import { formatEuro, formatNumber } from '@aste/domain/numbers';
 import type { Translator } from '../../i18n/texts.ts';
 import { joinFacts } from '../../ui/join-facts.ts';
 import { TOUCH_TARGET } from '../../ui/theme.ts';
-import { projectToPixel } from './camera.ts';
-import { getGroupKind, type LotGroup } from './group-lots.ts';
+import { getGroupKind } from './group-lots.ts';
+import type { LotGroup } from './lot-group.ts';
 import type { Size } from './map-adapter.ts';
 import type { mapTexts } from './texts.ts';
 
@@ -18,7 +18,7 @@ const SHADOW_MARGIN = 4;
 const RAISED_MARKER_HEIGHT = 80;
 
 export interface MarkerAppearance {
-  shape: 'disc' | 'pill' | 'dot';
+  shape: 'disc' | 'pill';
   text: string;
   /** Follows `text` when the position is approximate. */
   suffix: string;
@@ -73,36 +73,8 @@ export function getMarkerLabel(group: LotGroup, translator: MapTranslator): stri
 
 /** Returns the size of the whole marker, which is also its touch target. */
 export function getMarkerSize({ shape, suffix, size }: MarkerAppearance, isHighlighted: boolean): Size {
-  if (shape === 'dot') return { width: TOUCH_TARGET, height: TOUCH_TARGET };
   const width = Math.max(size.width + 2 * SHADOW_MARGIN, TOUCH_TARGET);
   if (shape === 'disc') return { width, height: width };
   if (isHighlighted) return { width, height: RAISED_MARKER_HEIGHT };
   return { width, height: suffix ? HALO_DIAMETER : TOUCH_TARGET };
-}
-
-interface PlacedMarker {
-  group: LotGroup;
-  appearance: MarkerAppearance;
-}
-
-function doMarkersOverlap(first: PlacedMarker, second: PlacedMarker, zoom: number): boolean {
-  const [firstX, firstY] = projectToPixel(first.group.point, zoom);
-  const [secondX, secondY] = projectToPixel(second.group.point, zoom);
-  return (
-    2 * Math.abs(firstX - secondX) < first.appearance.size.width + second.appearance.size.width &&
-    // The touch target of a pill is taller than the pill, and must not cover another marker.
-    2 * Math.abs(firstY - secondY) < TOUCH_TARGET + second.appearance.size.height
-  );
-}
-
-/** Returns the groups whose pill would overlap a disc or a pill with at least as many lots. They become dots. */
-export function findCrowdedGroups(markers: PlacedMarker[], zoom: number): Set<LotGroup> {
-  const placedMarkers = markers.filter(({ appearance }) => appearance.shape === 'disc');
-  const crowdedGroups = new Set<LotGroup>();
-  const pills = markers.filter(({ appearance }) => appearance.shape === 'pill');
-  for (const pill of pills.sort((a, b) => b.group.count - a.group.count)) {
-    if (placedMarkers.some((marker) => doMarkersOverlap(pill, marker, zoom))) crowdedGroups.add(pill.group);
-    else placedMarkers.push(pill);
-  }
-  return crowdedGroups;
 }

@@ -20,7 +20,7 @@ function Disc({ appearance: { text, size }, isHighlighted }: LotMarkerProps) {
       <Text
         weight="semibold"
         color="onBrand"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={[styles.text, text.length > 5 && styles.smallText]}
       >
         {text}
@@ -39,9 +39,9 @@ function Pill({ appearance: { text, suffix, hasStackIcon, size }, isHighlighted 
       {isHighlighted && <View style={styles.tail} />}
       <View style={[styles.pill, size, isApproximate && styles.dashed, isHighlighted && styles.raisedPill]}>
         {hasStackIcon && <Icon source={LayersIcon} size={14} color={color} />}
-        <Text weight="semibold" color={color} isTabular allowFontScaling={false} numberOfLines={1} style={styles.text}>
+        <Text weight="semibold" color={color} isTabular maxFontSizeMultiplier={1} numberOfLines={1} style={styles.text}>
           {text}
-          <Text variant="caption" color={isHighlighted ? color : 'muted'} allowFontScaling={false}>
+          <Text variant="caption" color={isHighlighted ? color : 'muted'} maxFontSizeMultiplier={1}>
             {suffix}
           </Text>
         </Text>
@@ -50,15 +50,9 @@ function Pill({ appearance: { text, suffix, hasStackIcon, size }, isHighlighted 
   );
 }
 
-function Dot() {
-  return <View style={useStyles().dot} />;
-}
-
-const SHAPE_VIEWS = { disc: Disc, pill: Pill, dot: Dot };
-
 export function LotMarker(props: LotMarkerProps): ReactNode {
   const styles = useStyles();
-  const ShapeView = SHAPE_VIEWS[props.appearance.shape];
+  const ShapeView = props.appearance.shape === 'disc' ? Disc : Pill;
   return (
     <View testID={props.isHighlighted ? 'marker-highlight' : undefined} style={styles.frame}>
       <ShapeView {...props} />
@@ -121,15 +115,6 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: `${colors.outline}26`,
-  },
-  dot: {
-    ...MARKER_SHADOW,
-    width: 18,
-    height: 12,
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.muted,
-    backgroundColor: colors.surface,
   },
   vertex: { flex: 1, borderRadius: RADIUS.pill, borderWidth: 2, backgroundColor: colors.surface },
   positionHalo: { borderRadius: RADIUS.pill, backgroundColor: `${colors.brand}33` },

@@ -19,6 +19,7 @@ export const mapTexts = defineTexts('map', {
   millions: { it: '{{amount}}\u00a0Mln\u00a0€', en: '€{{amount}}M' },
   approximate: { it: 'in zona', en: 'nearby' },
   approximatePosition: { it: 'Posizione approssimativa', en: 'Approximate position' },
+  legend: { it: 'In zona: posizione approssimativa', en: 'Nearby: approximate position' },
   lotCount: { it: '{{count, grouped}} lotti', en: '{{count, grouped}} lots' },
   lotMarker: { it: 'Asta da {{price}}', en: 'Auction from {{price}}' },
   stackMarker: { it: '{{count, grouped}} lotti in questo punto', en: '{{count, grouped}} lots on this spot' },

@@ -41,7 +41,7 @@ export function useUserLocation({ canPrompt, onInitialPosition, onLocate }: User
       const initialPermission = await getInitialPermission(location, canPrompt);
       setPermission(initialPermission);
       if (initialPermission !== 'granted') return;
-      const initialPosition = await location.getPosition();
+      const initialPosition = await location.getPosition({ canPrompt: false });
       setPosition(initialPosition);
       reportInitialPosition(initialPosition);
     }
@@ -56,7 +56,7 @@ export function useUserLocation({ canPrompt, onInitialPosition, onLocate }: User
 
   async function locate() {
     try {
-      const newPosition = await location.getPosition();
+      const newPosition = await location.getPosition({ canPrompt: true });
       setPosition(newPosition);
       onLocate(newPosition);
     } catch {

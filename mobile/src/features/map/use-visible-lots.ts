@@ -7,10 +7,8 @@ import { api, buildRequest, CANCEL_WHEN_STALE } from '../../api/api.ts';
 import type { Viewport } from './camera.ts';
 import { groupLots, type LotGroup } from './group-lots.ts';
 
-export interface VisibleLots {
+interface VisibleLots {
   groups: LotGroup[];
-  /** The zoom that `groups` were clustered for. */
-  zoom: number;
   total: number;
   isTruncated: boolean;
 }
@@ -30,7 +28,6 @@ const { useVisibleLotsQuery } = api.injectEndpoints({
       query: ({ search, viewport }) => buildRequest(getMapPoints, { body: { ...search, bbox: viewport.bounds } }),
       transformResponse: ({ points, total, truncated }: ResponseOf<typeof getMapPoints>, _meta, { viewport }) => ({
         groups: groupLots(points, viewport.zoom),
-        zoom: viewport.zoom,
         total,
         isTruncated: truncated,
       }),

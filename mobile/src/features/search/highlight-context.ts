@@ -1,6 +1,6 @@
 import type { PropertySummary } from '@aste/domain/property';
 import { createContext } from 'react';
-import type { LotGroup } from '../map/group-lots.ts';
+import type { LotGroup } from '../map/lot-group.ts';
 
 /** What has the pointer or the focus: the card of `lot`, the marker of `group`, or neither. */
 export interface HighlightTarget {

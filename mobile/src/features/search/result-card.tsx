@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
 import { HeartButton } from '../favourites/heart-button.tsx';
 import { LotCard } from '../lot/lot-card.tsx';
-import { isLotInGroup } from '../map/group-lots.ts';
+import { isLotInGroup } from '../map/lot-group.ts';
 import { HighlightContext } from './highlight-context.ts';
 
 /** A component of its own, so that a change of highlight does not render the card again. */
