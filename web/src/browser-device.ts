@@ -14,11 +14,15 @@ import { shareBrowserLink } from './share.ts';
 import { browserStorage } from './storage.ts';
 import { BrowserSwipeRow } from './swipe-row.tsx';
 import { browserTabs } from './tabs.ts';
+import { BrowserZoomView } from './zoom-view.tsx';
+
+const DEFAULT_FONT_SIZE = 16;
 
 export const browserDevice: Device = {
   apiUrl: window.location.origin,
   fetch: window.fetch.bind(window),
   fonts: { InterRegular: regularFont, InterMedium: mediumFont, InterSemiBold: semiboldFont, InterBold: boldFont },
+  browserFontScale: Math.max(parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE, 1),
   preferences: browserPreferences,
   storage: browserStorage,
   tabs: browserTabs,
@@ -27,6 +31,7 @@ export const browserDevice: Device = {
   location: browserLocation,
   DateInput: BrowserDateInput,
   SwipeRow: BrowserSwipeRow,
+  ZoomView: BrowserZoomView,
   saveFile: downloadFile,
   addCalendarEvents: downloadCalendarFile,
   shareLink: shareBrowserLink,

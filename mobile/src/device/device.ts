@@ -1,6 +1,6 @@
 import type { Language } from '@aste/domain/language';
 import type { FontSource } from 'expo-font';
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
 import type { LocationAdapter } from '../features/map/location-adapter.ts';
 import type { MapAdapter } from '../features/map/map-adapter.ts';
 import type { FontFamily } from '../ui/theme.ts';
@@ -51,6 +51,15 @@ export interface SwipeRowProps {
   children: ReactNode;
 }
 
+export interface ZoomViewProps {
+  maxScale: number;
+  /** While false, a drag is left to the scroll view around. */
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
+  /** One element with a fixed size. */
+  children: ReactElement;
+}
+
 type Unsubscribe = () => void;
 
 /** Everything that differs between a phone and a browser. Each entry point passes its own to `start`. */
@@ -59,6 +68,8 @@ export interface Device {
   apiUrl: string;
   fetch: typeof fetch;
   fonts: Record<FontFamily, FontSource>;
+  /** Browser only: the font size in its settings, as a multiple of the default. */
+  browserFontScale?: number;
   preferences: { getItem: (key: string) => string | null; setItem: (key: string, value: string) => void };
   /** Holds the offline cache. */
   storage: {
@@ -86,6 +97,8 @@ export interface Device {
   location: LocationAdapter;
   DateInput: ComponentType<DateInputProps>;
   SwipeRow: ComponentType<SwipeRowProps>;
+  /** Zooms on a pinch or a double tap. */
+  ZoomView: ComponentType<ZoomViewProps>;
   /** Downloads the file in a browser, and opens the share sheet on a phone. */
   saveFile: (file: TextFile) => Promise<void>;
   /** Phone only: deletes the temporary files of `saveFile`. */

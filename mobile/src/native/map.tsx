@@ -19,6 +19,7 @@ import {
   type MapShape,
   type MapViewProps,
 } from '../features/map/map-adapter.ts';
+import { useIsMotionReduced } from '../ui/reduced-motion.tsx';
 import { GOOGLE_MAP_STYLES } from './map-style.ts';
 
 const TILE_TIMEOUT_MS = 10_000;
@@ -84,9 +85,13 @@ function GoogleMapView({
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [hasLoadedTiles, setHasLoadedTiles] = useState(false);
+  const isMotionReduced = useIsMotionReduced();
 
   useImperativeHandle(ref, () => ({
-    moveCamera: (camera) => mapRef.current?.animateCamera(toGoogleCamera(camera), { duration: CAMERA_ANIMATION_MS }),
+    moveCamera(camera) {
+      if (isMotionReduced) mapRef.current?.setCamera(toGoogleCamera(camera));
+      else mapRef.current?.animateCamera(toGoogleCamera(camera), { duration: CAMERA_ANIMATION_MS });
+    },
   }));
 
   // The Maps SDK has no event for a tile error.

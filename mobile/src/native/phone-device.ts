@@ -14,6 +14,7 @@ import { deleteSharedFiles, sharePhoneFile } from './save-file.ts';
 import { sharePhoneLink } from './share.ts';
 import { createSqliteStorage } from './sqlite-storage.ts';
 import { PhoneSwipeRow } from './swipe-row.tsx';
+import { PhoneZoomView } from './zoom-view.tsx';
 
 export function createPhoneDevice(apiUrl: string, db: DB): Device {
   return {
@@ -32,6 +33,7 @@ export function createPhoneDevice(apiUrl: string, db: DB): Device {
     location: phoneLocation,
     DateInput: PhoneDateInput,
     SwipeRow: PhoneSwipeRow,
+    ZoomView: PhoneZoomView,
     saveFile: sharePhoneFile,
     deleteTemporaryFiles: deleteSharedFiles,
     addCalendarEvents: addPhoneCalendarEvents,

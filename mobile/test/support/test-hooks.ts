@@ -1,7 +1,11 @@
 import { cleanup, configure } from '@testing-library/react-native';
 
-/** Redux Toolkit logs this whenever the machine is slow. */
-const TIMING_WARNING = /StateInvariantMiddleware took \d+ms/;
+const IGNORED_WARNINGS = [
+  // Redux Toolkit logs this whenever the machine is slow.
+  /StateInvariantMiddleware took \d+ms/,
+  // react-native-zoom-toolkit passes dependency lists, which Reanimated needs only in browsers.
+  /\[Reanimated\] Dependencies should only be used on the web/,
+];
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -16,5 +20,7 @@ for (const method of ['error', 'warn']) {
 // React logs its warnings, and every render error that a boundary catches, such as raw text outside <Text>.
 afterEach(async () => {
   await cleanup();
-  expect(loggedMessages.splice(0).filter((message) => !TIMING_WARNING.test(message))).toEqual([]);
+  expect(
+    loggedMessages.splice(0).filter((message) => !IGNORED_WARNINGS.some((pattern) => pattern.test(message))),
+  ).toEqual([]);
 });

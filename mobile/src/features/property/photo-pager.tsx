@@ -9,8 +9,9 @@ interface PhotoPagerProps {
   index: number;
   /** Lets the keyboard scroll the pager, for pages that hold no control. */
   isFocusable?: boolean;
+  isScrollEnabled?: boolean;
   onIndexChange: (index: number) => void;
-  renderPhoto: (index: number) => ReactNode;
+  renderPhoto: (index: number, pageSize: { width: number; height: number }) => ReactNode;
 }
 
 export function PhotoPager({
@@ -18,6 +19,7 @@ export function PhotoPager({
   photos,
   index,
   isFocusable,
+  isScrollEnabled,
   onIndexChange,
   renderPhoto,
 }: PhotoPagerProps): ReactNode {
@@ -30,6 +32,7 @@ export function PhotoPager({
           ref={ref}
           horizontal
           pagingEnabled
+          scrollEnabled={isScrollEnabled}
           tabIndex={isFocusable ? 0 : undefined}
           showsHorizontalScrollIndicator={false}
           data={photos}
@@ -37,7 +40,7 @@ export function PhotoPager({
           initialNumToRender={2}
           windowSize={5}
           getItemLayout={(_photos, pageIndex) => ({ index: pageIndex, length: width, offset: width * pageIndex })}
-          renderItem={(page) => <View style={{ width, height }}>{renderPhoto(page.index)}</View>}
+          renderItem={(page) => <View style={{ width, height }}>{renderPhoto(page.index, { width, height })}</View>}
           scrollEventThrottle={16}
           onScroll={(event) => onIndexChange(Math.round(event.nativeEvent.contentOffset.x / width))}
         />

@@ -4,11 +4,12 @@ import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import XIcon from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Modal, ScrollView, View, type FlatList } from 'react-native';
+import { Modal, View, type FlatList, type ViewStyle } from 'react-native';
+import { useDevice } from '../../device/use-device.ts';
 import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { useIsMotionReduced } from '../../ui/reduced-motion.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, SPACE } from '../../ui/theme.ts';
 import { useWindowInsets } from '../../ui/use-window-insets.ts';
@@ -31,23 +32,32 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
   const { top, bottom, left, right } = useWindowInsets();
   const pagerRef = useRef<FlatList<string>>(null);
   const [index, setIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
+  const [zoomKey, setZoomKey] = useState(0);
+  const { ZoomView } = useDevice();
+  const isMotionReduced = useIsMotionReduced();
 
-  async function showPhoto(photoIndex: number) {
-    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+  function resetZoom() {
+    if (isZoomed) setZoomKey(zoomKey + 1);
+    setIsZoomed(false);
+  }
+
+  function showPhoto(photoIndex: number) {
+    resetZoom();
     pagerRef.current?.scrollToIndex({ index: photoIndex, animated: !isMotionReduced });
   }
 
-  function renderPhoto(photoIndex: number) {
+  function renderPhoto(photoIndex: number, pageSize: ViewStyle) {
     return (
-      <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={layoutStyles.fill}>
-        <LotPhoto lot={lot} index={photoIndex} size="full" contentFit="contain" style={styles.backdrop} />
-      </ScrollView>
+      <ZoomView key={zoomKey} maxScale={MAX_ZOOM_SCALE} isZoomed={isZoomed} onZoomChange={setIsZoomed}>
+        <LotPhoto lot={lot} index={photoIndex} size="full" contentFit="contain" style={[pageSize, styles.photo]} />
+      </ZoomView>
     );
   }
 
   return (
     <Modal
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
@@ -56,6 +66,7 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
     >
       <StatusBar style="light" />
       <View
+        onLayout={resetZoom}
         style={[styles.backdrop, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}
       >
         <IconButton
@@ -70,6 +81,7 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
           photos={lot.photos}
           index={index}
           isFocusable
+          isScrollEnabled={!isZoomed}
           onIndexChange={setIndex}
           renderPhoto={renderPhoto}
         />
@@ -79,7 +91,7 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
             icon={ChevronLeftIcon}
             variant="disc"
             disabled={index <= 0}
-            onPress={() => void showPhoto(index - 1)}
+            onPress={() => showPhoto(index - 1)}
           />
           <Text
             aria-live="polite"
@@ -92,7 +104,7 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
             icon={ChevronRightIcon}
             variant="disc"
             disabled={index >= lot.photos.length - 1}
-            onPress={() => void showPhoto(index + 1)}
+            onPress={() => showPhoto(index + 1)}
           />
         </View>
       </View>
@@ -102,6 +114,7 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
 
 const useStyles = createStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.photoBackdrop },
+  photo: { backgroundColor: colors.photoBackdrop },
   closeButton: { margin: SPACE.sm },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xl, padding: SPACE.lg },
 }));
