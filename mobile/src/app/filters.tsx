@@ -1,1 +1,1 @@
-export { FiltersScreen as default } from '../features/filters/filters-screen.tsx';
+export { FiltersScreen as default } from '../navigation/catalogue-screens.ts';

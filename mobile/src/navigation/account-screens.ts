@@ -1,6 +1,7 @@
+import { preloadCatalogueScreens } from './catalogue-screens.ts';
 import { createLazyScreen } from './lazy-screen.tsx';
 
-const loadChunk = () => import('./account-chunk.ts');
+const loadChunk = () => import('./account-chunk.ts').finally(preloadCatalogueScreens);
 
 export const AboutScreen = createLazyScreen(loadChunk, 'AboutScreen');
 export const AccountScreen = createLazyScreen(loadChunk, 'AccountScreen');

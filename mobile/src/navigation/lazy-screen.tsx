@@ -1,34 +1,42 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { NETWORK_ERROR } from '../api/send-request.ts';
 import { useDevice } from '../device/use-device.ts';
 import { layoutStyles } from '../ui/layout.ts';
 import { LoadingRegion } from '../ui/loading-region.tsx';
 import { ErrorOutcome } from '../ui/outcome.tsx';
-import { Screen } from '../ui/screen.tsx';
+import { ScrollingScreen } from '../ui/screen.tsx';
 import { useColors } from '../ui/theme.ts';
 
-/** By loader, so that the other screens of a loaded chunk open without a spinner. */
-const loadedChunks = new WeakMap<object, Record<string, ComponentType>>();
+type Chunk<Name extends string = string> = Record<Name, ComponentType>;
 
-/** Returns a screen whose code loads when it first opens. */
+/** By loader, so that the screens of a loaded chunk open without a spinner. */
+const loadedChunks = new WeakMap<object, Chunk>();
+
+async function loadAndKeepChunk(loadChunk: () => Promise<Chunk>): Promise<Chunk> {
+  const chunk = await loadChunk();
+  loadedChunks.set(loadChunk, chunk);
+  return chunk;
+}
+
+export function preloadChunk(loadChunk: () => Promise<Chunk>): void {
+  // The first screen that needs the chunk tries again, and reports a failure.
+  loadAndKeepChunk(loadChunk).catch(() => undefined);
+}
+
+/** Returns a screen whose code loads when it first opens. `Frame` wraps its loading and error states. */
 export function createLazyScreen<Name extends string>(
-  loadChunk: () => Promise<Record<NoInfer<Name>, ComponentType>>,
+  loadChunk: () => Promise<Chunk<NoInfer<Name>>>,
   name: Name,
+  Frame: ComponentType<{ children: ReactNode }> = ScrollingScreen,
 ): ComponentType {
-  async function loadAndKeepChunk() {
-    const chunk = await loadChunk();
-    loadedChunks.set(loadChunk, chunk);
-    return chunk;
-  }
-
   return function LazyScreen() {
     const colors = useColors();
     const { reloadPage } = useDevice();
     const [chunk, setChunk] = useState(loadedChunks.get(loadChunk));
     const [hasFailed, setHasFailed] = useState(false);
     useEffect(() => {
-      if (!hasFailed) loadAndKeepChunk().then(setChunk, () => setHasFailed(true));
+      if (!hasFailed) loadAndKeepChunk(loadChunk).then(setChunk, () => setHasFailed(true));
     }, [hasFailed]);
 
     // After a release, the chunk that an open page refers to no longer exists.
@@ -36,7 +44,7 @@ export function createLazyScreen<Name extends string>(
     const LoadedScreen: ComponentType | undefined = chunk?.[name];
     if (LoadedScreen) return <LoadedScreen />;
     return (
-      <Screen>
+      <Frame>
         {hasFailed ? (
           <ErrorOutcome error={NETWORK_ERROR} onRetry={retry} />
         ) : (
@@ -44,7 +52,7 @@ export function createLazyScreen<Name extends string>(
             <ActivityIndicator aria-hidden color={colors.brand} style={layoutStyles.fill} />
           </LoadingRegion>
         )}
-      </Screen>
+      </Frame>
     );
   };
 }

@@ -1,1 +1,1 @@
-export { PropertyScreen as default } from '../../features/property/property-screen.tsx';
+export { PropertyScreen as default } from '../../navigation/catalogue-screens.ts';

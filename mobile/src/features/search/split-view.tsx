@@ -1,10 +1,10 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { MapPane, preloadCatalogueScreens } from '../../navigation/catalogue-screens.ts';
 import { OfflineOutcome } from '../../offline/offline-outcome.tsx';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { createStyles } from '../../ui/theme.ts';
-import { MapPane } from '../map/map-pane.tsx';
 import { HighlightContext, type HighlightTarget } from './highlight-context.ts';
 import { searchApi } from './search-api.ts';
 import { LIST_PANE_PERCENT } from './use-list-layout.ts';
@@ -24,22 +24,25 @@ export function SplitView({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const { isDesktop } = useBreakpoints();
   const isOnline = useIsOnline();
-  // The download of the map's code must not delay the first card.
+  // The download of other code must not delay the first card.
   const hasListLoaded = useHasListLoaded();
+  useEffect(() => {
+    if (hasListLoaded) preloadCatalogueScreens();
+  }, [hasListLoaded]);
   const [target, setTarget] = useState<HighlightTarget>({});
   const highlight = useMemo(() => ({ ...target, setTarget }), [target]);
 
   return (
-    <View style={styles.panes}>
-      <View style={layoutStyles.fill}>
-        <HighlightContext value={isDesktop ? highlight : null}>{children}</HighlightContext>
+    <HighlightContext value={isDesktop ? highlight : null}>
+      <View style={styles.panes}>
+        <View style={layoutStyles.fill}>{children}</View>
+        {isDesktop && (
+          <View style={styles.mapPane}>
+            {isOnline ? hasListLoaded && <MapPane /> : <OfflineOutcome feature="map" />}
+          </View>
+        )}
       </View>
-      {isDesktop && (
-        <View style={styles.mapPane}>
-          {isOnline ? hasListLoaded && <MapPane highlight={highlight} /> : <OfflineOutcome feature="map" />}
-        </View>
-      )}
-    </View>
+    </HighlightContext>
   );
 }
 
