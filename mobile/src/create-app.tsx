@@ -9,6 +9,8 @@ import { restoreLanguage } from './i18n/language.ts';
 import { createCache } from './offline/cache.ts';
 import { createTokens } from './session/tokens.ts';
 import { createStore } from './store/store.ts';
+import { BrowserFontScaleContext } from './ui/font-scale.ts';
+import { ReducedMotionProvider } from './ui/reduced-motion.tsx';
 
 type RouterProps = ComponentProps<typeof ExpoRoot>;
 
@@ -23,7 +25,11 @@ export function createApp(device: Device, routes: RouterProps['context']): Compo
       <DeviceContext value={device}>
         <ClockContext value={clock}>
           <StoreProvider store={store}>
-            <ExpoRoot context={routes} location={location} />
+            <BrowserFontScaleContext value={device.browserFontScale ?? 1}>
+              <ReducedMotionProvider>
+                <ExpoRoot context={routes} location={location} />
+              </ReducedMotionProvider>
+            </BrowserFontScaleContext>
           </StoreProvider>
         </ClockContext>
       </DeviceContext>

@@ -23,6 +23,19 @@ test('a cold link shows the lot in Rome time and leads back to the list', async 
   expect(await screen.findByText('1 auction')).toBeOnTheScreen();
 });
 
+test('a deadline without a time reads "Offers closed" once the sale of that day has started', async () => {
+  const server = await startServer({ now: () => new Date('2027-03-18T10:00:00Z') });
+  const lot = await server.addLot({
+    auction_at: '2027-03-18T09:30:00Z',
+    offer_deadline_at: '2027-03-17T23:00:00Z',
+    offer_deadline_has_time: false,
+  });
+
+  await renderApp(server, { location: `/property/${lot.id}` });
+
+  expect(await screen.findByText('Offers closed')).toBeOnTheScreen();
+});
+
 test('the calendar permission is requested only on "Add to calendar"', async () => {
   stubCalendar();
   await openSheet();

@@ -4,14 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSearchQuery } from '../features/search/use-search.ts';
 import { useTexts } from '../i18n/texts.ts';
 import { Icon } from '../ui/icon.tsx';
+import { useBreakpoints } from '../ui/layout.ts';
 import { Text } from '../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../ui/theme.ts';
 import { Touchable } from '../ui/touchable.tsx';
 import { TABS } from './tabs.ts';
 import { navigationTexts } from './texts.ts';
 
-/** A larger label would be truncated on a narrow phone. */
-const MAX_LABEL_SCALE = 1.2;
+/** Above 200%, which only iOS offers, one word of a label is wider than its tab. */
+const MAX_LABEL_SCALE = 2;
 
 interface BottomBarProps {
   activeTabName: string | undefined;
@@ -22,6 +23,7 @@ export function BottomBar({ activeTabName, onTabPress }: BottomBarProps): ReactN
   const { t } = useTexts(navigationTexts);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { hasLargeText } = useBreakpoints();
   const searchQuery = useSearchQuery();
 
   return (
@@ -38,7 +40,7 @@ export function BottomBar({ activeTabName, onTabPress }: BottomBarProps): ReactN
               href={hasSearch ? href + searchQuery : href}
               aria-selected={isActive}
               onPress={() => onTabPress(name)}
-              style={styles.tab}
+              style={[styles.tab, hasLargeText && styles.contentSizedTab]}
             >
               <View style={[styles.indicator, isActive && styles.activeIndicator]}>
                 <Icon source={icon} size={22} color={color} />
@@ -47,8 +49,8 @@ export function BottomBar({ activeTabName, onTabPress }: BottomBarProps): ReactN
                 variant="caption"
                 color={color}
                 weight={isActive ? 'semibold' : 'medium'}
-                numberOfLines={1}
                 maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                style={styles.label}
               >
                 {t(name)}
               </Text>
@@ -68,7 +70,9 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, maxWidth: 180, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  tab: { flexGrow: 1, flexShrink: 1, flexBasis: 0, maxWidth: 180, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  contentSizedTab: { flexBasis: 'auto', minWidth: '27%', maxWidth: 240 },
+  label: { textAlign: 'center' },
   indicator: {
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xs,

@@ -1,12 +1,12 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ErrorOutcome } from '../ui/outcome.tsx';
-import { Screen } from '../ui/screen.tsx';
+import { ScrollingScreen } from '../ui/screen.tsx';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
-    <Screen>
+    <ScrollingScreen>
       <ErrorOutcome error={error} onRetry={() => void retry()} />
-    </Screen>
+    </ScrollingScreen>
   );
 }

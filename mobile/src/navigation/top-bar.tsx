@@ -58,7 +58,7 @@ function AccountLink() {
     >
       <View aria-hidden style={styles.avatar}>
         {account ? (
-          <Text weight="semibold" color="brand" allowFontScaling={false}>
+          <Text weight="semibold" color="brand" maxFontSizeMultiplier={1}>
             {account.email.charAt(0).toUpperCase()}
           </Text>
         ) : (

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon.tsx';
+import { layoutStyles } from './layout.ts';
 import { Text } from './text.tsx';
 import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, TOUCH_TARGET, useColors } from './theme.ts';
 import { Touchable, type ActionProps } from './touchable.tsx';
@@ -22,7 +23,7 @@ interface ButtonProps extends ActionProps {
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   isCompact?: boolean;
-  /** Shows a spinner while the action runs. */
+  /** Shows a spinner and ignores presses while the action runs. */
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -36,6 +37,7 @@ export function Button({
   isCompact = variant === 'text',
   isBusy,
   style,
+  onPress,
   ...action
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -43,10 +45,21 @@ export function Button({
   const color = CONTENT_COLORS[variant];
   const iconSize = isCompact ? 18 : 20;
   return (
-    <Touchable {...action} label={spokenLabel} aria-busy={isBusy} style={[styles.button, styles[variant], style]}>
+    <Touchable
+      {...action}
+      label={spokenLabel}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
+      style={[styles.button, styles[variant], style]}
+    >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && <Icon source={icon} size={iconSize} color={color} />}
-      <Text variant={isCompact ? 'label' : 'body'} weight="semibold" color={color} style={styles.label}>
+      <Text
+        variant={isCompact ? 'label' : 'body'}
+        weight="semibold"
+        color={color}
+        style={[layoutStyles.shrink, variant !== 'text' && styles.centredLabel]}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon source={trailingIcon} size={iconSize} color={color} />}
@@ -57,6 +70,7 @@ export function Button({
 const useStyles = createStyles((colors) => ({
   button: {
     minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -65,7 +79,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.control,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  centredLabel: { textAlign: 'center' },
   filled: { backgroundColor: colors.brand },
   outlined: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
   danger: { backgroundColor: colors.dangerTint },

@@ -6,6 +6,7 @@ import { commonTexts } from '../i18n/common-texts.ts';
 import { useTexts } from '../i18n/texts.ts';
 import { IconButton } from './icon-button.tsx';
 import { layoutStyles, MAX_DIALOG_WIDTH, useBreakpoints } from './layout.ts';
+import { useIsMotionReduced } from './reduced-motion.tsx';
 import { Text } from './text.tsx';
 import { createStyles, RADIUS, SPACE } from './theme.ts';
 import { useWindowInsets } from './use-window-insets.ts';
@@ -31,10 +32,12 @@ export function DialogHeader({ title, accessory, onClose }: DialogHeaderProps): 
   return (
     <View style={styles.header}>
       <IconButton label={t('close')} icon={XIcon} onPress={onClose} />
-      <Text role="heading" variant="section" style={layoutStyles.fill}>
-        {title}
-      </Text>
-      {accessory}
+      <View style={[layoutStyles.fill, layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
+        <Text role="heading" variant="section" style={layoutStyles.shrink}>
+          {title}
+        </Text>
+        {accessory}
+      </View>
     </View>
   );
 }
@@ -46,6 +49,7 @@ export function Dialog({ title, accessory, onClose, isScrollable = true, childre
   // A Modal would cover any screen that opens over its own, such as the sign-in.
   const isFocused = useIsFocused();
   const { isWide } = useBreakpoints();
+  const isMotionReduced = useIsMotionReduced();
   const sheetInsets = { marginTop: insets.top + SPACE.xl, paddingBottom: insets.bottom };
 
   // React Native Web leaves a Modal readable while another is open over it.
@@ -62,7 +66,7 @@ export function Dialog({ title, accessory, onClose, isScrollable = true, childre
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       aria-hidden={isCovered}

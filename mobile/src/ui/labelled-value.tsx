@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from './text.tsx';
 import type { ColorName } from './theme.ts';
 
@@ -8,12 +8,13 @@ interface LabelledValueProps {
   value: string;
   variant?: 'label' | 'body' | 'section';
   color?: ColorName;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A caption above a value. It fills the free width of its row. */
-export function LabelledValue({ label, value, variant = 'body', color }: LabelledValueProps): ReactNode {
+export function LabelledValue({ label, value, variant = 'body', color, style }: LabelledValueProps): ReactNode {
   return (
-    <View accessible style={styles.pair}>
+    <View accessible style={[styles.pair, style]}>
       <Text variant="caption" color="muted">
         {label}
       </Text>
@@ -24,4 +25,4 @@ export function LabelledValue({ label, value, variant = 'body', color }: Labelle
   );
 }
 
-const styles = StyleSheet.create({ pair: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({ pair: { flexGrow: 1, flexBasis: 0, gap: 2 } });

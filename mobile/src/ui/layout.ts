@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { useFontScale } from './font-scale.ts';
 import { SPACE } from './theme.ts';
 
 export const MAX_PAGE_WIDTH = 1120;
@@ -6,7 +7,8 @@ export const MAX_DIALOG_WIDTH = 560;
 
 /** `isWide` holds from 768 points, `isDesktop` from 1100, and `hasLargeText` from a font scale of 125%. */
 export function useBreakpoints(): { isWide: boolean; isDesktop: boolean; hasLargeText: boolean } {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   return { isWide: width >= 768, isDesktop: width >= 1100, hasLargeText: fontScale >= 1.25 };
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoints } from './layout.ts';
 import { useColors } from './theme.ts';
@@ -14,5 +14,14 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
     <View role="main" style={{ flex: 1, backgroundColor: colors.canvas, ...padding }}>
       {children}
     </View>
+  );
+}
+
+/** A screen whose content has no scroll view of its own. */
+export function ScrollingScreen({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Screen>
+      <ScrollView contentContainerStyle={{ flexGrow: 1 }}>{children}</ScrollView>
+    </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 import { layoutStyles } from './layout.ts';
+import { useIsMotionReduced } from './reduced-motion.tsx';
 import { Text } from './text.tsx';
 import { createStyles, RADIUS, TOUCH_TARGET, TRANSITION_MS } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -20,12 +21,10 @@ export function SwitchRow({ label, hint, isOn, disabled, onChange }: SwitchRowPr
   const styles = useStyles();
   const toValue = isOn ? THUMB_TRAVEL : 0;
   const [translateX] = useState(() => new Animated.Value(toValue));
+  const duration = useIsMotionReduced() ? 0 : TRANSITION_MS;
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((isMotionReduced) => {
-      const duration = isMotionReduced ? 0 : TRANSITION_MS;
-      Animated.timing(translateX, { toValue, duration, useNativeDriver: Platform.OS !== 'web' }).start();
-    });
-  }, [translateX, toValue]);
+    Animated.timing(translateX, { toValue, duration, useNativeDriver: Platform.OS !== 'web' }).start();
+  }, [translateX, toValue, duration]);
 
   return (
     <Touchable

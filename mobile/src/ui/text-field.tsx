@@ -1,7 +1,8 @@
 import { useImperativeHandle, useRef, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { Pressable, TextInput, type TextInputProps } from 'react-native';
 import { FieldFrame, type FieldDecorations } from './field-frame.tsx';
-import { createStyles, FONT_FAMILIES, SPACE, TEXT_VARIANTS, useColors } from './theme.ts';
+import { useFont } from './font-scale.ts';
+import { createStyles, SPACE, useColors } from './theme.ts';
 
 interface TextFieldProps extends FieldDecorations, Omit<TextInputProps, 'style'> {
   /** The accessible name. */
@@ -25,6 +26,8 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  // A line height pushes the text of a single-line field off centre on iOS.
+  const { lineHeight, ...font } = useFont('body');
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
@@ -40,7 +43,7 @@ export function TextField({
           // iOS scrolls a multiline field above the keyboard only when the field itself does not scroll.
           scrollEnabled={props.multiline ? false : undefined}
           placeholderTextColor={colors.muted}
-          style={[styles.input, props.multiline && styles.multiline]}
+          style={[styles.input, font, props.multiline && [styles.multiline, { lineHeight }]]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -57,19 +60,6 @@ export function TextField({
 }
 
 const useStyles = createStyles((colors) => ({
-  input: {
-    flex: 1,
-    alignSelf: 'stretch',
-    minWidth: 0,
-    padding: 0,
-    color: colors.ink,
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: TEXT_VARIANTS.body.fontSize,
-  },
-  multiline: {
-    minHeight: 144,
-    paddingVertical: SPACE.md,
-    lineHeight: TEXT_VARIANTS.body.lineHeight,
-    verticalAlign: 'top',
-  },
+  input: { flex: 1, alignSelf: 'stretch', minWidth: 0, padding: 0, color: colors.ink },
+  multiline: { minHeight: 144, paddingVertical: SPACE.md, verticalAlign: 'top' },
 }));

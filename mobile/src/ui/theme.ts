@@ -29,6 +29,7 @@ export const TEXT_VARIANTS = {
   label: { fontSize: 14, lineHeight: 20, fontFamily: FONT_FAMILIES.medium },
   caption: { fontSize: 12, lineHeight: 16, fontFamily: FONT_FAMILIES.medium },
 };
+export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 export function useThemeName(): 'light' | 'dark' {
   return useColorScheme() === 'dark' ? 'dark' : 'light';

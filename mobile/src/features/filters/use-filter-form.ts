@@ -1,4 +1,4 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useTexts } from '../../i18n/texts.ts';

@@ -6,6 +6,7 @@ import { formatRomeDateTime } from '@aste/domain/rome-time';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
+import { useFontScale } from '../../ui/font-scale.ts';
 import { joinFacts } from '../../ui/join-facts.ts';
 import { layoutStyles } from '../../ui/layout.ts';
 import { Section } from '../../ui/section.tsx';
@@ -45,7 +46,8 @@ export function AuctionHistory({ property }: { property: Property }): ReactNode 
 /** Puts each round under its step where they fit side by side, and in a list otherwise. */
 function Rounds({ auctions }: { auctions: Auction[] }) {
   const { language } = useTexts(historyTexts);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasChart = auctions.length > 1;
   const hasColumns = hasChart && auctions.length <= Math.min(MAX_COLUMN_COUNT, width / fontScale / MIN_COLUMN_WIDTH);
 

@@ -17,7 +17,7 @@ import { LotPhoto } from './lot-photo.tsx';
 import { lotTexts } from './texts.ts';
 import { useAreOffersClosed } from './use-countdown.ts';
 
-/** A longer price needs smaller type to fit on a narrow phone. */
+/** A longer price needs smaller type to fit beside the photo on a narrow phone. */
 const MAX_PRICE_LENGTH = 11;
 
 interface CompactLotCardProps {
@@ -56,7 +56,7 @@ export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCar
           <View style={styles.topLine}>{topBadge ?? priceCaption}</View>
           <View style={[layoutStyles.wrappingRow, styles.priceRow]}>
             <Text
-              variant={price.length > MAX_PRICE_LENGTH ? 'section' : 'price'}
+              variant={!hasLargeText && price.length > MAX_PRICE_LENGTH ? 'section' : 'price'}
               color={isScheduled ? 'ink' : 'muted'}
               isTabular
             >
@@ -64,7 +64,7 @@ export function CompactLotCard({ lot, isFloating, badge, footer }: CompactLotCar
             </Text>
             {topBadge && priceCaption}
           </View>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={hasLargeText ? undefined : 2}>
             {formatHeadline(lot, language)}
           </Text>
           <Text variant="caption" color="muted">

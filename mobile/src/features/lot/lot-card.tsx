@@ -8,7 +8,7 @@ import { useTexts } from '../../i18n/texts.ts';
 import { Badge } from '../../ui/badge.tsx';
 import { joinFacts } from '../../ui/join-facts.ts';
 import { LabelledValue } from '../../ui/labelled-value.tsx';
-import { useBreakpoints } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints, useGridCellStyle } from '../../ui/layout.ts';
 import { SkeletonLines } from '../../ui/skeleton-lines.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
@@ -30,11 +30,12 @@ function CardFacts({ lot, isNarrow }: CardPartProps) {
   const { t, language } = useTexts(lotTexts);
   const styles = useStyles();
   const minimumOffer = lot.minimum_offer_eur !== null && { amount: formatEuro(lot.minimum_offer_eur, language) };
+  const hasOfferLine = useBreakpoints().hasLargeText || isNarrow;
   return (
     <View style={[styles.body, isNarrow && styles.narrowBody]}>
       <View>
         <StartingPrice lot={lot} variant="price" isNarrow={isNarrow} />
-        {isNarrow && minimumOffer && (
+        {hasOfferLine && minimumOffer && (
           <Text variant="caption" color="muted">
             {t('minimumOfferLine', minimumOffer)}
           </Text>
@@ -48,7 +49,7 @@ function CardFacts({ lot, isNarrow }: CardPartProps) {
           {joinFacts([
             CATEGORY_LABELS[lot.category ?? 'other'][language],
             lot.area_m2 === null ? t('unknownArea') : formatArea(lot.area_m2, language),
-            !isNarrow && minimumOffer && t('minimumOffer', minimumOffer),
+            !hasOfferLine && minimumOffer && t('minimumOffer', minimumOffer),
           ])}
         </Text>
       </View>
@@ -59,6 +60,7 @@ function CardFacts({ lot, isNarrow }: CardPartProps) {
 function CardDates({ lot, isNarrow }: CardPartProps) {
   const { t } = useTexts(lotTexts);
   const styles = useStyles();
+  const cellStyle = useGridCellStyle(0);
   const formatDate = useDateFormatter();
   const areOffersClosed = useAreOffersClosed(lot);
   const isPast = useCountdownPhase(lot.auction_at, lot.auction_has_time) === 'past';
@@ -69,17 +71,19 @@ function CardDates({ lot, isNarrow }: CardPartProps) {
     : t('unknown');
 
   return (
-    <View style={[styles.dates, isNarrow && styles.narrowDates]}>
+    <View style={[layoutStyles.grid, styles.dates, isNarrow && styles.narrowDates]}>
       <LabelledValue
         variant="label"
         label={t(areOffersClosed ? 'offerDeadline' : 'offersBy')}
         value={areOffersClosed ? t('offersClosed') : deadline}
         color={areOffersClosed && isScheduled && !isPast ? 'danger' : 'ink'}
+        style={cellStyle}
       />
       <LabelledValue
         variant="label"
         label={isNarrow ? t(isHeld ? 'auctionHeld' : 'auction') : t(isHeld ? 'heldDate' : 'auctionDate')}
         value={formatDate(lot.auction_at, lot.auction_has_time)}
+        style={cellStyle}
       />
     </View>
   );
@@ -103,7 +107,7 @@ export function LotCard({ lot }: { lot: PropertySummary }): ReactNode {
         )}
       </View>
       <View aria-hidden={lot.status === 'scheduled'} style={styles.chip}>
-        <CountdownChip lot={lot} isLarge={!isDesktop} />
+        <CountdownChip lot={lot} isLarge={!isDesktop && !hasLargeText} />
       </View>
       <CardFacts lot={lot} isNarrow={isDesktop} />
       <CardDates lot={lot} isNarrow={isDesktop} />
@@ -150,8 +154,6 @@ const useStyles = createStyles((colors) => ({
   narrowBody: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   narrowDates: { gap: SPACE.xs, marginHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   dates: {
-    flexDirection: 'row',
-    gap: SPACE.sm,
     marginHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderTopWidth: 1,

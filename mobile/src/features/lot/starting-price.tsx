@@ -11,9 +11,6 @@ import { SPACE } from '../../ui/theme.ts';
 import { getDiscountPercent } from './lot-format.ts';
 import { lotTexts } from './texts.ts';
 
-/** Keeps a seven-digit price on one line. */
-const MAX_DISPLAY_SCALE = 1.4;
-
 interface StartingPriceProps {
   lot: PropertySummary;
   variant: 'price' | 'display';
@@ -46,7 +43,7 @@ export function StartingPrice({ lot, variant, isNarrow }: StartingPriceProps): R
         {isNarrow && discountBadge}
       </View>
       <View style={layoutStyles.wrappingRow}>
-        <Text variant={variant} isTabular maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_SCALE : undefined}>
+        <Text variant={variant} isTabular>
           {formatEuro(lot.starting_price_eur, language)}
         </Text>
         {!isNarrow && discountBadge}

@@ -23,9 +23,11 @@ export function useRemainingTime(eventAt: string): string | null {
   });
 }
 
-export function useAreOffersClosed({ offer_deadline_at, offer_deadline_has_time }: PropertySummary): boolean {
-  return useClock(
-    (nowMs) =>
-      offer_deadline_at !== null && getCountdown(offer_deadline_at, offer_deadline_has_time, nowMs).phase === 'past',
-  );
+/** False when no deadline is known. A deadline without a time ends with its day, or when the sale starts. */
+export function useAreOffersClosed(lot: PropertySummary): boolean {
+  return useClock((nowMs) => {
+    if (lot.offer_deadline_at === null) return false;
+    const isPast = (eventAt: string, hasTime: boolean) => getCountdown(eventAt, hasTime, nowMs).phase === 'past';
+    return isPast(lot.offer_deadline_at, lot.offer_deadline_has_time) || isPast(lot.auction_at, lot.auction_has_time);
+  });
 }

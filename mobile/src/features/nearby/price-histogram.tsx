@@ -2,9 +2,10 @@ import type { PriceComparison } from '@aste/domain/api/nearby-prices';
 import type { Language } from '@aste/domain/language';
 import { formatEuro } from '@aste/domain/numbers';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { useTexts } from '../../i18n/texts.ts';
+import { useFontScale } from '../../ui/font-scale.ts';
 import { formatPercentage } from '../../ui/format-percentage.ts';
 import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
@@ -27,7 +28,8 @@ export function formatUnitPrice(eurPerSquareMetre: number, language: Language): 
 
 /** Puts a label on the side of its marker that faces away from the other marker, unless that side is too narrow. */
 function getLabelPosition(ratio: number, otherRatio: number, widthRatio: number) {
-  const isOnLeft = ratio > 1 - widthRatio || (ratio > widthRatio && ratio < otherRatio);
+  const minRoom = Math.min(widthRatio, 0.5);
+  const isOnLeft = ratio > 1 - minRoom || (ratio > minRoom && ratio < otherRatio);
   return isOnLeft ? { right: formatPercentage(1 - ratio) } : { left: formatPercentage(ratio) };
 }
 
@@ -35,7 +37,7 @@ export function PriceHistogram({ comparison }: { comparison: PriceComparison }):
   const { t, language } = useTexts(nearbyTexts);
   const colors = useColors();
   const [width, setWidth] = useState(Infinity);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const lineHeight = TEXT_VARIANTS.caption.lineHeight * fontScale;
   const medianLineCount = useBreakpoints().hasLargeText ? 2 : 1;
   const lotLabelTop = medianLineCount * lineHeight + SPACE.xs;

@@ -1,9 +1,10 @@
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronUpIcon from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Button } from '../../ui/button.tsx';
+import { useFontScale } from '../../ui/font-scale.ts';
 import { Section } from '../../ui/section.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE, TEXT_VARIANTS } from '../../ui/theme.ts';
@@ -13,7 +14,7 @@ const COLLAPSED_LINE_COUNT = 6;
 
 export function Description({ text }: { text: string }): ReactNode {
   const { t } = useTexts(propertyTexts);
-  const lineHeight = TEXT_VARIANTS.body.lineHeight * useWindowDimensions().fontScale;
+  const lineHeight = TEXT_VARIANTS.body.lineHeight * useFontScale();
   const [hasOverflow, setHasOverflow] = useState(false);
   const [isExpanded, setIsExpanded] = useState(false);
   // The first layout allows one extra line, so its height tells whether the text overflows.

@@ -21,7 +21,7 @@ export function PropertyHeader({ lot, isOverPhoto }: { lot?: PropertySummary; is
   const { t, language } = useTexts(commonTexts);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isDesktop } = useBreakpoints();
+  const { isDesktop, hasLargeText } = useBreakpoints();
   const goBack = useGoBack();
   const buttonVariant = isOverPhoto ? 'disc' : 'plain';
 
@@ -36,7 +36,7 @@ export function PropertyHeader({ lot, isOverPhoto }: { lot?: PropertySummary; is
             <Logo />
           </View>
         )}
-        {lot && !isOverPhoto && !isDesktop && (
+        {lot && !isOverPhoto && !isDesktop && !hasLargeText && (
           <View style={layoutStyles.fill}>
             <Text weight="semibold" numberOfLines={1}>
               {lot.title}

@@ -27,7 +27,7 @@ function LocationPill({ isFloating }: SearchBarProps) {
   const { t } = translator;
   const offline = useTexts(offlineTexts);
   const styles = useStyles();
-  const { isDesktop } = useBreakpoints();
+  const { isDesktop, hasLargeText } = useBreakpoints();
   const { search, setSearch } = useSearch();
   const isOnline = useIsOnline();
   const place = isOnline ? listLocationLabels(search, translator).join(', ') : '';
@@ -46,11 +46,12 @@ function LocationPill({ isFloating }: SearchBarProps) {
         href="/filters?focus=place"
         style={[styles.pill, isFloating ? FLOATING_SHADOW : styles.outlined, canClear && styles.clearablePill]}
       >
-        <Icon source={SearchIcon} />
+        {!hasLargeText && <Icon source={SearchIcon} />}
         <Text
+          variant={hasLargeText || !isOnline ? 'label' : 'body'}
           color={place ? 'ink' : 'muted'}
           weight={place ? 'medium' : 'regular'}
-          numberOfLines={1}
+          numberOfLines={hasLargeText || !isOnline ? 3 : 1}
           style={layoutStyles.fill}
         >
           {place || prompt}
@@ -74,21 +75,26 @@ function FiltersButton({ isFloating }: SearchBarProps) {
   const translator = useTexts(searchTexts);
   const { t } = translator;
   const styles = useStyles();
-  const { isDesktop } = useBreakpoints();
-  const count = countFilters(useSearch().search, translator);
+  const { isDesktop, hasLargeText } = useBreakpoints();
+  const { search } = useSearch();
+  const isOnline = useIsOnline();
+  const count = isOnline ? countFilters(search, translator) : 0;
   const action = {
     label: count > 0 ? t('activeFilters', { count }) : t('filters'),
     href: '/filters',
-    disabled: !useIsOnline(),
+    disabled: !isOnline,
   };
 
-  if (isDesktop) {
+  // A large count would cover the icon from its corner, so it goes beside it.
+  if (isDesktop || (hasLargeText && count > 0)) {
     return (
-      <Touchable {...action} style={[styles.pill, styles.outlined, layoutStyles.row]}>
+      <Touchable {...action} style={[styles.pill, isFloating ? FLOATING_SHADOW : styles.outlined, layoutStyles.row]}>
         <Icon source={SlidersHorizontalIcon} size={18} />
-        <Text variant="label" weight="semibold">
-          {t('filters')}
-        </Text>
+        {isDesktop && (
+          <Text variant="label" weight="semibold">
+            {t('filters')}
+          </Text>
+        )}
         {count > 0 && <Badge label={String(count)} tone="brand" style={styles.count} />}
       </Touchable>
     );

@@ -15,7 +15,7 @@ import { useSearchQuery } from './use-search.ts';
 
 export function SearchScreen(): ReactNode {
   const { t } = useTexts(searchTexts);
-  const { isDesktop } = useBreakpoints();
+  const { isDesktop, hasLargeText } = useBreakpoints();
   const isOnline = useIsOnline();
   const searchQuery = useSearchQuery();
 
@@ -29,7 +29,8 @@ export function SearchScreen(): ReactNode {
       <SplitView>
         <ResultList />
       </SplitView>
-      {!isDesktop && isOnline && (
+      {/* A large button would cover too much of the list, and the tab bar also leads to the map. */}
+      {!isDesktop && !hasLargeText && isOnline && (
         <Button
           label={t('map')}
           href={`/map${searchQuery}`}

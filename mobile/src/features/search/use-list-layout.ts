@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '../../ui/font-scale.ts';
 import { useBreakpoints } from '../../ui/layout.ts';
 import { SPACE } from '../../ui/theme.ts';
 
@@ -7,7 +8,8 @@ export const LIST_PANE_PERCENT = 55;
 const MIN_DESKTOP_COLUMN_WIDTH = 248;
 
 export function useListLayout(): { columnCount: number; paddingHorizontal: number } {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { isWide, isDesktop } = useBreakpoints();
   if (!isDesktop) return { columnCount: isWide ? 2 : 1, paddingHorizontal: SPACE.sm };
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { api, CANCEL_WHEN_STALE, createQueryFn } from '../../api/api.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { OfflineOutcome } from '../../offline/offline-outcome.tsx';
@@ -29,7 +29,13 @@ export function ViewedLots(): ReactNode {
   const { t } = useTexts(offlineTexts);
   const { data: sheets } = useViewedSheetsQuery();
   if (!sheets) return null;
-  if (sheets.length === 0) return <OfflineOutcome feature="search" />;
+  if (sheets.length === 0) {
+    return (
+      <ScrollView>
+        <OfflineOutcome feature="search" />
+      </ScrollView>
+    );
+  }
 
   const favouritesLink = <Button label={t('openFavourites')} href="/personal?section=favourites" variant="text" />;
   return (
