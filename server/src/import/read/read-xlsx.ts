@@ -1,33 +1,20 @@
 import { readFile } from 'node:fs/promises';
-import { unzipSync } from 'fflate';
 import readXlsxFile, { type Sheet } from 'read-excel-file/node';
 import { ImportError } from '../import-error.ts';
 import { assertRequiredColumns, listMissingColumns, pickValues } from './map-columns.ts';
 import type { ReadContext, SourceRow } from './source-row.ts';
 import { compareHeaders, findHeader, isDataRow } from './table.ts';
+import { unpackWorkbook } from './unpack-workbook.ts';
 
-const MAX_UNCOMPRESSED_MB = 200;
 const MINUTE_MS = 60_000;
-
-function getUncompressedBytes(archive: Buffer): number {
-  let byteCount = 0;
-  unzipSync(archive, {
-    filter({ originalSize }) {
-      byteCount += originalSize;
-      return false;
-    },
-  });
-  return byteCount;
-}
 
 async function readSheets(filePath: string): Promise<Sheet[]> {
   const archive = await readFile(filePath);
   try {
-    if (getUncompressedBytes(archive) <= MAX_UNCOMPRESSED_MB * 1e6) return await readXlsxFile(archive);
-  } catch {
-    throw new ImportError('invalid_workbook');
+    return await readXlsxFile(unpackWorkbook(archive));
+  } catch (error) {
+    throw error instanceof ImportError ? error : new ImportError('invalid_workbook');
   }
-  throw new ImportError('file_too_large', { limit_mb: MAX_UNCOMPRESSED_MB });
 }
 
 /** A workbook has no time zones: its 10:30 arrives as 10:30 UTC, less a rounding error, and means 10:30 in Rome. */
