@@ -42,7 +42,7 @@ const INSERTIONS = [
 ];
 
 /** Generates `content` with a few bytes replaced, or with its end cut off. */
-function damage(content) {
+function damageBytes(content) {
   const bytes = Buffer.from(content);
   const offset = fc.noBias(fc.nat(bytes.length));
   const removedCount = fc.noBias(fc.constantFrom(0, 0, 0, 1, 8, bytes.length));
@@ -55,15 +55,15 @@ function damage(content) {
 
 function damageSheet(workbook) {
   const parts = unzipSync(workbook);
-  return damage(parts[SHEET_PATH]).map((sheet) => zipSync({ ...parts, [SHEET_PATH]: sheet }));
+  return damageBytes(parts[SHEET_PATH]).map((sheet) => zipSync({ ...parts, [SHEET_PATH]: sheet }));
 }
 
 test.each([
-  ['table.csv', damage(CSV)],
-  ['rows.json', damage(JSON.stringify(ROWS))],
-  ['rows.jsonl', damage(ROWS.map((row) => JSON.stringify(row)).join('\n'))],
-  ['pvp.json', damage(JSON.stringify({ body: { content: [PVP_ROW] } }))],
-  ['archive.xlsx', damage(buildWorkbook({ Aste: TABLE }))],
+  ['table.csv', damageBytes(CSV)],
+  ['rows.json', damageBytes(JSON.stringify(ROWS))],
+  ['rows.jsonl', damageBytes(ROWS.map((row) => JSON.stringify(row)).join('\n'))],
+  ['pvp.json', damageBytes(JSON.stringify({ body: { content: [PVP_ROW] } }))],
+  ['archive.xlsx', damageBytes(buildWorkbook({ Aste: TABLE }))],
   ['sheet.xlsx', damageSheet(buildWorkbook({ Aste: TABLE }))],
 ])('a damaged %s is imported, or refused with a reason', async (fileName, contents) => {
   const { importContents } = await createImportContext();
@@ -80,16 +80,15 @@ test.each([
 });
 
 test('a damaged photo is stored, or refused as invalid', async () => {
-  const member = await (
-    await createTestContext({ photos: { directory: await createTemporaryDirectory(), hosts: [] } })
-  ).addStaff();
+  const { addStaff } = await createTestContext({ photos: { directory: await createTemporaryDirectory(), hosts: [] } });
+  const member = await addStaff();
   const image = sharp({ create: { width: 16, height: 16, channels: 3, background: 'teal' } });
   const files = await Promise.all(
     ['jpeg', 'png', 'gif', 'webp', 'avif'].map((format) => image.clone().toFormat(format).toBuffer()),
   );
 
   await fc.assert(
-    fc.asyncProperty(fc.oneof(...files.map(damage)), async (body) => {
+    fc.asyncProperty(fc.oneof(...files.map(damageBytes)), async (body) => {
       expect([200, 400]).toContain((await member.send(uploadPhoto, { body })).status);
     }),
   );

@@ -85,10 +85,11 @@ export async function createFuzzContext() {
   const operations = Object.entries(paths).flatMap(([path, methods]) =>
     Object.entries(methods).map(([method, operation]) => ({ ...operation, path, method: method.toUpperCase() })),
   );
-  const headersByRole = {
-    visitor: {},
+  const headersByAccess = {
+    public: {},
     user: { authorization: `Bearer ${user.session.access_token}` },
+    staff: member.headers,
     admin: member.headers,
   };
-  return { ...context, lot, operations, headersByRole, buildRequest };
+  return { ...context, lot, operations, headersByAccess, buildRequest };
 }
