@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { composeAlertMail } from './alert-mail.ts';
 import type { AlertServices, AlertSource, PreparedAlert } from './alert-source.ts';
@@ -6,29 +6,20 @@ import { matchCatalogueChanges } from './match-changes.ts';
 import { preparePendingAlert } from './pending-alert.ts';
 import type { AlertTables } from './tables.ts';
 
+/** Stores nothing if the search or its account was deleted during delivery. */
 async function recordResult(db: Database, log: Insertable<AlertTables['alert_log']>): Promise<void> {
-  const searchId = log.saved_search_id;
-  await db.transaction().execute(async (trx) => {
-    const search = await trx
-      .selectFrom('saved_search')
-      .select('id')
-      .where('id', '=', searchId)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
-    // The search or its account may have been deleted during delivery.
-    if (!search) return;
-
-    await trx.insertInto('alert_log').values(log).execute();
-    if (log.result === 'failed') return;
-
-    await trx.updateTable('saved_search').set({ last_alert_at: log.sent_at }).where('id', '=', searchId).execute();
-    await trx
-      .updateTable('alert_match')
-      .set({ is_pending: false })
-      .where('saved_search_id', '=', searchId)
-      .where('is_pending', '=', true)
-      .execute();
-  });
+  const isSent = log.result === 'sent';
+  await sql`
+    with search as (
+      update saved_search set last_alert_at = case when ${isSent} then ${log.sent_at} else last_alert_at end
+      where id = ${log.saved_search_id} returning id
+    ),
+    announced_match as (
+      update alert_match set is_pending = false
+      where ${isSent} and saved_search_id = (select id from search) and is_pending
+    )
+    insert into alert_log (id, saved_search_id, property_ids, sent_at, result)
+    select ${log.id}, id, ${log.property_ids}, ${log.sent_at}, ${log.result} from search`.execute(db);
 }
 
 async function prepareSearchAlert(services: AlertServices, searchId: string): Promise<PreparedAlert | undefined> {
