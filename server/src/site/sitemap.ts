@@ -16,10 +16,10 @@ function renderSitemap(rootTag: string, entryTag: string, urls: string[]): strin
   ].join('\n');
 }
 
-async function listUpcomingIds(db: Database, now: Date): Promise<string[]> {
-  const { rows } = await sql<{ property_id: string }>`
-    select property_id from search_entry entry where ${buildUpcomingCondition(now)} order by property_id`.execute(db);
-  return rows.map((row) => row.property_id);
+async function countUpcomingLots(db: Database, now: Date): Promise<number> {
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from search_entry entry where ${buildUpcomingCondition(now)}`.execute(db);
+  return rows[0]?.count ?? 0;
 }
 
 /** /sitemap.xml lists the upcoming lots, or is an index of numbered files when they do not fit in one. */
@@ -28,28 +28,26 @@ export function registerSitemapRoutes(
   { db, now, site }: Pick<Services, 'db' | 'now' | 'site'>,
   urlsPerFile = MAX_URLS_PER_FILE,
 ): void {
-  function renderLotUrls(propertyIds: string[]): string {
-    return renderSitemap(
-      'urlset',
-      'url',
-      propertyIds.map((id) => `${site.public_url}/property/${id}`),
-    );
+  async function renderLotFile(fileIndex: number): Promise<string> {
+    const { rows } = await sql<{ property_id: string }>`
+      select property_id from search_entry entry where ${buildUpcomingCondition(now())}
+      order by property_id limit ${urlsPerFile} offset ${fileIndex * urlsPerFile}`.execute(db);
+    const urls = rows.map((row) => `${site.public_url}/property/${row.property_id}`);
+    return renderSitemap('urlset', 'url', urls);
   }
 
   app.get('/robots.txt', () => `User-agent: *\nDisallow: /staff\nSitemap: ${site.public_url}/sitemap.xml\n`);
 
   app.get('/sitemap.xml', async (_request, reply) => {
-    const propertyIds = await listUpcomingIds(db, now());
-    const fileCount = Math.ceil(propertyIds.length / urlsPerFile);
+    const fileCount = Math.ceil((await countUpcomingLots(db, now())) / urlsPerFile);
     const fileUrls = Array.from({ length: fileCount }, (_, index) => `${site.public_url}/sitemap-${index}.xml`);
-    return reply
-      .type('application/xml')
-      .send(fileCount > 1 ? renderSitemap('sitemapindex', 'sitemap', fileUrls) : renderLotUrls(propertyIds));
+    const sitemap = fileCount > 1 ? renderSitemap('sitemapindex', 'sitemap', fileUrls) : await renderLotFile(0);
+    return reply.type('application/xml').send(sitemap);
   });
 
-  app.get<{ Params: { index: string } }>('/sitemap-:index(^\\d+).xml', async (request, reply) => {
-    const start = Number(request.params.index) * urlsPerFile;
-    const propertyIds = await listUpcomingIds(db, now());
-    return reply.type('application/xml').send(renderLotUrls(propertyIds.slice(start, start + urlsPerFile)));
+  // The bound on the digits keeps the offset within PostgreSQL's integer range.
+  app.get<{ Params: { index: string } }>('/sitemap-:index(^\\d{1,4}).xml', async (request, reply) => {
+    const sitemap = await renderLotFile(Number(request.params.index));
+    return reply.type('application/xml').send(sitemap);
   });
 }
