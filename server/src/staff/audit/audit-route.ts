@@ -14,15 +14,18 @@ const TARGET_NAME = sql<string | null>`
 export function registerAuditRoute(api: Api, { db }: Pick<Services, 'db'>): void {
   api.route({
     ...listAuditEntries,
-    handler({ query: { page, per_page, ...filter } }) {
-      const entries = db
-        .selectFrom('audit_entry')
+    async handler({ query: { page, per_page, ...filter } }) {
+      const entries = db.selectFrom('audit_entry').orderBy('audit_entry.id', 'desc');
+      // The page is found as ids, because PostgreSQL would compute TARGET_NAME for every row that OFFSET skips.
+      const matches = entries.select('id').where((query) => query.and(filter));
+      const { items: keys, total } = await readPage(matches, { page, per_page });
+      const items = await entries
         .leftJoin('staff_member', 'staff_member.id', 'staff_id')
         .selectAll('audit_entry')
         .select(['email as staff_email', TARGET_NAME.as('target_name')])
-        .where((query) => query.and(filter))
-        .orderBy('audit_entry.id', 'desc');
-      return readPage(entries, { page, per_page });
+        .where('audit_entry.id', '=', sql<number>`any(${keys.map((key) => key.id)})`)
+        .execute();
+      return { items, total };
     },
   });
 }
