@@ -10,25 +10,28 @@ import { getOffset } from '../read-page.ts';
  * part of their references may differ, and no source may list both for one day, which would make them two lots.
  */
 const LIKELY_PAIRS = sql<{ ids: string[] }>`
-  with candidate as (
-    select lot.id as lot_id, other.id as other_id
-    from search_entry entry
-    join property lot on lot.id = entry.property_id
-    join property other on (other.town_code, other.case_number) = (lot.town_code, lot.case_number)
-    where entry.is_live and other.id <> lot.id and other.deleted_at is null
-    union
-    select entry.property_id, other.property_id
-    from search_entry entry join search_entry other using (town_code, starting_price_eur)
-    where entry.is_live and other.property_id <> entry.property_id
-      and get_rome_day(entry.auction_at) = get_rome_day(other.auction_at)
+  with similar_lots as (
+    -- Most cases give each of their lots another number, which rules out all of their pairs at once.
+    select array_agg(id) as lot_ids from property
+    where case_number is not null and deleted_at is null
+    group by town_code collate "C", case_number collate "C"
+    having count(*) > greatest(1, count(distinct lot_number))
+    union all
+    select array_agg(property_id) from search_entry
+    where auction_at > (select min(auction_at) - interval '2 days' from search_entry where is_live)
+    group by starting_price_eur, town_code, get_rome_day(auction_at)
+    having count(*) > 1
+  ),
+  candidate as materialized (
+    select lot_id, other_id from similar_lots, unnest(lot_ids) lot_id, unnest(lot_ids) other_id
+    where lot_id <> other_id and exists (select from search_entry where is_live and property_id = lot_id)
   )
   select distinct array[least(lot_id, other_id), greatest(lot_id, other_id)] as ids
   from candidate
-  join property lot on lot.id = lot_id
-  join property other on other.id = other_id
   where (
-      (lot.court, lot.case_number, lot.case_year, lot.lot_number, lot.category)
-      = (other.court, other.case_number, other.case_year, other.lot_number, other.category)
+      select (lot.court, lot.case_number, lot.case_year, lot.lot_number, lot.category)
+        = (other.court, other.case_number, other.case_year, other.lot_number, other.category)
+      from property lot, property other where lot.id = lot_id and other.id = other_id
     ) is not false
     and not exists (
       select from auction own join auction others using (source_id)
