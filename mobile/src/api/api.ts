@@ -1,7 +1,7 @@
 import type { Contract, RequestOf } from '@aste/domain/api/contract';
 import { createApi, type BaseQueryApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
-import type { AppDispatch, AppThunk } from '../store/thunk.ts';
-import { sendAuthorizedRequest } from './call-api.ts';
+import type { AppDispatch } from '../store/thunk.ts';
+import { sendAuthorizedRequest, type ApiThunk } from './call-api.ts';
 import type { ApiError, ApiRequest, ApiResult } from './send-request.ts';
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, { dispatch, signal }) =>
@@ -10,7 +10,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, { dispat
 /** Each feature adds its endpoints with `api.injectEndpoints`. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['account', 'favourites', 'saved_searches', 'contact_requests'],
+  tagTypes: ['account', 'saved_searches', 'sessions'],
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
@@ -20,7 +20,7 @@ export const CANCEL_WHEN_STALE = { keepUnusedDataFor: 0 };
 
 /** Adapts a thunk creator to the `queryFn` of an endpoint. */
 export function createQueryFn<Argument, Data>(
-  createThunk: (argument: Argument) => AppThunk<Promise<ApiResult<Data>>>,
+  createThunk: (argument: Argument) => ApiThunk<Data>,
 ): (argument: Argument, queryApi: BaseQueryApi) => Promise<ApiResult<Data>> {
   return (argument, { dispatch }) => (dispatch as AppDispatch)(createThunk(argument));
 }

@@ -2,15 +2,17 @@ import type { Contract, RequestOf, ResponseOf } from '@aste/domain/api/contract'
 import { selectAccount, selectUserId } from '../session/session-slice.ts';
 import { expireSession, restoreAccount } from '../session/session-thunks.ts';
 import type { AppThunk } from '../store/thunk.ts';
-import { sendRequest, type ApiRequest, type ApiResult } from './send-request.ts';
+import { sendRequest, SIGNED_OUT_ERROR, type ApiRequest, type ApiResult } from './send-request.ts';
 
-const UNAUTHENTICATED: ApiResult = { error: { status: 401, problem: null } };
+export type ApiThunk<Data = unknown> = AppThunk<Promise<ApiResult<Data>>>;
+
+const UNAUTHENTICATED: ApiResult = { error: SIGNED_OUT_ERROR };
 
 /**
  * Sends `request`, with the access token where its contract needs one. A 401 triggers one refresh and one retry. Only a
  * refused refresh ends the session; a network error never does.
  */
-export function sendAuthorizedRequest(request: ApiRequest, signal?: AbortSignal): AppThunk<Promise<ApiResult>> {
+export function sendAuthorizedRequest(request: ApiRequest, signal?: AbortSignal): ApiThunk {
   return async (dispatch, getState, { device, tokens }) => {
     if (request.contract.config?.access !== 'user') return sendRequest(device, request, { signal });
     const account = selectAccount(getState());
@@ -39,9 +41,6 @@ export function sendAuthorizedRequest(request: ApiRequest, signal?: AbortSignal)
 }
 
 /** A typed call whose result no component subscribes to. */
-export function callApi<C extends Contract>(
-  contract: C,
-  request: RequestOf<C>,
-): AppThunk<Promise<ApiResult<ResponseOf<C>>>> {
-  return sendAuthorizedRequest({ contract, ...request }) as AppThunk<Promise<ApiResult<ResponseOf<C>>>>;
+export function callApi<C extends Contract>(contract: C, request: RequestOf<C>): ApiThunk<ResponseOf<C>> {
+  return sendAuthorizedRequest({ contract, ...request }) as ApiThunk<ResponseOf<C>>;
 }

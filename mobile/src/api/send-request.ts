@@ -18,6 +18,8 @@ export interface ApiError {
 }
 
 export const NETWORK_ERROR: ApiError = { status: null, problem: null };
+/** The user who started the call is not signed in, or no longer is. */
+export const SIGNED_OUT_ERROR: ApiError = { status: 401, problem: null };
 
 export type ApiResult<Data = unknown> = { data: Data; error?: undefined } | { data?: undefined; error: ApiError };
 

@@ -23,15 +23,17 @@ export function EmailField<Input extends FieldValues, Output>(props: FieldProps<
 }
 
 export function PasswordField<Input extends FieldValues, Output>({
+  label,
   isNew,
   ...props
-}: FieldProps<Input, Output> & { label: string; isNew?: boolean }): ReactNode {
+}: FieldProps<Input, Output> & { label?: string; isNew?: boolean }): ReactNode {
   const { t } = useTexts(formTexts);
   const lengthRule = t('minLength', { length: MIN_PASSWORD_LENGTH });
   return (
     <FormField
       {...props}
       {...VERBATIM_INPUT}
+      label={label ?? t(isNew ? 'newPassword' : 'currentPassword')}
       secureTextEntry
       autoComplete={isNew ? 'new-password' : 'current-password'}
       hint={isNew ? lengthRule : undefined}

@@ -1,7 +1,7 @@
 import EyeIcon from 'lucide-react-native/icons/eye';
 import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet, View, type TextInputProps } from 'react-native';
 import { useTexts } from '../i18n/texts.ts';
 import { FieldError } from '../ui/field-error.tsx';
@@ -10,11 +10,16 @@ import { TextField } from '../ui/text-field.tsx';
 import { Text } from '../ui/text.tsx';
 import { SPACE } from '../ui/theme.ts';
 import { formTexts } from './texts.ts';
+import type { ApiForm } from './use-api-form.ts';
 
 export interface FieldProps<Input extends FieldValues, Output> extends Omit<TextInputProps, 'style'> {
-  control: Control<Input, unknown, Output>;
+  form: ApiForm<Input, Output>;
   name: Path<Input>;
   hint?: string;
+  /** The field that the Enter key moves to. */
+  nextField?: Path<Input>;
+  /** The Enter key submits the form. */
+  isLast?: boolean;
 }
 
 interface FormFieldProps<Input extends FieldValues, Output> extends FieldProps<Input, Output> {
@@ -25,16 +30,18 @@ interface FormFieldProps<Input extends FieldValues, Output> extends FieldProps<I
 
 /** A text field with a visible label, and its hint or error. */
 export function FormField<Input extends FieldValues, Output>({
-  control,
+  form,
   name,
   label,
   hint,
+  nextField,
+  isLast,
   errorTexts,
   secureTextEntry,
   ...inputProps
 }: FormFieldProps<Input, Output>): ReactNode {
   const { t } = useTexts(formTexts);
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value, onChange, onBlur } = field;
   const [isRevealed, setIsRevealed] = useState(false);
   const revealButton = (
@@ -46,12 +53,19 @@ export function FormField<Input extends FieldValues, Output>({
     />
   );
 
+  function getEnterKeyProps(): TextInputProps {
+    if (isLast) return { enterKeyHint: 'done', onSubmitEditing: form.submit };
+    if (!nextField) return {};
+    return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextField) };
+  }
+
   return (
     <View style={styles.field}>
       <Text variant="label" aria-hidden>
         {label}
       </Text>
       <TextField
+        {...getEnterKeyProps()}
         {...inputProps}
         ref={ref}
         label={label}

@@ -6,6 +6,8 @@ export const formTexts = defineTexts('forms', {
   minLength: { it: 'Almeno {{length}} caratteri', en: 'At least {{length}} characters' },
   maxLength: { it: 'Al massimo {{length, grouped}} caratteri', en: 'At most {{length, grouped}} characters' },
   invalidCharacter: { it: 'Il testo contiene un carattere non valido', en: 'The text contains an invalid character' },
+  currentPassword: { it: 'Password attuale', en: 'Current password' },
+  newPassword: { it: 'Nuova password', en: 'New password' },
   passwordMissing: { it: 'Scrivi la password', en: 'Enter your password' },
   passwordIncorrect: { it: 'La password non è corretta', en: 'The password is incorrect' },
   passwordTooCommon: {

@@ -14,7 +14,13 @@ export interface ListItems {
   contact_requests: ContactRequest;
 }
 export type ListName = keyof ListItems;
-export type Lists = { [Name in ListName]: { items: ListItems[Name][]; synced_at: string } };
+
+export interface List<Item> {
+  items: Item[];
+  /** When the whole list was last loaded. Absent while `items` has only what the user changed on this device. */
+  synced_at?: string;
+}
+export type Lists = { [Name in ListName]: List<ListItems[Name]> };
 
 /** The state that the user chose for one heart, until the server has it. */
 export interface HeartChange {
@@ -31,7 +37,7 @@ interface Entries extends Lists {
 }
 type Kind = keyof Entries;
 
-/** `id` is the user's id for lists and the heart queue, and the property's id for a sheet. No method rejects. */
+/** `id` is the user's id for lists and the heart queue, and the property's id for a sheet. Storage errors are logged. */
 export interface Cache {
   read: <K extends Kind>(kind: K, id: string) => Promise<Entries[K] | undefined>;
   write: <K extends Kind>(kind: K, id: string, value: Entries[K]) => Promise<void>;
@@ -43,6 +49,8 @@ export interface Cache {
   ) => Promise<void>;
   remove: (kind: Kind, id: string) => Promise<void>;
   clear: () => Promise<void>;
+  /** Runs the tasks of one list one at a time, across tabs. */
+  runWithListLock: <Result>(name: ListName, task: () => Promise<Result>) => Promise<Result>;
 }
 
 function logStorageError(error: unknown): undefined {
@@ -52,6 +60,11 @@ function logStorageError(error: unknown): undefined {
 export function createCache(device: Pick<Device, 'storage' | 'tabs'>): Cache {
   const { storage } = device;
   const runExclusive = createLock(device, 'cache');
+  const listLocks = {
+    favourites: createLock(device, 'favourites'),
+    saved_searches: createLock(device, 'saved_searches'),
+    contact_requests: createLock(device, 'contact_requests'),
+  };
   /** Entries that a full or blocked storage refused. They last until the app closes. */
   const unsavedEntries = new Map<string, string>();
 
@@ -82,5 +95,6 @@ export function createCache(device: Pick<Device, 'storage' | 'tabs'>): Cache {
         unsavedEntries.clear();
         return storage.clear().catch(logStorageError);
       }),
+    runWithListLock: (name, task) => listLocks[name](task),
   };
 }

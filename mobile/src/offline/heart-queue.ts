@@ -1,14 +1,12 @@
-import { addFavourite, listFavourites, removeFavourite } from '@aste/domain/api/favourites';
+import { removeFavourite, updateFavourite } from '@aste/domain/api/favourites';
 import { nanoid } from '@reduxjs/toolkit';
-import { api } from '../api/api.ts';
-import { callApi } from '../api/call-api.ts';
-import type { ApiError, ApiResult } from '../api/send-request.ts';
-import { createLock } from '../device/create-lock.ts';
+import { callApi, type ApiThunk } from '../api/call-api.ts';
+import { SIGNED_OUT_ERROR, type ApiError } from '../api/send-request.ts';
 import { selectUserId } from '../session/session-slice.ts';
 import type { AppThunk } from '../store/thunk.ts';
 import type { HeartChange } from './cache.ts';
-import { updateList } from './list-thunks.ts';
-import { appendChange, offlineSlice, selectHeartQueue } from './offline-slice.ts';
+import { runListTask, updateItems, upsertItem } from './list-thunks.ts';
+import { offlineSlice, selectHeartQueue, selectIsOnline } from './offline-slice.ts';
 
 /** Sending the change again would get the same response. */
 const PERMANENT_STATUSES = [400, 404, 409];
@@ -28,43 +26,55 @@ export function enqueueHeart(heart: Pick<HeartChange, 'lot' | 'isFavourite'>): A
     const userId = selectUserId(getState());
     if (!userId) return;
     const change = { ...heart, id: nanoid() };
-    await dispatch(updateQueue(userId, (queue) => appendChange(queue, change)));
-    dispatch(api.util.invalidateTags(['favourites']));
+    await dispatch(updateQueue(userId, (queue) => [...queue.filter(({ lot }) => lot.id !== change.lot.id), change]));
+    if (selectIsOnline(getState())) await dispatch(sendQueuedHearts());
   };
 }
 
-function sendChange(userId: string, { id, lot, isFavourite }: HeartChange): AppThunk<Promise<ApiError | undefined>> {
+/** Sends one request, and applies it to the copy of the favourites on the device. */
+function sendHeart({ lot, isFavourite }: HeartChange): AppThunk<Promise<ApiError | undefined>> {
+  const params = { id: lot.id };
   return async (dispatch) => {
-    const { error } = await dispatch(callApi(isFavourite ? addFavourite : removeFavourite, { params: { id: lot.id } }));
-    if (!error?.problem || !PERMANENT_STATUSES.includes(error.problem.status)) return error;
-    dispatch(offlineSlice.actions.setRefusal(error.problem.code));
-    await dispatch(updateQueue(userId, (queue) => queue.filter((change) => change.id !== id)));
+    if (isFavourite) {
+      // Unlike addFavourite this returns the favourite, with the note that it had before an undone removal.
+      const { data, error } = await dispatch(callApi(updateFavourite, { params, body: {} }));
+      if (error) return error;
+      await dispatch(updateItems('favourites', (items) => upsertItem(items, data)));
+    } else {
+      const { error } = await dispatch(callApi(removeFavourite, { params }));
+      if (error) return error;
+      await dispatch(updateItems('favourites', (items) => items.filter(({ property_id }) => property_id !== lot.id)));
+    }
   };
 }
 
-/** Sends the queued hearts of `userId`, then reloads the favourites. */
-export function syncFavourites(userId: string): AppThunk<Promise<ApiResult<null>>> {
-  // RTK Query runs one sync at a time in this tab. The lock stops another tab from replaying an older change over it.
-  return (dispatch, getState, { cache, device }) => {
-    const runExclusive = createLock(device, 'favourites');
-    return runExclusive(async () => {
-      const queue = (await cache.read('heart_queue', userId)) ?? [];
-      // Removals go first, because they make room under the limit.
-      const changes = queue.sort((first, second) => Number(first.isFavourite) - Number(second.isFavourite));
-      for (const change of changes) {
-        if (selectUserId(getState()) !== userId) return { data: null };
-        const error = await dispatch(sendChange(userId, change));
-        if (error) return { error };
-      }
+/** Sends the queued hearts of the signed-in user. It stops at the first error that a retry may overcome. */
+export function sendQueuedHearts(): ApiThunk<null> {
+  return runListTask('favourites', async (dispatch, getState, { cache }) => {
+    const userId = selectUserId(getState());
+    if (!userId) return { error: SIGNED_OUT_ERROR };
+    const queue = (await cache.read('heart_queue', userId)) ?? [];
+    // Removals go first, because they make room under the limit.
+    queue.sort((first, second) => Number(first.isFavourite) - Number(second.isFavourite));
 
-      const { data, error } = await dispatch(callApi(listFavourites, {}));
-      if (error) return { error };
+    for (const change of queue) {
+      if (selectUserId(getState()) !== userId) return { error: SIGNED_OUT_ERROR };
+      const error = await dispatch(sendHeart(change));
+      if (error) {
+        if (!error.problem || !PERMANENT_STATUSES.includes(error.problem.status)) return { error };
+        dispatch(offlineSlice.actions.setRefusal(error.problem.code));
+      }
       // A change leaves the queue only once the list reflects it, so that its heart never flickers.
-      await dispatch(updateList('favourites', () => data.items));
-      const sentIds = new Set(changes.map(({ id }) => id));
-      if (sentIds.size > 0)
-        await dispatch(updateQueue(userId, (current) => current.filter(({ id }) => !sentIds.has(id))));
-      return { data: null };
-    });
+      await dispatch(updateQueue(userId, (current) => current.filter(({ id }) => id !== change.id)));
+    }
+    return { data: null };
+  });
+}
+
+/** Runs `task` once the server has the queued hearts, so that an earlier removal cannot undo what `task` saves. */
+export function runAfterQueuedHearts<Data>(task: ApiThunk<Data>): ApiThunk<Data> {
+  return async (dispatch) => {
+    const { error } = await dispatch(sendQueuedHearts());
+    return error ? { error } : dispatch(task);
   };
 }

@@ -1,6 +1,8 @@
+import type { ApiThunk } from '../api/call-api.ts';
+import { SIGNED_OUT_ERROR } from '../api/send-request.ts';
 import { selectUserId } from '../session/session-slice.ts';
 import type { AppThunk } from '../store/thunk.ts';
-import type { ListItems, ListName, Lists } from './cache.ts';
+import type { List, ListItems, ListName, Lists } from './cache.ts';
 import { offlineSlice, selectHeartQueue, selectLists } from './offline-slice.ts';
 
 /** Copies the cached lists and heart queue of the signed-in user into the store. */
@@ -27,25 +29,77 @@ export function restoreLists(): AppThunk {
   };
 }
 
-/** Replaces a list of the signed-in user in the store, the cache and other tabs. */
-export function updateList<Name extends ListName>(
+/** Changes a list of the signed-in user in the cache, the store and other tabs. `getNext` must be idempotent. */
+function updateList<Name extends ListName>(
   name: Name,
-  getItems: (items: ListItems[Name][]) => ListItems[Name][],
+  getNext: (list: List<ListItems[Name]>) => List<ListItems[Name]>,
 ): AppThunk {
-  return async (dispatch, getState, { cache, clock, device }) => {
+  const getNextList = (list: List<unknown> = { items: [] }) => getNext(list as Lists[Name]) as Lists[ListName];
+  return async (dispatch, getState, { cache, device }) => {
     const userId = selectUserId(getState());
     if (!userId) return;
-    const items = getItems(selectLists(getState())[name]?.items ?? []);
-    const list = { items, synced_at: new Date(clock.getTime()).toISOString() } as Lists[ListName];
     // The cache comes first, so that a list that the user has seen is there after a restart.
-    await cache.write<ListName>(name, userId, list);
-    if (selectUserId(getState()) === userId) dispatch(offlineSlice.actions.setLists({ [name]: list }));
+    await cache.update<ListName>(name, userId, getNextList);
+    if (selectUserId(getState()) !== userId) return;
+    dispatch(offlineSlice.actions.setLists({ [name]: getNextList(selectLists(getState())[name]) }));
     device.tabs?.notify();
   };
 }
 
+/** Changes some items of a list. It keeps `synced_at`, because the other items are no fresher than before. */
+export function updateItems<Name extends ListName>(
+  name: Name,
+  getItems: (items: ListItems[Name][]) => ListItems[Name][],
+): AppThunk {
+  return updateList(name, (list) => ({ ...list, items: getItems(list.items) }));
+}
+
+/**
+ * Runs `task` after the earlier tasks of the list `name`, unless the user has changed by then. Every reload and change
+ * goes through here, so an older response never overwrites a newer one.
+ */
+export function runListTask<Data>(name: ListName, task: ApiThunk<Data>): ApiThunk<Data> {
+  return (dispatch, getState, { cache }) => {
+    const userId = selectUserId(getState());
+    return cache.runWithListLock(name, async () =>
+      selectUserId(getState()) === userId ? dispatch(task) : { error: SIGNED_OUT_ERROR },
+    );
+  };
+}
+
+/** Replaces the copy of a list on the device with the response to `call`. */
+export function reloadList<Name extends ListName>(
+  name: Name,
+  call: ApiThunk<{ items: ListItems[Name][] }>,
+): ApiThunk<null> {
+  return runListTask(name, async (dispatch, _getState, { clock }) => {
+    const { data, error } = await dispatch(call);
+    if (error) return { error };
+    const list = { items: data.items, synced_at: new Date(clock.getTime()).toISOString() };
+    await dispatch(updateList(name, () => list));
+    return { data: null };
+  });
+}
+
+/** Sends a change with `call`, and applies its response to the copy of the list on the device. */
+export function sendListChange<Name extends ListName, Data>(
+  name: Name,
+  call: ApiThunk<Data>,
+  applyResponse: (items: ListItems[Name][], data: Data) => ListItems[Name][],
+): ApiThunk<Data> {
+  return runListTask(name, async (dispatch) => {
+    const result = await dispatch(call);
+    if (!result.error) await dispatch(updateItems(name, (items) => applyResponse(items, result.data)));
+    return result;
+  });
+}
+
+function getItemId(item: ListItems[ListName]): string {
+  return 'id' in item ? item.id : item.property_id;
+}
+
 /** Replaces the element of `items` that has the id of `item`, or else puts `item` first. */
-export function upsertItem<Item extends { id: string }>(items: Item[], item: Item): Item[] {
-  if (!items.some(({ id }) => id === item.id)) return [item, ...items];
-  return items.map((other) => (other.id === item.id ? item : other));
+export function upsertItem<Item extends ListItems[ListName]>(items: Item[], item: Item): Item[] {
+  const isSameItem = (other: Item) => getItemId(other) === getItemId(item);
+  return items.some(isSameItem) ? items.map((other) => (isSameItem(other) ? item : other)) : [item, ...items];
 }

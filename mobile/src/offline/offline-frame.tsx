@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTexts } from '../i18n/texts.ts';
 import { Icon } from '../ui/icon.tsx';
-import { layoutStyles } from '../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../ui/layout.ts';
 import { Text } from '../ui/text.tsx';
 import { createStyles, SPACE } from '../ui/theme.ts';
 import { useAnnouncement } from '../ui/use-announcement.ts';
@@ -18,6 +18,7 @@ export function OfflineFrame({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTexts(offlineTexts);
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const { hasLargeText } = useBreakpoints();
   const insets = useSafeAreaInsets();
   const screenInsets = useMemo(() => (isOnline ? insets : { ...insets, top: 0 }), [insets, isOnline]);
   useAnnouncement(isOnline ? undefined : t('banner'));
@@ -28,8 +29,8 @@ export function OfflineFrame({ children }: { children: ReactNode }): ReactNode {
       <View aria-live="polite">
         {!isOnline && (
           <View style={[layoutStyles.row, styles.banner, { paddingTop: insets.top + SPACE.sm }]}>
-            <Icon source={WifiOffIcon} size={16} color="onScrim" />
-            <Text variant="label" color="onScrim" style={layoutStyles.shrink}>
+            {!hasLargeText && <Icon source={WifiOffIcon} size={16} color="onScrim" />}
+            <Text variant={hasLargeText ? 'caption' : 'label'} color="onScrim" style={layoutStyles.shrink}>
               {t('banner')}
             </Text>
           </View>

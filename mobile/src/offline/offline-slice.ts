@@ -7,17 +7,13 @@ export interface OfflineState {
   isOnline: boolean;
   userId?: string;
   lists: Partial<Lists>;
+  /** At most one change for each lot, oldest first. */
   heartQueue: HeartChange[];
   /** The latest heart that the server refused. */
   refusal?: { code: string };
 }
 
 const initialState: OfflineState = { isOnline: true, lists: {}, heartQueue: [] };
-
-/** The queue holds one change for each lot, oldest first. */
-export function appendChange(queue: HeartChange[], change: HeartChange): HeartChange[] {
-  return [...queue.filter(({ lot }) => lot.id !== change.lot.id), change];
-}
 
 export const offlineSlice = createSlice({
   name: 'offline',

@@ -22,7 +22,7 @@ async function createSheetReader(cache: Cache, userId: string | undefined) {
   return async (id: string): Promise<CachedSheet | undefined> => {
     const sheet = await cache.read('sheet', id);
     const favourite = favourites?.items.find(({ property_id }) => property_id === id);
-    if (!favourites || !favourite || (sheet && sheet.synced_at > favourites.synced_at)) return sheet;
+    if (!favourites?.synced_at || !favourite || (sheet && sheet.synced_at > favourites.synced_at)) return sheet;
     return { ...favourite.property, synced_at: favourites.synced_at };
   };
 }

@@ -1,10 +1,11 @@
 import { getAccount } from '@aste/domain/api/account';
+import { listFavourites } from '@aste/domain/api/favourites';
 import { listSavedSearches } from '@aste/domain/api/saved-searches';
 import { api, CANCEL_WHEN_STALE, createQueryFn } from '../api/api.ts';
 import { callApi } from '../api/call-api.ts';
 import { storeAccount } from '../session/session-thunks.ts';
-import { syncFavourites } from './heart-queue.ts';
-import { updateList } from './list-thunks.ts';
+import { runAfterQueuedHearts } from './heart-queue.ts';
+import { reloadList } from './list-thunks.ts';
 
 /** These queries take the user's id and refresh the copy on the device. Screens read that copy, and only a status here. */
 export const { useAccountSyncQuery, useFavouritesSyncQuery, useSavedSearchesSyncQuery } = api.injectEndpoints({
@@ -21,18 +22,12 @@ export const { useAccountSyncQuery, useFavouritesSyncQuery, useSavedSearchesSync
     }),
     favouritesSync: build.query<null, string>({
       ...CANCEL_WHEN_STALE,
-      providesTags: ['favourites'],
-      queryFn: createQueryFn(syncFavourites),
+      queryFn: createQueryFn(() => runAfterQueuedHearts(reloadList('favourites', callApi(listFavourites, {})))),
     }),
     savedSearchesSync: build.query<null, string>({
       ...CANCEL_WHEN_STALE,
       providesTags: ['saved_searches'],
-      queryFn: createQueryFn(() => async (dispatch) => {
-        const { data, error } = await dispatch(callApi(listSavedSearches, {}));
-        if (error) return { error };
-        await dispatch(updateList('saved_searches', () => data.items));
-        return { data: null };
-      }),
+      queryFn: createQueryFn(() => reloadList('saved_searches', callApi(listSavedSearches, {}))),
     }),
   }),
 });

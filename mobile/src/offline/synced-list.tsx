@@ -1,54 +1,61 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import type { QueryError } from '../api/api-error.ts';
 import { useDateFormatter } from '../clock/use-date-formatter.ts';
 import { useTexts } from '../i18n/texts.ts';
 import { Card } from '../ui/card.tsx';
 import { layoutStyles } from '../ui/layout.ts';
 import { LoadingRegion } from '../ui/loading-region.tsx';
-import { ErrorOutcome } from '../ui/outcome.tsx';
+import { ErrorOutcome, Outcome } from '../ui/outcome.tsx';
 import { RetryRow } from '../ui/retry-row.tsx';
 import { SkeletonLines } from '../ui/skeleton-lines.tsx';
 import { Text } from '../ui/text.tsx';
 import { SPACE, TOUCH_TARGET } from '../ui/theme.ts';
+import type { ListName } from './cache.ts';
+import { selectLists } from './offline-slice.ts';
 import { offlineTexts } from './texts.ts';
 import { useIsOnline } from './use-is-online.ts';
 
 interface SyncedListProps<Item> {
   query: { isError: boolean; error?: QueryError; refetch: () => PromiseLike<unknown> };
+  listName: ListName;
   items: Item[];
-  /** Undefined until the list has reached this device once. */
-  syncedAt: string | undefined;
   title: string;
   /** Shown at the end of the title row. */
   accessory?: ReactNode;
   notices?: ReactNode;
   footer?: ReactElement;
-  emptyState: ReactElement;
-  getKey: (item: Item) => string;
+  emptyState: ComponentProps<typeof Outcome>;
   renderItem: (item: Item) => ReactElement;
 }
 
 /** A list of the user's that shows its copy on the device, and reloads when its screen opens or is pulled down. */
-export function SyncedList<Item>({ query, items, syncedAt, ...props }: SyncedListProps<Item>): ReactNode {
+export function SyncedList<Item extends { id: string }>({
+  query,
+  listName,
+  items,
+  ...props
+}: SyncedListProps<Item>): ReactNode {
   const { t } = useTexts(offlineTexts);
   const formatDate = useDateFormatter();
   const isOnline = useIsOnline();
-  const [isPulled, setIsPulled] = useState(false);
+  const syncedAt = useSelector(selectLists)[listName]?.synced_at;
+  const [isRefreshing, setIsRefreshing] = useState(false);
   const { refetch } = query;
   const reload = useCallback(() => void refetch(), [refetch]);
   useFocusEffect(reload);
   const error = query.isError ? query.error : undefined;
 
   async function reloadOnPull() {
-    setIsPulled(true);
+    setIsRefreshing(true);
     await refetch();
-    setIsPulled(false);
+    setIsRefreshing(false);
   }
 
   function renderPlaceholder() {
-    if (syncedAt) return props.emptyState;
+    if (syncedAt) return <Outcome {...props.emptyState} />;
     if (error) return <ErrorOutcome error={error} onRetry={reload} />;
     return (
       <LoadingRegion>
@@ -84,9 +91,8 @@ export function SyncedList<Item>({ query, items, syncedAt, ...props }: SyncedLis
   return (
     <FlatList
       data={items}
-      keyExtractor={props.getKey}
       renderItem={({ item }) => props.renderItem(item)}
-      refreshing={isPulled}
+      refreshing={isRefreshing}
       onRefresh={() => void reloadOnPull()}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
@@ -101,6 +107,6 @@ const styles = StyleSheet.create({
   content: { gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
   header: { gap: SPACE.md },
   titleRow: { marginVertical: -SPACE.md },
-  title: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: SPACE.md },
+  title: { flexShrink: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: SPACE.md },
   skeleton: { padding: SPACE.lg },
 });

@@ -9,8 +9,8 @@ export const privacyTexts = defineTexts('privacy', {
   controller: { it: 'Titolare del trattamento', en: 'Data controller' },
   data: { it: 'Quali dati trattiamo', en: 'What we hold' },
   dataText: {
-    it: 'Per un account servono e-mail e password, di cui conserviamo solo un’impronta non reversibile. Registriamo la lingua, le date di accesso e gli avvisi inviati. Il resto lo scegli tu: telefono, preferiti con note, prezzi e piano, ricerche salvate e messaggi agli specialisti. Il server riceve anche il tuo indirizzo IP.',
-    en: 'An account needs an e-mail address and a password, of which we keep only an irreversible hash. We record your language, sign-in dates and the alerts we send. The rest is your choice: a phone number, favourites with notes, prices and a plan, saved searches, and messages to our specialists. The server also receives your IP address.',
+    it: 'Per un account servono e-mail e password, di cui conserviamo solo un’impronta non reversibile. Registriamo la lingua, gli avvisi inviati e, per ogni accesso, il tipo di browser e di sistema, l’inizio e l’ultimo uso. Il resto lo scegli tu: telefono, preferiti con note, prezzi e piano, ricerche salvate e messaggi agli specialisti. Il server riceve anche il tuo indirizzo IP: i registri di sicurezza annotano accessi e richieste rifiutate con un codice ricavato da esso e con l’identificativo dell’account.',
+    en: 'An account needs an e-mail address and a password, of which we keep only an irreversible hash. We record your language, the alerts we send and, for each sign-in, the kind of browser and system, its start and its last use. The rest is your choice: a phone number, favourites with notes, prices and a plan, saved searches, and messages to our specialists. The server also receives your IP address: security logs record sign-ins and refused requests with a code derived from it and the id of the account.',
   },
   purposes: { it: 'Perché li usiamo', en: 'Why we use it' },
   purposesText: {

@@ -1,6 +1,7 @@
 import { updateAccount } from '@aste/domain/api/account-settings';
 import { changePassword } from '@aste/domain/api/auth';
 import type { ReactNode } from 'react';
+import { api } from '../../api/api.ts';
 import { callApi } from '../../api/call-api.ts';
 import { PasswordField, PhoneField } from '../../forms/account-fields.tsx';
 import { SubmitButton } from '../../forms/submit-button.tsx';
@@ -29,7 +30,7 @@ export function PhoneDialog({ phone, onClose }: { phone: string | null; onClose:
   });
   return (
     <Dialog title={t('phone')} onClose={onClose}>
-      <PhoneField control={form.control} name="phone" hint={t('phoneHint')} onSubmitEditing={form.submit} />
+      <PhoneField form={form} name="phone" hint={t('phoneHint')} isLast />
       <SubmitButton form={form} label={t('save')} />
     </Dialog>
   );
@@ -45,27 +46,15 @@ export function PasswordDialog({ onClose }: { onClose: () => void }): ReactNode 
     async onSubmit(body) {
       const { error } = await dispatch(callApi(changePassword, { body }));
       if (error) return error;
+      dispatch(api.util.invalidateTags(['sessions']));
       showToast(t('passwordChanged'));
       onClose();
     },
   });
   return (
     <Dialog title={t('changePassword')} onClose={onClose}>
-      <PasswordField
-        control={form.control}
-        name="current_password"
-        label={t('currentPassword')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label={t('newPassword')}
-        isNew
-        onSubmitEditing={form.submit}
-      />
+      <PasswordField form={form} name="current_password" nextField="password" />
+      <PasswordField form={form} name="password" isNew isLast />
       <SubmitButton form={form} label={t('save')} />
     </Dialog>
   );

@@ -3,6 +3,7 @@ import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n/texts.ts';
 import { useOpenTab } from '../../navigation/use-open-tab.ts';
+import { sendQueuedHearts } from '../../offline/heart-queue.ts';
 import { OfflineHint } from '../../offline/offline-hint.tsx';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { signOut } from '../../session/session-thunks.ts';
@@ -17,6 +18,7 @@ import { WatchSettings } from '../watching/watch-settings.tsx';
 import { AccountSettings } from './account-settings.tsx';
 import { ConfirmationNotice } from './confirmation-notice.tsx';
 import { GeneralSettings } from './general-settings.tsx';
+import { SessionList } from './session-list.tsx';
 import { accountTexts } from './texts.ts';
 
 export function AccountScreen(): ReactNode {
@@ -30,6 +32,8 @@ export function AccountScreen(): ReactNode {
 
   async function signOutAndLeave() {
     setIsSigningOut(true);
+    // Signing out deletes the queue. A heart that the server cannot take must not keep the user signed in.
+    await dispatch(sendQueuedHearts());
     const error = await dispatch(signOut());
     setIsSigningOut(false);
     if (error) showError(error);
@@ -41,8 +45,9 @@ export function AccountScreen(): ReactNode {
       <ConfirmationNotice />
       {account && <OfflineHint message={t('offline')} />}
       {account ? <AccountSettings account={account} /> : <SignInPrompt />}
-      {account && <WatchSettings />}
+      {account && <WatchSettings userId={account.id} />}
       <GeneralSettings />
+      {account && <SessionList userId={account.id} />}
       {account && (
         <Card>
           <MenuRow

@@ -47,7 +47,7 @@ function DeletionForm({ email }: { email: string }) {
   return (
     <>
       <FormField
-        control={form.control}
+        form={form}
         name="word"
         label={t('confirmationWord')}
         hint={t('deletionTarget', { email })}

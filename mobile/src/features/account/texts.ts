@@ -11,8 +11,6 @@ export const accountTexts = defineTexts('account', {
   },
   save: { it: 'Salva', en: 'Save' },
   changePassword: { it: 'Cambia password', en: 'Change password' },
-  currentPassword: { it: 'Password attuale', en: 'Current password' },
-  newPassword: { it: 'Nuova password', en: 'New password' },
   passwordChanged: {
     it: 'Password cambiata. Sugli altri dispositivi dovrai accedere di nuovo.',
     en: 'Password changed. Your other devices are signed out.',

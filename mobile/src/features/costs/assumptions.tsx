@@ -40,7 +40,7 @@ export function Assumptions({ form }: { form: CostForm }): ReactNode {
 
 function AssumptionsDialog({ form, onClose }: { form: CostForm; onClose: () => void }) {
   const { t } = useTexts(fieldTexts);
-  const { regime, hasVat } = form.assumptions;
+  const { regime } = form.assumptions;
 
   function renderSwitch(field: 'hasVat' | 'isLuxury') {
     return (
@@ -57,7 +57,7 @@ function AssumptionsDialog({ form, onClose }: { form: CostForm; onClose: () => v
     <Dialog title={t('assumptions')} onClose={onClose}>
       {canChargeVat(regime) && renderSwitch('hasVat')}
       {isHomeRegime(regime) && renderSwitch('isLuxury')}
-      {isHomeRegime(regime) && !hasVat && (
+      {form.assumptionFields.includes('cadastralIncome') && (
         <>
           <View style={layoutStyles.grid}>
             <AmountInput form={form} field="cadastralIncome" placeholder={t('unknown')} />

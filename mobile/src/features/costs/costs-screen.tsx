@@ -7,8 +7,8 @@ import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { formatLotSubtitle, LotPage } from '../lot/lot-page.tsx';
 import { Assumptions } from './assumptions.tsx';
 import { evaluateBudget } from './budget.ts';
-import { ClosedNotice } from './closed-notice.tsx';
 import { HighestOffer } from './highest-offer.tsx';
+import { LotNotices } from './lot-notices.tsx';
 import { SaveLimitButton } from './save-limit-button.tsx';
 import { costTexts } from './texts.ts';
 import { TrueCost } from './true-cost.tsx';
@@ -41,7 +41,7 @@ function Calculator({ lot }: { lot: Property }) {
         value={tab}
         onChange={setTab}
       />
-      <ClosedNotice lot={lot} />
+      <LotNotices lot={lot} />
       {tab === 'trueCost' ? <TrueCost form={form} /> : <HighestOffer form={form} result={result} />}
       <Assumptions form={form} />
     </PageScreen>

@@ -10,7 +10,7 @@ import { Notice } from '../../ui/notice.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
 import { AmountInput, InvalidFields } from './amount-input.tsx';
-import { BUDGET_INPUT_FIELDS, type BudgetResult } from './budget.ts';
+import { listInvalidBudgetFields, type BudgetResult } from './budget.ts';
 import { Ledger } from './ledger.tsx';
 import { OfferTrack, OfferTrackLabels } from './offer-track.tsx';
 import { Instalment } from './payment-tiles.tsx';
@@ -19,6 +19,9 @@ import { costTexts } from './texts.ts';
 import type { CostForm } from './use-cost-form.ts';
 import { useExcludedCostsText } from './use-excluded-costs-text.ts';
 import { useMoneyFormats } from './use-money-formats.ts';
+
+/** A longer amount needs smaller type to fit on a narrow phone. */
+const MAX_DISPLAY_AMOUNT_LENGTH = 13;
 
 interface HighestOfferProps {
   form: CostForm;
@@ -45,7 +48,7 @@ export function HighestOffer({ form, result }: HighestOfferProps): ReactNode {
 function BudgetAnswer({ form, result }: HighestOfferProps) {
   const { t } = useTexts(costTexts);
   const { formatAmount } = useMoneyFormats();
-  const invalidFields = BUDGET_INPUT_FIELDS.filter(form.isInvalid);
+  const invalidFields = listInvalidBudgetFields(form);
   if (invalidFields.length > 0) return <InvalidFields fields={invalidFields} />;
   if (!result) return <Notice title={t('enterBudget')} message={t('enterBudgetHint')} />;
 
@@ -65,6 +68,7 @@ function LimitCard({ lot, offerCents }: { lot: PropertySummary; offerCents: numb
   const { t } = useTexts(costTexts);
   const styles = useStyles();
   const { formatAmount } = useMoneyFormats();
+  const amount = formatAmount(offerCents);
 
   function describeMargin(): string {
     const marginCents = offerCents - convertToCents(lot.starting_price_eur);
@@ -77,8 +81,8 @@ function LimitCard({ lot, offerCents }: { lot: PropertySummary; offerCents: numb
   return (
     <View style={styles.card}>
       <Text variant="label">{t('canOffer')}</Text>
-      <Text variant="display" color="brand" isTabular>
-        {formatAmount(offerCents)}
+      <Text variant={amount.length > MAX_DISPLAY_AMOUNT_LENGTH ? 'price' : 'display'} color="brand" isTabular>
+        {amount}
       </Text>
       <Text variant="label" weight="regular" color="muted">
         {describeMargin()}

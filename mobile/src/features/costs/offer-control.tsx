@@ -4,11 +4,12 @@ import PencilIcon from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
+import { getMaxAmountScale, useFont } from '../../ui/font-scale.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Slider } from '../../ui/slider.tsx';
 import { Text } from '../../ui/text.tsx';
-import { createStyles, TEXT_VARIANTS, TOUCH_TARGET } from '../../ui/theme.ts';
+import { createStyles, TOUCH_TARGET } from '../../ui/theme.ts';
 import { createOfferScale, getAdjacentOffer, getOfferAtRatio, getOfferRatio } from './offer-scale.ts';
 import { OfferTrack, OfferTrackLabels } from './offer-track.tsx';
 import { costTexts } from './texts.ts';
@@ -37,6 +38,9 @@ export function OfferControl({ form }: { form: CostForm }): ReactNode {
   const offerEur = form.getAmount('offer');
   const offerCents = offerEur === null ? scale.base : convertToCents(offerEur);
   const variant = getAmountVariant(offerText);
+  // The unit and the pencil take the room of about four characters.
+  const maxFontScale = getMaxAmountScale(variant, offerText.padEnd(offerText.length + 4));
+  const font = useFont(variant, maxFontScale);
 
   function setOffer(cents: number) {
     form.changeValues({ offer: formatNumber(convertToEuros(cents), language) });
@@ -69,9 +73,12 @@ export function OfferControl({ form }: { form: CostForm }): ReactNode {
           onChangeText={(offer) => form.changeValues({ offer })}
           onFocus={() => setIsFocused(true)}
           onBlur={finishTyping}
-          style={[TEXT_VARIANTS[variant], styles.input]}
+          maxFontSizeMultiplier={maxFontScale}
+          style={[font, styles.input]}
         />
-        <Text variant={variant}>€</Text>
+        <Text maxFontSizeMultiplier={maxFontScale} style={font}>
+          €
+        </Text>
         <Icon source={PencilIcon} size={18} color="brand" />
       </Pressable>
       <Slider

@@ -11,6 +11,7 @@ import { costTexts } from './texts.ts';
 import { useMoneyFormats } from './use-money-formats.ts';
 
 const BAR_HEIGHT = 18;
+const SWATCH_SIZE = 8;
 
 /** Splits the total into mortgage, own share and charges. The legend is its text alternative. */
 export function PaymentBar({ estimate }: { estimate: CostEstimate }): ReactNode {
@@ -45,16 +46,16 @@ export function PaymentBar({ estimate }: { estimate: CostEstimate }): ReactNode 
       </View>
       <View style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
         {segments.map(({ label, cents, opacity }) => (
-          <View key={label} accessible style={styles.legendItem}>
-            <View style={[styles.swatch, { backgroundColor: colors.brand, opacity }]} />
-            <View>
+          <View key={label} accessible>
+            <View style={styles.legendName}>
+              <View style={[styles.swatch, { backgroundColor: colors.brand, opacity }]} />
               <Text variant="caption" weight="regular" color="muted">
                 {label}
               </Text>
-              <Text variant="caption" weight="semibold" isTabular>
-                {formatAmount(cents)}
-              </Text>
             </View>
+            <Text variant="caption" weight="semibold" isTabular style={styles.legendAmount}>
+              {formatAmount(cents)}
+            </Text>
           </View>
         ))}
       </View>
@@ -64,6 +65,7 @@ export function PaymentBar({ estimate }: { estimate: CostEstimate }): ReactNode 
 
 const styles = StyleSheet.create({
   chart: { gap: SPACE.sm },
-  legendItem: { flexDirection: 'row', gap: SPACE.xs },
-  swatch: { width: 8, height: 8, marginTop: SPACE.xs, borderRadius: 2 },
+  legendName: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  legendAmount: { marginLeft: SWATCH_SIZE + SPACE.xs },
+  swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: 2 },
 });

@@ -9,6 +9,7 @@ import { useTexts } from '../../i18n/texts.ts';
 import { layoutStyles } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
+import { InvalidFields } from './amount-input.tsx';
 import { LedgerRow } from './ledger.tsx';
 import { costTexts } from './texts.ts';
 import type { CostForm } from './use-cost-form.ts';
@@ -51,13 +52,13 @@ export function Instalment({ form, loanCents }: { form: CostForm; loanCents: num
   const { formatColumnAmount } = useMoneyFormats();
   const percent = form.getAmount('interestPercent');
   const years = form.getAmount('loanYears');
-  if (loanCents === 0 || percent === null || years === null) return null;
+  if (loanCents === 0) return null;
+  if (percent === null) return <InvalidFields fields={['interestPercent']} />;
+  if (years === null) return <InvalidFields fields={['loanYears']} />;
 
   return (
     <View accessible style={[styles.tile, layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
-      <Text variant="label">
-        {t('instalment', { percent: formatNumber(percent, language), years: formatNumber(years, language) })}
-      </Text>
+      <Text variant="label">{t('instalment', { percent: formatNumber(percent, language), count: years })}</Text>
       <Text variant="label" weight="semibold" isTabular>
         {t('perMonth', { amount: formatColumnAmount(calculateInstalment(loanCents, percent, years)) })}
       </Text>

@@ -57,7 +57,11 @@ export const costTexts = defineTexts('costs', {
     it: 'Resto della tua quota, imposte e spese. L’ordinanza può dare meno tempo.',
     en: 'The rest of your share, taxes and fees. The order may give less time.',
   },
-  instalment: { it: 'Rata al {{percent}}% per {{years}} anni', en: 'Instalment at {{percent}}% over {{years}} years' },
+  instalment_one: { it: 'Rata al {{percent}}% per 1 anno', en: 'Instalment at {{percent}}% over 1 year' },
+  instalment_other: {
+    it: 'Rata al {{percent}}% per {{count, grouped}} anni',
+    en: 'Instalment at {{percent}}% over {{count, grouped}} years',
+  },
   perMonth: { it: '{{amount}} al mese', en: '{{amount}} a month' },
 
   enterBudget: { it: 'Parti dai tuoi contanti', en: 'Start with your cash' },

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { layoutStyles } from '../../ui/layout.ts';
 import { AmountInput, InvalidFields } from './amount-input.tsx';
-import type { AmountField } from './cost-form-slice.ts';
 import { fieldTexts } from './field-texts.ts';
 import { Ledger } from './ledger.tsx';
 import { OfferControl } from './offer-control.tsx';
@@ -18,8 +17,6 @@ import { costTexts } from './texts.ts';
 import type { CostForm } from './use-cost-form.ts';
 import { useExcludedCostsText } from './use-excluded-costs-text.ts';
 import { useMoneyFormats } from './use-money-formats.ts';
-
-const INPUT_FIELDS: AmountField[] = ['loan', ...EXTRA_COSTS];
 
 export function TrueCost({ form }: { form: CostForm }): ReactNode {
   const offerEur = form.getAmount('offer');
@@ -37,7 +34,7 @@ export function TrueCost({ form }: { form: CostForm }): ReactNode {
 
 function OfferCosts({ form, offerCents }: { form: CostForm; offerCents: number }) {
   const estimate = estimateCosts(offerCents, form.assumptions);
-  const invalidFields = INPUT_FIELDS.filter(form.isInvalid);
+  const invalidFields = form.assumptionFields.filter(form.isInvalid);
   return (
     <>
       <OfferVerdict lot={form.lot} offerCents={offerCents} />
@@ -61,7 +58,7 @@ function OfferCosts({ form, offerCents }: { form: CostForm; offerCents: number }
 
 function CostLedger({ form, estimate }: { form: CostForm; estimate: CostEstimate }) {
   const { t } = useTexts(costTexts);
-  const fields = useTexts(fieldTexts);
+  const fieldTranslator = useTexts(fieldTexts);
   const { formatAmount } = useMoneyFormats();
   const excludedCostsText = useExcludedCostsText(form.assumptions);
   const { basis, rate, totalCents: taxCents } = estimate.taxes;
@@ -77,7 +74,10 @@ function CostLedger({ form, estimate }: { form: CostForm; estimate: CostEstimate
         { label: t('delegateFee'), hint: t('delegateFeeHint'), cents: estimate.delegateFeeCents },
         { label: t('loanTax'), cents: estimate.loanTaxCents },
         { label: t('stamp'), cents: RATES.offerStampCents },
-        ...EXTRA_COSTS.map((name) => ({ label: fields.t(name), cents: form.assumptions.extraCents[name] ?? 0 })),
+        ...EXTRA_COSTS.map((name) => ({
+          label: fieldTranslator.t(name),
+          cents: form.assumptions.extraCents[name] ?? 0,
+        })),
       ]}
       total={{ label: t('total'), hint: excludedCostsText, cents: estimate.totalCents }}
     />

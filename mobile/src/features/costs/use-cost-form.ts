@@ -1,6 +1,6 @@
 import { convertToCents, MAX_AMOUNT_EUR } from '@aste/domain/costs/cents';
 import { EXTRA_COSTS, type CostAssumptions } from '@aste/domain/costs/estimate';
-import { listTaxRegimes } from '@aste/domain/costs/tax-regime';
+import { isHomeRegime, listTaxRegimes } from '@aste/domain/costs/tax-regime';
 import { formatNumber, parseAmount } from '@aste/domain/numbers';
 import type { PropertySummary } from '@aste/domain/property';
 import { useDispatch, useSelector } from 'react-redux';
@@ -20,6 +20,8 @@ export interface CostForm {
   lot: PropertySummary;
   values: Partial<CostValues>;
   assumptions: CostAssumptions;
+  /** The amounts that `assumptions` depends on. */
+  assumptionFields: AmountField[];
   /** Returns null for an empty or invalid field. */
   getAmount: (field: AmountField) => number | null;
   isInvalid: (field: AmountField) => boolean;
@@ -51,17 +53,23 @@ export function useCostForm(lot: PropertySummary): CostForm {
   }
 
   const regimes = listTaxRegimes(lot);
+  const regime = regimes.find((option) => option === values.regime) ?? regimes[0];
+  const hasVat = values.hasVat ?? false;
+  const assumptionFields: AmountField[] = ['loan', ...EXTRA_COSTS];
+  if (isHomeRegime(regime) && !hasVat) assumptionFields.push('cadastralIncome');
+
   return {
     lot,
     values,
     assumptions: {
-      regime: regimes.find((regime) => regime === values.regime) ?? regimes[0],
+      regime,
       isLuxury: values.isLuxury ?? false,
-      hasVat: values.hasVat ?? false,
+      hasVat,
       cadastralIncomeCents: getCents('cadastralIncome') ?? null,
       maxLoanCents: getCents('loan') ?? 0,
       extraCents: Object.fromEntries(EXTRA_COSTS.map((name) => [name, getCents(name)])),
     },
+    assumptionFields,
     getAmount,
     isInvalid: (field) => Boolean(values[field]?.trim()) && getAmount(field) === null,
     changeValues: (changes) => dispatch(costFormSlice.actions.changeValues({ lotId: lot.id, values: changes })),

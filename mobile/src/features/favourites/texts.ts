@@ -16,4 +16,10 @@ export const favouriteTexts = defineTexts('favourites', {
   empty: { it: 'Ancora nessun preferito', en: 'No favourites yet' },
   emptyHint: { it: 'Tocca il cuore su un immobile', en: 'Tap the heart on any property' },
   browse: { it: 'Vai alle aste', en: 'Browse auctions' },
+
+  sortTitle: { it: 'Ordina i preferiti', en: 'Sort favourites' },
+  deadline: { it: 'Scadenza', en: 'Deadline' },
+  added: { it: 'Ultimi salvati', en: 'Last saved' },
+  price: { it: 'Prezzo', en: 'Price' },
+  discount: { it: 'Sconto', en: 'Discount' },
 });

@@ -9,6 +9,8 @@ import { useRequestSignIn } from '../../session/use-intent.ts';
 import { useAppDispatch } from '../../store/thunk.ts';
 
 export interface FavouriteRow {
+  /** The id of `lot`. */
+  id: string;
   lot: PropertySummary;
   /** Absent until the server has the heart. */
   favourite?: Favourite;
@@ -18,11 +20,14 @@ export interface FavouriteRow {
 const selectRows = createSelector([selectLists, selectHeartQueue], ({ favourites }, queue) => {
   const oldestFirst = [...(favourites?.items ?? [])].reverse();
   const rows = new Map<string, FavouriteRow>(
-    oldestFirst.map((favourite) => [favourite.property_id, { lot: favourite.property, favourite }]),
+    oldestFirst.map((favourite) => [
+      favourite.property_id,
+      { id: favourite.property_id, lot: favourite.property, favourite },
+    ]),
   );
   for (const { lot, isFavourite } of queue) {
     if (!isFavourite) rows.delete(lot.id);
-    else if (!rows.has(lot.id)) rows.set(lot.id, { lot });
+    else if (!rows.has(lot.id)) rows.set(lot.id, { id: lot.id, lot });
   }
   return { byId: rows, list: [...rows.values()].reverse() };
 });

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
+import { Badge } from '../../ui/badge.tsx';
 import { Button } from '../../ui/button.tsx';
+import { layoutStyles } from '../../ui/layout.ts';
 import { Notice } from '../../ui/notice.tsx';
 import { PageScreen } from '../../ui/page-screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
+import { SPACE } from '../../ui/theme.ts';
 import { guideTexts } from './texts.ts';
 
 const STAGES = ['read', 'offer', 'sale', 'balance'] as const;
@@ -21,22 +23,17 @@ function emphasizeTerms(text: string): ReactNode[] {
 
 export function GuideScreen(): ReactNode {
   const { t } = useTexts(guideTexts);
-  const styles = useStyles();
   return (
     <PageScreen title={t('title')}>
       {STAGES.map((stage, index) => (
         <View key={stage} style={styles.stage}>
-          <View style={styles.number}>
-            <Text variant="label" weight="bold" color="brand">
-              {index + 1}
-            </Text>
-          </View>
-          <View style={styles.body}>
-            <Text role="heading" aria-level={2} variant="section" color="brand">
+          <View style={layoutStyles.row}>
+            <Badge label={String(index + 1)} tone="tint" isLarge style={styles.number} />
+            <Text role="heading" aria-level={2} variant="section" color="brand" style={layoutStyles.fill}>
               {t(stage)}
             </Text>
-            <Text>{emphasizeTerms(t(`${stage}Text`))}</Text>
           </View>
+          <Text>{emphasizeTerms(t(`${stage}Text`))}</Text>
         </View>
       ))}
       <Notice title={t('independent')} message={t('independentHint')} />
@@ -45,14 +42,7 @@ export function GuideScreen(): ReactNode {
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  stage: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
-  number: {
-    minWidth: 28,
-    alignItems: 'center',
-    padding: SPACE.xs,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.brandTint,
-  },
-  body: { flex: 1, gap: SPACE.xs, paddingTop: 2 },
-}));
+const styles = StyleSheet.create({
+  stage: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  number: { minWidth: 32, justifyContent: 'center' },
+});

@@ -18,11 +18,15 @@ import { useLinkToken } from './use-link-token.ts';
 const formSchema = resetPassword.schema.body.omit({ token: true });
 
 export function ResetPasswordScreen(): ReactNode {
+  const token = useLinkToken();
+  return <PasswordReset key={token} token={token} />;
+}
+
+function PasswordReset({ token }: { token: string }) {
   const { t } = useTexts(mailLinkTexts);
   const dispatch = useAppDispatch();
   const router = useRouter();
   const account = useAccount();
-  const token = useLinkToken();
   const [state, setState] = useState<'editing' | 'saved' | 'invalid'>(token ? 'editing' : 'invalid');
   const form = useApiForm({
     schema: formSchema,
@@ -41,13 +45,7 @@ export function ResetPasswordScreen(): ReactNode {
       {state === 'editing' && (
         <>
           <Text color="muted">{t('resetHint')}</Text>
-          <PasswordField
-            control={form.control}
-            name="password"
-            label={t('newPassword')}
-            isNew
-            onSubmitEditing={form.submit}
-          />
+          <PasswordField form={form} name="password" isNew isLast />
           <SubmitButton form={form} label={t('savePassword')} />
         </>
       )}

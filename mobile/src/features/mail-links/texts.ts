@@ -14,7 +14,6 @@ export const mailLinkTexts = defineTexts('mailLinks', {
     it: 'Dopo il cambio dovrai accedere di nuovo su ogni dispositivo.',
     en: 'After the change you will need to sign in again on every device.',
   },
-  newPassword: { it: 'Nuova password', en: 'New password' },
   savePassword: { it: 'Salva la password', en: 'Save password' },
   passwordSaved: { it: 'Password cambiata', en: 'Password changed' },
   passwordSavedHint: { it: 'Ora puoi accedere con quella nuova.', en: 'You can now sign in with the new one.' },

@@ -9,10 +9,14 @@ import { useUnsubscribeMutation } from './mail-links-api.ts';
 import { mailLinkTexts } from './texts.ts';
 import { useLinkToken } from './use-link-token.ts';
 
-/** Waits for a press, because mail scanners open links and run their scripts. */
 export function UnsubscribeScreen(): ReactNode {
-  const { t } = useTexts(mailLinkTexts);
   const token = useLinkToken();
+  return <Unsubscription key={token} token={token} />;
+}
+
+/** Waits for a press, because mail scanners open links and run their scripts. */
+function Unsubscription({ token }: { token: string }) {
+  const { t } = useTexts(mailLinkTexts);
   const [unsubscribe, { data, error, isLoading }] = useUnsubscribeMutation();
   const action = { label: t('unsubscribe'), disabled: isLoading, onPress: () => void unsubscribe(token) };
 

@@ -17,6 +17,8 @@ import { SavedSearchList } from '../saved-searches/saved-search-list.tsx';
 import { SignInPrompt } from '../sign-in/sign-in-prompt.tsx';
 import { personalTexts } from './texts.ts';
 
+/** Keeps the title on one line, because it does not scroll away. */
+const MAX_TITLE_SCALE = 1.3;
 const SECTIONS = ['favourites', 'searches', 'requests'] as const;
 const SECTION_LISTS = { favourites: FavouriteList, searches: SavedSearchList, requests: RequestList };
 
@@ -32,7 +34,7 @@ export function PersonalScreen(): ReactNode {
     <Screen>
       <View style={[layoutStyles.column, styles.header]}>
         <View style={[layoutStyles.row, styles.titleRow]}>
-          <Text role="heading" variant="title" style={layoutStyles.fill}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_SCALE} style={layoutStyles.fill}>
             {t('title')}
           </Text>
           {account && <IconButton label={t('account')} icon={SettingsIcon} href="/account" />}

@@ -18,7 +18,7 @@ import { PageScreen } from '../../ui/page-screen.tsx';
 import { PageSkeleton } from '../../ui/page-skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
-import { ClosedNotice } from '../costs/closed-notice.tsx';
+import { LotNotices } from '../costs/lot-notices.tsx';
 import { useMoneyFormats } from '../costs/use-money-formats.ts';
 import { useAreFavouritesLoading } from '../favourites/use-are-favourites-loading.ts';
 import { useFavourite } from '../favourites/use-favourites.ts';
@@ -58,7 +58,7 @@ function Plan({ lot }: { lot: Property }) {
 
   return (
     <PageScreen title={t('title')} subtitle={formatLotSubtitle(lot)} footer={footer}>
-      <ClosedNotice lot={lot} />
+      <LotNotices lot={lot} />
       {isOpen && lot.offer_deadline_at === null && <UnknownDeadline lot={lot} />}
       {limitCents !== null && limitCents < lowestCents && (
         <Notice

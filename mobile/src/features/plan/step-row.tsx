@@ -3,14 +3,15 @@ import { countDaysBetween, formatRomeDateTime } from '@aste/domain/rome-time';
 import CheckIcon from 'lucide-react-native/icons/check';
 import LandmarkIcon from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useToday } from '../../clock/use-clock.ts';
 import { useDateFormatter } from '../../clock/use-date-formatter.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { Badge } from '../../ui/badge.tsx';
+import { useFontScale } from '../../ui/font-scale.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { joinFacts } from '../../ui/join-facts.ts';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
@@ -29,29 +30,26 @@ export function StepRow({ step, day, origin, hint, isDone, isNext, onToggle }: S
   const { t } = useTexts(planTexts);
   const styles = useStyles();
   const formatDate = useDateFormatter('long');
+  const { hasLargeText } = useBreakpoints();
+  const date = day && formatDate(day, false);
   const isCourtDate = origin === 'court';
+  const lineStyle = [styles.line, isDone && styles.doneLine];
 
   return (
     <Touchable
       role="checkbox"
       aria-checked={isDone}
-      label={joinFacts([t(step), day && formatDate(day, false), isCourtDate && t('courtDate'), hint])}
+      label={joinFacts([t(step), date, isCourtDate && t('courtDate'), hint])}
       onPress={onToggle}
       style={[styles.row, isNext && styles.nextRow]}
     >
-      <StepDate day={day} isDone={isDone} />
+      {!hasLargeText && <StepDate day={day} isDone={isDone} />}
       <View style={styles.timeline}>
-        <View
-          style={[
-            styles.upperLine,
-            step !== PLAN_STEPS[0] && styles.line,
-            isDone && step !== PLAN_STEPS[0] && styles.doneLine,
-          ]}
-        />
+        <View style={[styles.upperLine, step !== PLAN_STEPS[0] && lineStyle]} />
         <View style={[styles.circle, isNext && styles.nextCircle, isDone && styles.doneCircle]}>
           {isDone && <Icon source={CheckIcon} size={14} color="onBrand" />}
         </View>
-        {step !== 'balance' && <View style={[layoutStyles.fill, styles.line, isDone && styles.doneLine]} />}
+        {step !== PLAN_STEPS.at(-1) && <View style={[layoutStyles.fill, lineStyle]} />}
       </View>
       <View style={styles.body}>
         <View style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween]}>
@@ -63,6 +61,7 @@ export function StepRow({ step, day, origin, hint, isDone, isNext, onToggle }: S
           </View>
           {isNext && day && <DueBadge day={day} />}
         </View>
+        {hasLargeText && date && <Text variant="label">{date}</Text>}
         <Text variant="caption" weight="regular" color="muted">
           {hint}
         </Text>
@@ -74,7 +73,7 @@ export function StepRow({ step, day, origin, hint, isDone, isNext, onToggle }: S
 function StepDate({ day, isDone }: { day: string | null; isDone: boolean }) {
   const { language } = useTexts(planTexts);
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const date = day ? formatRomeDateTime(day, { language, style: 'short', hasTime: false, now: day }) : '–';
   const [dayOfMonth, month] = date.split(/\s/);
   return (

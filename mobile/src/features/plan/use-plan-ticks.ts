@@ -24,7 +24,6 @@ export function usePlanTicks(lotId: string): PlanTicks {
   const ticks = { ...useFavourite(lotId)?.plan_ticks, ...pendingTicks };
 
   async function saveTick(step: PlanStep, isDone: boolean) {
-    // Two requests for one step could reach the server out of order.
     if (step in pendingTicks) return;
     setPendingTicks((current) => ({ ...current, [step]: isDone }));
     await saveDetails({ plan_ticks: { [step]: isDone } });

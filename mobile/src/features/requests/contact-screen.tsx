@@ -19,7 +19,7 @@ import { Text } from '../../ui/text.tsx';
 import { useToast } from '../../ui/toast.tsx';
 import { LotReference } from './lot-reference.tsx';
 import { MessageField } from './message-field.tsx';
-import { storeRequest } from './requests-api.ts';
+import { sendMessage } from './requests-api.ts';
 import { requestTexts } from './texts.ts';
 
 const formSchema = sendContactRequest.schema.body.omit({ property_id: true });
@@ -42,10 +42,9 @@ export function ContactScreen(): ReactNode {
     async onSubmit(values) {
       const body = { ...values, property_id: propertyId };
       const params = { id: getSubmissionId([account?.id, body]) };
-      const { data, error } = await dispatch(callApi(sendContactRequest, { params, body }));
+      const { error } = await dispatch(sendMessage(callApi(sendContactRequest, { params, body })));
       if (error?.status === 401) requestSignIn({ type: 'contact' });
       if (error) return error;
-      dispatch(storeRequest(data));
       showToast(t('requestSent'), { label: t('title'), href: '/requests' });
       leaveScreen(goBack);
     },
@@ -58,8 +57,8 @@ export function ContactScreen(): ReactNode {
       <ScrollView contentContainerStyle={layoutStyles.form} keyboardShouldPersistTaps="handled">
         {propertyId && <LotReference id={propertyId} />}
         <Text color="muted">{t('introduction')}</Text>
-        <MessageField control={form.control} name="message" label={t('message')} minLength={MIN_MESSAGE_LENGTH} />
-        <PhoneField control={form.control} name="phone" hint={t('phoneHint')} />
+        <MessageField form={form} name="message" label={t('message')} minLength={MIN_MESSAGE_LENGTH} />
+        <PhoneField form={form} name="phone" hint={t('phoneHint')} />
         <SubmitButton form={form} label={t('send')} />
         <Text variant="caption" color="muted">
           {t('independence')}

@@ -1,5 +1,5 @@
 import { sendContactReply } from '@aste/domain/api/contact-requests';
-import { skipToken } from '@reduxjs/toolkit/query';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useSelector } from 'react-redux';
@@ -16,7 +16,7 @@ import { PageScreen } from '../../ui/page-screen.tsx';
 import { Conversation } from './conversation.tsx';
 import { MessageField } from './message-field.tsx';
 import { formatSubject } from './request-card.tsx';
-import { storeRequest, useRequestsSyncQuery, WATCH_FOR_REPLIES } from './requests-api.ts';
+import { POLL_FOR_REPLIES, sendMessage, useRequestsSyncQuery } from './requests-api.ts';
 import { RequestsScreen } from './requests-screen.tsx';
 import { requestTexts } from './texts.ts';
 
@@ -27,7 +27,7 @@ export function ConversationScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const getSubmissionId = useSubmissionId();
   const [sentCount, setSentCount] = useState(0);
-  useRequestsSyncQuery(useSelector(selectUserId) ?? skipToken, WATCH_FOR_REPLIES);
+  useRequestsSyncQuery(useSelector(selectUserId) ?? skipToken, POLL_FOR_REPLIES);
   const request = useSelector(selectLists).contact_requests?.items.find((item) => item.id === id);
 
   const form = useApiForm({
@@ -37,9 +37,8 @@ export function ConversationScreen(): ReactNode {
     async onSubmit(body) {
       // The count makes a repeated text a new reply once the earlier one has arrived.
       const params = { id, reply_id: getSubmissionId([sentCount, body]) };
-      const { data, error } = await dispatch(callApi(sendContactReply, { params, body }));
+      const { error } = await dispatch(sendMessage(callApi(sendContactReply, { params, body })));
       if (error) return error;
-      dispatch(storeRequest(data));
       setSentCount(sentCount + 1);
       form.resetField('message');
     },
@@ -51,7 +50,7 @@ export function ConversationScreen(): ReactNode {
   return (
     <PageScreen title={t('conversation')} subtitle={formatSubject(request, translator)}>
       <Conversation request={request} />
-      <MessageField control={form.control} name="message" label={t('reply')} />
+      <MessageField form={form} name="message" label={t('reply')} readOnly={form.isSubmitting} />
       <SubmitButton form={form} label={t('sendReply')} />
       {discardDialog}
     </PageScreen>

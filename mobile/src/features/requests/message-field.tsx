@@ -12,17 +12,17 @@ export function MessageField<Input extends FieldValues, Output>({
   ...props
 }: FieldProps<Input, Output> & { label: string; minLength?: number }): ReactNode {
   const { t } = useTexts(requestTexts);
-  const form = useTexts(formTexts);
-  const message: string = useWatch({ control: props.control, name: props.name });
+  const formTranslator = useTexts(formTexts);
+  const message: string = useWatch({ control: props.form.control, name: props.name });
   return (
     <FormField
       {...props}
       multiline
       hint={t('messageLength', { length: message.trim().length, max: MAX_MESSAGE_LENGTH })}
       errorTexts={{
-        too_small: minLength ? form.t('minLength', { length: minLength }) : t('reply'),
-        too_big: form.t('maxLength', { length: MAX_MESSAGE_LENGTH }),
-        default: form.t('invalidCharacter'),
+        too_small: minLength ? formTranslator.t('minLength', { length: minLength }) : t('reply'),
+        too_big: formTranslator.t('maxLength', { length: MAX_MESSAGE_LENGTH }),
+        default: formTranslator.t('invalidCharacter'),
       }}
     />
   );

@@ -55,9 +55,7 @@ export function RequestCard({ request }: { request: ContactRequest }): ReactNode
         </View>
         <View style={layoutStyles.row}>
           <View style={layoutStyles.fill}>
-            <Text weight="semibold" numberOfLines={2}>
-              {subject}
-            </Text>
+            <Text weight="semibold">{subject}</Text>
             <Text variant="label" weight="regular" color="muted" numberOfLines={2}>
               {request.message}
             </Text>

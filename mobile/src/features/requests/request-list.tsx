@@ -6,27 +6,25 @@ import { useTexts } from '../../i18n/texts.ts';
 import { selectLists } from '../../offline/offline-slice.ts';
 import { SyncedList } from '../../offline/synced-list.tsx';
 import { Button } from '../../ui/button.tsx';
-import { Outcome } from '../../ui/outcome.tsx';
 import { RequestCard } from './request-card.tsx';
-import { useRequestsSyncQuery, WATCH_FOR_REPLIES } from './requests-api.ts';
+import { POLL_FOR_REPLIES, useRequestsSyncQuery } from './requests-api.ts';
 import { requestTexts } from './texts.ts';
 
 export function RequestList({ userId }: { userId: string }): ReactNode {
   const { t } = useTexts(requestTexts);
-  const query = useRequestsSyncQuery(userId, useIsFocused() ? WATCH_FOR_REPLIES : undefined);
-  const { items = [], synced_at } = useSelector(selectLists).contact_requests ?? {};
+  const query = useRequestsSyncQuery(userId, useIsFocused() ? POLL_FOR_REPLIES : undefined);
+  const items = useSelector(selectLists).contact_requests?.items ?? [];
   const action = { label: t('askExpert'), href: '/contact' };
 
   return (
     <SyncedList
       query={query}
+      listName="contact_requests"
       items={items}
-      syncedAt={synced_at}
       title={t('count', { count: items.length })}
       accessory={<Button {...action} icon={MessageCircleIcon} variant="text" />}
-      getKey={({ id }) => id}
       renderItem={(request) => <RequestCard request={request} />}
-      emptyState={<Outcome icon={MessageCircleIcon} title={t('empty')} message={t('emptyHint')} action={action} />}
+      emptyState={{ icon: MessageCircleIcon, title: t('empty'), message: t('emptyHint'), action }}
     />
   );
 }

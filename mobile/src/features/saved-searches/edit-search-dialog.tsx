@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../store/thunk.ts';
 import { Button } from '../../ui/button.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { useErrorToast, useToast } from '../../ui/toast.tsx';
-import { deleteSearch, putSearch } from './saved-search-thunks.ts';
+import { createSearch, deleteSearch, updateSearch } from './saved-search-thunks.ts';
 import { SearchNameForm } from './search-name-form.tsx';
 import { savedSearchTexts } from './texts.ts';
 
@@ -17,16 +17,21 @@ export function EditSearchDialog({ search, onClose }: { search: SavedSearch; onC
   const showError = useErrorToast();
 
   async function renameSearch({ name }: { name: string }) {
-    const error = await dispatch(putSearch({ ...search, name }));
+    const { error } = await dispatch(updateSearch(search, { name }));
     if (!error) onClose();
     return error;
   }
 
+  async function restoreSearch() {
+    const { error } = await dispatch(createSearch(search));
+    showError(error);
+  }
+
   async function deleteWithUndo() {
     onClose();
-    const error = await dispatch(deleteSearch(search.id));
+    const { error } = await dispatch(deleteSearch(search.id));
     if (error) showError(error);
-    else showToast(t('deleted'), { label: t('undo'), onPress: () => void dispatch(putSearch(search)).then(showError) });
+    else showToast(t('deleted'), { label: t('undo'), onPress: () => void restoreSearch() });
   }
 
   return (

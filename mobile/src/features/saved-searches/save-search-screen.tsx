@@ -15,7 +15,7 @@ import { SwitchRow } from '../../ui/switch-row.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { useToast } from '../../ui/toast.tsx';
 import { useSearch } from '../search/use-search.ts';
-import { putSearch } from './saved-search-thunks.ts';
+import { createSearch } from './saved-search-thunks.ts';
 import { SearchNameForm } from './search-name-form.tsx';
 import { savedSearchTexts } from './texts.ts';
 import { useSearchSummary } from './use-search-summary.ts';
@@ -43,7 +43,7 @@ export function SaveSearchScreen(): ReactNode {
     // On wide screens the form is unmounted while the sign-in screen covers it.
     setName(values.name);
     if (!account) return void router.navigate('/sign-in');
-    const error = await dispatch(putSearch({ id, ...values, ...search, alerts_on: areAlertsOn }));
+    const { error } = await dispatch(createSearch({ id, ...values, ...search, alerts_on: areAlertsOn }));
     if (error) return error;
     showToast(t('saved'));
     router.dismissAll();

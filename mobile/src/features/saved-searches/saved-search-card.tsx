@@ -12,7 +12,7 @@ import { Card } from '../../ui/card.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { joinFacts } from '../../ui/join-facts.ts';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, RADIUS, SPACE } from '../../ui/theme.ts';
@@ -21,7 +21,7 @@ import { Touchable } from '../../ui/touchable.tsx';
 import { searchSlice } from '../search/search-slice.ts';
 import { useSearch } from '../search/use-search.ts';
 import { EditSearchDialog } from './edit-search-dialog.tsx';
-import { putSearch } from './saved-search-thunks.ts';
+import { updateSearch } from './saved-search-thunks.ts';
 import { savedSearchTexts } from './texts.ts';
 import { useSearchSummary } from './use-search-summary.ts';
 
@@ -31,6 +31,7 @@ export function SavedSearchCard({ search }: { search: SavedSearch }): ReactNode 
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
   const { sort } = useSearch();
+  const { hasLargeText } = useBreakpoints();
   const isOnline = useIsOnline();
   const summary = joinFacts(useSearchSummary(search));
   const [isEditing, setIsEditing] = useState(false);
@@ -40,7 +41,8 @@ export function SavedSearchCard({ search }: { search: SavedSearch }): ReactNode 
   async function switchAlerts(alerts_on: boolean) {
     if (pendingAlertsOn !== undefined) return;
     setPendingAlertsOn(alerts_on);
-    showError(await dispatch(putSearch({ ...search, alerts_on })));
+    const { error } = await dispatch(updateSearch(search, { alerts_on }));
+    showError(error);
     setPendingAlertsOn(undefined);
   }
 
@@ -56,12 +58,14 @@ export function SavedSearchCard({ search }: { search: SavedSearch }): ReactNode 
           onPress={() => dispatch(searchSlice.actions.setSearch({ filters, polygon }))}
           style={styles.link}
         >
-          <View style={styles.icon}>
-            <Icon source={polygon ? PentagonIcon : SearchIcon} color="brand" />
-          </View>
+          {!hasLargeText && (
+            <View style={styles.icon}>
+              <Icon source={polygon ? PentagonIcon : SearchIcon} color="brand" />
+            </View>
+          )}
           <View style={layoutStyles.fill}>
             <Text weight="semibold">{name}</Text>
-            <Text variant="label" weight="regular" color="muted" numberOfLines={3}>
+            <Text variant="label" weight="regular" color="muted">
               {summary}
             </Text>
           </View>

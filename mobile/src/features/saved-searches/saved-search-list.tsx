@@ -6,7 +6,6 @@ import { OfflineHint } from '../../offline/offline-hint.tsx';
 import { selectLists } from '../../offline/offline-slice.ts';
 import { useSavedSearchesSyncQuery } from '../../offline/sync-api.ts';
 import { SyncedList } from '../../offline/synced-list.tsx';
-import { Outcome } from '../../ui/outcome.tsx';
 import { ConfirmationNotice } from '../account/confirmation-notice.tsx';
 import { SavedSearchCard } from './saved-search-card.tsx';
 import { savedSearchTexts } from './texts.ts';
@@ -14,16 +13,15 @@ import { savedSearchTexts } from './texts.ts';
 export function SavedSearchList({ userId }: { userId: string }): ReactNode {
   const { t } = useTexts(savedSearchTexts);
   const query = useSavedSearchesSyncQuery(userId);
-  const { items = [], synced_at } = useSelector(selectLists).saved_searches ?? {};
+  const items = useSelector(selectLists).saved_searches?.items ?? [];
   const action = { label: t('openFilters'), href: '/filters' };
 
   return (
     <SyncedList
       query={query}
+      listName="saved_searches"
       items={items}
-      syncedAt={synced_at}
       title={t('count', { count: items.length })}
-      getKey={({ id }) => id}
       renderItem={(search) => <SavedSearchCard search={search} />}
       notices={
         <>
@@ -31,7 +29,7 @@ export function SavedSearchList({ userId }: { userId: string }): ReactNode {
           <OfflineHint message={t('offline')} />
         </>
       }
-      emptyState={<Outcome icon={BellPlusIcon} title={t('empty')} message={t('emptyHint')} action={action} />}
+      emptyState={{ icon: BellPlusIcon, title: t('empty'), message: t('emptyHint'), action }}
     />
   );
 }

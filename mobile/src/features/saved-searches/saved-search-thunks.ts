@@ -1,39 +1,29 @@
 import { deleteSavedSearch, saveSearch, type SavedSearch } from '@aste/domain/api/saved-searches';
-import { api } from '../../api/api.ts';
-import { callApi } from '../../api/call-api.ts';
-import type { ApiError } from '../../api/send-request.ts';
-import { updateList, upsertItem } from '../../offline/list-thunks.ts';
-import type { AppThunk } from '../../store/thunk.ts';
+import { callApi, type ApiThunk } from '../../api/call-api.ts';
+import { sendListChange, upsertItem } from '../../offline/list-thunks.ts';
+import { selectLists } from '../../offline/offline-slice.ts';
 
 type SearchInput = Pick<SavedSearch, 'id' | 'name' | 'filters' | 'polygon' | 'alerts_on'>;
 
-function applyChange(getItems: (items: SavedSearch[]) => SavedSearch[]): AppThunk {
-  return async (dispatch) => {
-    await dispatch(updateList('saved_searches', getItems));
-    // A reload that started before the change would otherwise have the last word.
-    dispatch(api.util.invalidateTags(['saved_searches']));
-  };
+function putSearch({ id, name, filters, polygon, alerts_on }: SearchInput): ApiThunk<SavedSearch> {
+  return callApi(saveSearch, { params: { id }, body: { name, filters, polygon, alerts_on } });
 }
 
-export function putSearch({
-  id,
-  name,
-  filters,
-  polygon,
-  alerts_on,
-}: SearchInput): AppThunk<Promise<ApiError | undefined>> {
-  return async (dispatch) => {
-    const body = { name, filters, polygon, alerts_on };
-    const { data, error } = await dispatch(callApi(saveSearch, { params: { id }, body }));
-    if (error) return error;
-    await dispatch(applyChange((items) => upsertItem(items, data)));
-  };
+export function createSearch(search: SearchInput): ApiThunk {
+  return sendListChange('saved_searches', putSearch(search), upsertItem);
 }
 
-export function deleteSearch(id: string): AppThunk<Promise<ApiError | undefined>> {
-  return async (dispatch) => {
-    const { error } = await dispatch(callApi(deleteSavedSearch, { params: { id } }));
-    if (error) return error;
-    await dispatch(applyChange((items) => items.filter((search) => search.id !== id)));
+export function updateSearch(search: SavedSearch, changes: Partial<Pick<SavedSearch, 'name' | 'alerts_on'>>): ApiThunk {
+  // The call replaces the whole search, so it starts from the result of any change that was still being sent.
+  const putChanges: ApiThunk<SavedSearch> = (dispatch, getState) => {
+    const latest = selectLists(getState()).saved_searches?.items.find(({ id }) => id === search.id) ?? search;
+    return dispatch(putSearch({ ...latest, ...changes }));
   };
+  return sendListChange('saved_searches', putChanges, upsertItem);
+}
+
+export function deleteSearch(id: string): ApiThunk {
+  return sendListChange('saved_searches', callApi(deleteSavedSearch, { params: { id } }), (items) =>
+    items.filter((search) => search.id !== id),
+  );
 }

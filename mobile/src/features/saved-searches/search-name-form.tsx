@@ -29,12 +29,11 @@ export function SearchNameForm({ name, submitLabel, onSubmit, children }: Search
   return (
     <>
       <FormField
-        control={form.control}
+        form={form}
         name="name"
         label={t('name')}
         errorTexts={{ default: t('nameInvalid', { length: MAX_SEARCH_NAME_LENGTH }) }}
-        enterKeyHint="done"
-        onSubmitEditing={form.submit}
+        isLast
       />
       {children}
       <SubmitButton form={form} label={submitLabel} />

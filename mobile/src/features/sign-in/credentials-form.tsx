@@ -44,20 +44,14 @@ export function CredentialsForm({ email, isRegistration, onForgotPassword }: Cre
 
   return (
     <>
-      <EmailField
-        control={form.control}
-        name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField form={form} name="email" nextField="password" />
       <PasswordField
-        control={form.control}
+        form={form}
         name="password"
         label={t('password')}
         isNew={isRegistration}
         enterKeyHint="go"
-        onSubmitEditing={form.submit}
+        isLast
       />
       <SubmitButton form={form} label={t(isRegistration ? 'createAccount' : 'signIn')} />
       {isRegistration ? (

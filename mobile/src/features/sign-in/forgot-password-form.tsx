@@ -32,7 +32,7 @@ export function ForgotPasswordForm({ email, onBack }: { email: string; onBack: (
   }
   return (
     <>
-      <EmailField control={form.control} name="email" enterKeyHint="send" onSubmitEditing={form.submit} />
+      <EmailField form={form} name="email" enterKeyHint="send" isLast />
       <SubmitButton form={form} label={t('sendLink')} />
       <Button {...backAction} variant="text" />
     </>

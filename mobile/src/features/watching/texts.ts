@@ -26,12 +26,6 @@ export const watchingTexts = defineTexts('watching', {
   addFavourite: { it: 'Salva nei preferiti', en: 'Save to favourites' },
   plan: { it: 'Piano {{done}}/{{total}}', en: 'Plan {{done}}/{{total}}' },
 
-  sortTitle: { it: 'Ordina i preferiti', en: 'Sort favourites' },
-  deadline: { it: 'Scadenza', en: 'Deadline' },
-  added: { it: 'Ultimi salvati', en: 'Last saved' },
-  price: { it: 'Prezzo', en: 'Price' },
-  discount: { it: 'Sconto', en: 'Discount' },
-
   settings: { it: 'Segui i tuoi preferiti', en: 'Follow your favourites' },
   mail: { it: 'E-mail sui preferiti', en: 'E-mail about favourites' },
   mailHint: {

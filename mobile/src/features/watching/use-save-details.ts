@@ -2,13 +2,13 @@ import type { RequestOf } from '@aste/domain/api/contract';
 import { MAX_FAVOURITES, updateFavourite } from '@aste/domain/api/favourites';
 import { useState } from 'react';
 import { getErrorTextKey } from '../../api/api-error.ts';
-import { api } from '../../api/api.ts';
-import { callApi } from '../../api/call-api.ts';
+import { callApi, type ApiThunk } from '../../api/call-api.ts';
 import type { ApiError } from '../../api/send-request.ts';
 import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
-import { updateList } from '../../offline/list-thunks.ts';
-import { useAppDispatch, type AppThunk } from '../../store/thunk.ts';
+import { runAfterQueuedHearts } from '../../offline/heart-queue.ts';
+import { sendListChange, upsertItem } from '../../offline/list-thunks.ts';
+import { useAppDispatch } from '../../store/thunk.ts';
 import { watchingTexts } from './texts.ts';
 
 type DetailChanges = RequestOf<typeof updateFavourite>['body'];
@@ -20,41 +20,34 @@ interface DetailSaver {
   errorText: string | undefined;
 }
 
-/** Saves `changes` on the server and in the copy on the device. Resolves to the error of a failed call. */
-export function sendDetails(lotId: string, changes: DetailChanges): AppThunk<Promise<ApiError | undefined>> {
-  return async (dispatch) => {
-    const { data: saved, error } = await dispatch(callApi(updateFavourite, { params: { id: lotId }, body: changes }));
-    if (error) return error;
-
-    await dispatch(
-      updateList('favourites', (favourites) =>
-        [saved, ...favourites.filter((other) => other.property_id !== saved.property_id)].sort((first, second) =>
-          second.created_at.localeCompare(first.created_at),
-        ),
-      ),
-    );
-    // A sync or another save that was already under way may still deliver an older state.
-    dispatch(api.util.invalidateTags(['favourites']));
-  };
+/** Saves `changes` on the server and in the copy on the device. The lot thereby becomes a favourite. */
+export function sendDetails(lotId: string, changes: DetailChanges): ApiThunk {
+  const call = callApi(updateFavourite, { params: { id: lotId }, body: changes });
+  return runAfterQueuedHearts(sendListChange('favourites', call, upsertItem));
 }
 
 export function useSaveDetails(lotId: string): DetailSaver {
   const { t } = useTexts(watchingTexts);
-  const common = useTexts(commonTexts);
+  const commonTranslator = useTexts(commonTexts);
   const dispatch = useAppDispatch();
-  const [{ isSaving, error }, setState] = useState<{ isSaving: boolean; error?: ApiError }>({ isSaving: false });
+  const [pendingCount, setPendingCount] = useState(0);
+  const [lastError, setLastError] = useState<ApiError>();
 
   async function saveDetails(changes: DetailChanges) {
-    setState({ isSaving: true });
-    const failure = await dispatch(sendDetails(lotId, changes));
-    setState({ isSaving: false, error: failure });
-    return failure === undefined;
+    setLastError(undefined);
+    setPendingCount((count) => count + 1);
+    const { error } = await dispatch(sendDetails(lotId, changes));
+    setPendingCount((count) => count - 1);
+    // Saves can overlap, and the success of one must not hide the failure of another.
+    if (error) setLastError(error);
+    return !error;
   }
 
-  function describeError(failure: ApiError): string {
-    const isAtLimit = failure.problem?.code === 'favourite_limit_reached';
-    return isAtLimit ? t('favouriteLimit', { limit: MAX_FAVOURITES }) : common.t(getErrorTextKey(failure));
+  function describeError(error: ApiError): string {
+    const isAtLimit = error.problem?.code === 'favourite_limit_reached';
+    return isAtLimit ? t('favouriteLimit', { limit: MAX_FAVOURITES }) : commonTranslator.t(getErrorTextKey(error));
   }
 
-  return { saveDetails, isSaving, errorText: error && t('notSaved', { reason: describeError(error) }) };
+  const errorText = lastError && t('notSaved', { reason: describeError(lastError) });
+  return { saveDetails, isSaving: pendingCount > 0, errorText };
 }

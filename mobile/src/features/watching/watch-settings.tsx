@@ -1,23 +1,15 @@
-import type { Account } from '@aste/domain/api/account';
 import type { RequestOf } from '@aste/domain/api/contract';
 import { getWatchSettings, updateWatchSettings, type WatchSettings as Settings } from '@aste/domain/api/watch-settings';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { getErrorTextKey } from '../../api/api-error.ts';
 import { api, buildRequest, CANCEL_WHEN_STALE } from '../../api/api.ts';
 import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
-import { OfflineHint } from '../../offline/offline-hint.tsx';
-import { useIsOnline } from '../../offline/use-is-online.ts';
+import { OnlineSection } from '../../offline/online-section.tsx';
 import { useAccount } from '../../session/use-account.ts';
 import { Button } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
 import { Dialog } from '../../ui/dialog.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
-import { LoadingRegion } from '../../ui/loading-region.tsx';
-import { RetryRow } from '../../ui/retry-row.tsx';
-import { Section } from '../../ui/section.tsx';
-import { SkeletonLines } from '../../ui/skeleton-lines.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { Text } from '../../ui/text.tsx';
 import { SPACE } from '../../ui/theme.ts';
@@ -41,27 +33,25 @@ const { useWatchSettingsQuery, useUpdateWatchSettingsMutation } = api.injectEndp
 });
 
 /** The favourites mail, the calendar feed and the CSV export. */
-export function WatchSettings(): ReactNode {
+export function WatchSettings({ userId }: { userId: string }): ReactNode {
   const { t } = useTexts(watchingTexts);
-  const account = useAccount();
-  const isOnline = useIsOnline();
+  const query = useWatchSettingsQuery(userId, { refetchOnFocus: true });
   return (
-    <Section isCompact title={t('settings')}>
-      <OfflineHint />
-      {account && isOnline && (
-        <Card style={styles.card}>
-          <Switches account={account} />
+    <OnlineSection title={t('settings')} query={query}>
+      {(settings) => (
+        <>
+          <Switches settings={settings} />
           <ExportButton />
-        </Card>
+        </>
       )}
-    </Section>
+    </OnlineSection>
   );
 }
 
-function Switches({ account }: { account: Account }) {
+function Switches({ settings }: { settings: Settings }) {
   const { t } = useTexts(watchingTexts);
-  const common = useTexts(commonTexts);
-  const { currentData: settings, error, refetch } = useWatchSettingsQuery(account.id, { refetchOnFocus: true });
+  const commonTranslator = useTexts(commonTexts);
+  const account = useAccount();
   const [updateSettings, update] = useUpdateWatchSettingsMutation();
   const [isRevoking, setIsRevoking] = useState(false);
 
@@ -70,19 +60,11 @@ function Switches({ account }: { account: Account }) {
     void updateSettings({ calendar_on: false });
   }
 
-  if (error) return <RetryRow error={error} onRetry={() => void refetch()} />;
-  if (!settings) {
-    return (
-      <LoadingRegion>
-        <SkeletonLines widths={['50%', '80%', '50%', '80%']} />
-      </LoadingRegion>
-    );
-  }
   return (
     <>
       <SwitchRow
         label={t('mail')}
-        hint={t(settings.mail_on && !account.email_verified_at ? 'mailUnconfirmed' : 'mailHint')}
+        hint={t(settings.mail_on && !account?.email_verified_at ? 'mailUnconfirmed' : 'mailHint')}
         isOn={settings.mail_on}
         onChange={(isOn) => void updateSettings({ mail_on: isOn })}
       />
@@ -93,7 +75,9 @@ function Switches({ account }: { account: Account }) {
         onChange={(isOn) => (isOn ? void updateSettings({ calendar_on: true }) : setIsRevoking(true))}
       />
       {settings.calendar_url && <CalendarLinks url={settings.calendar_url} />}
-      {update.error && <FieldError message={t('notSaved', { reason: common.t(getErrorTextKey(update.error)) })} />}
+      {update.error && (
+        <FieldError message={t('notSaved', { reason: commonTranslator.t(getErrorTextKey(update.error)) })} />
+      )}
       {isRevoking && (
         <Dialog title={t('revokeTitle')} onClose={() => setIsRevoking(false)}>
           <Text>{t('revokeHint')}</Text>
@@ -103,5 +87,3 @@ function Switches({ account }: { account: Account }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: SPACE.md, padding: SPACE.lg } });
