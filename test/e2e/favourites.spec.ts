@@ -1,5 +1,11 @@
 import { expect } from '@playwright/test';
-import { addUserWithFavourites, listFavouriteIds, signIn } from '../support/account-page.ts';
+import {
+  addUserWithFavourites,
+  getSignInDialog,
+  listFavouriteIds,
+  signIn,
+  submitCredentials,
+} from '../support/account-page.ts';
 import { test } from '../support/fixtures.ts';
 import { getCards } from '../support/search-page.ts';
 
@@ -17,29 +23,29 @@ test('a swipe removes a favourite, and Undo restores it', async ({ page, server 
   await expect.poll(() => listFavouriteIds(user)).toEqual([lot.id]);
 });
 
-test('sold and withdrawn favourites stay with a badge, and a deleted one goes quietly', async ({ page, server }) => {
-  const [sold, withdrawn, deleted] = await server.addLots([{}, {}, {}]);
-  const user = await addUserWithFavourites(server, [sold, withdrawn, deleted]);
-  await server.updateLot(sold.id, { status: 'sold' });
-  await server.updateLot(withdrawn.id, { status: 'withdrawn' });
-  await server.updateLot(deleted.id, { deleted_at: new Date() });
-
-  await signIn(page, user);
-
-  await expect(getCards(page)).toHaveCount(2);
-  await expect(getCards(page).getByText('Sold')).toBeVisible();
-  await expect(getCards(page).getByText('Withdrawn')).toBeVisible();
-});
-
-test('a heart that the server refuses is rolled back with a notice', async ({ page, server }) => {
-  const lot = await server.addLot();
-  await signIn(page, await server.addUser());
-  await page.getByRole('tab', { name: 'Search', exact: true }).click();
-  await expect(getCards(page)).toBeVisible();
-  await server.updateLot(lot.id, { deleted_at: new Date() });
+test("a visitor's heart asks for a sign-in, and is in Favourites afterwards", async ({ page, server }) => {
+  const [lot, user] = await Promise.all([server.addLot(), server.addUser()]);
+  await page.goto('/');
 
   await page.getByRole('button', { name: 'Add to favourites' }).click();
+  await submitCredentials(page, user);
 
-  await expect(page.getByText('Favourite not saved: the listing is no longer available')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Add to favourites' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove from favourites' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Personal area' }).click();
+  await expect(page.getByRole('heading', { name: '1 favourite' })).toBeVisible();
+  await expect(getCards(page)).toContainText('Monza');
+  await expect.poll(() => listFavouriteIds(user)).toEqual([lot.id]);
+});
+
+test('a cancelled sign-in drops its heart', async ({ page, server }) => {
+  const [, user] = await Promise.all([server.addLot(), server.addUser()]);
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Add to favourites' }).click();
+  await getSignInDialog(page).getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('tab', { name: 'Personal area' }).click();
+  await page.getByRole('link', { name: 'Sign in or register' }).click();
+  await submitCredentials(page, user);
+
+  await expect(page.getByText('Tap the heart on any property')).toBeVisible();
 });

@@ -1,9 +1,10 @@
+import { updateAccount } from '@aste/domain/api/account-settings';
 import { randomUUID } from 'node:crypto';
 import { listContactRequests, MAX_REQUESTS_PER_HOUR, sendContactRequest } from '@aste/domain/api/contact-requests';
 import { replyToRequest } from '@aste/domain/api/staff/requests';
 import { addStaff } from '@aste/server/test/support/staff';
 import { expect } from '@playwright/test';
-import { signIn, submitCredentials } from '../support/account-page.ts';
+import { openSignedIn, submitCredentials } from '../support/account-page.ts';
 import { test } from '../support/fixtures.ts';
 
 const MESSAGE = 'How does the deposit work?';
@@ -17,10 +18,19 @@ async function typeQuestion(page) {
   await page.getByLabel('Message').fill(MESSAGE);
 }
 
-async function openRequests(page, user) {
-  await signIn(page, user);
-  await page.getByRole('tab', { name: 'My requests' }).click();
-}
+test('a 20-character message from a sheet appears in My requests as sent', async ({ page, server }) => {
+  const [lot, user] = await Promise.all([server.addLot(), server.addUser()]);
+  await user.call(updateAccount, { body: { phone: '333 123 4567' } });
+  await openSignedIn(page, user, `/property/${lot.id}`);
+
+  await page.getByRole('link', { name: 'Contact a specialist' }).click();
+  await expect(page.getByLabel('Phone (optional)')).toHaveValue('+393331234567');
+  await page.getByLabel('Message').fill('Is the flat vacant ?');
+  await page.getByRole('button', { name: 'Send request' }).click();
+  await page.getByRole('link', { name: 'My requests' }).click();
+
+  await expect(page.getByRole('link', { name: /^Sent.*Monza \(MB\)/ })).toContainText('Is the flat vacant ?');
+});
 
 for (const width of [390, 1280]) {
   test(`a visitor's message is sent once after the sign-in, at ${width} px`, async ({ page, server }) => {
@@ -52,10 +62,12 @@ test('a short message and a wrong phone number get an error each', async ({ page
 
 test('a send that times out keeps the text, and its retry creates no duplicate', async ({ page, server }) => {
   const user = await server.addUser();
-  await openRequests(page, user);
+  await page.clock.install();
+  await openSignedIn(page, user, '/personal?section=requests');
   await typeQuestion(page);
-  // The server stores the request, but its response never arrives.
-  await page.route('**/contact_requests/*', (route) => route.fetch(), { times: 1 });
+  // The server stores the request, but its response does not arrive within the timeout.
+  const dropResponse = (route) => route.fetch().then(() => page.clock.fastForward('00:10'));
+  await page.route('**/contact_requests/*', dropResponse, { times: 1 });
 
   await page.getByRole('button', { name: 'Send request' }).click();
   await expect(page.getByRole('alert')).toHaveText("Can't reach server, retry");
@@ -69,7 +81,7 @@ test('a send that times out keeps the text, and its retry creates no duplicate',
 test('a sixth request in an hour shows "Too many requests" and keeps the text', async ({ page, server }) => {
   const user = await server.addUser();
   await Promise.all(Array.from({ length: MAX_REQUESTS_PER_HOUR }, () => addRequest(user)));
-  await openRequests(page, user);
+  await openSignedIn(page, user, '/personal?section=requests');
   await typeQuestion(page);
 
   await page.getByRole('button', { name: 'Send request' }).click();

@@ -1,3 +1,5 @@
+import { logIn } from '@aste/domain/api/auth';
+import { buildPath } from '@aste/domain/api/contract';
 import { addFavourite, listFavourites } from '@aste/domain/api/favourites';
 import { expect } from '@playwright/test';
 
@@ -13,12 +15,22 @@ export async function submitCredentials(page, { email, password }, buttonName = 
   await dialog.getByRole('button', { name: buttonName }).click();
 }
 
-/** Signs in through the form, and ends in the personal area. */
+/** Opens `path` in a browser where `user` signed in earlier. */
+export async function openSignedIn(page, { email, password }, path) {
+  // With this header the server puts the refresh token in a cookie, which `page` shares.
+  const headers = { 'sec-fetch-site': 'same-origin' };
+  const response = await page.request.post(buildPath(logIn), { headers, data: { email, password } });
+  await page.addInitScript(
+    (account) => (localStorage.account ??= JSON.stringify(account)),
+    (await response.json()).account,
+  );
+  await page.goto(path);
+}
+
+/** Opens the personal area of `user`, and waits for the favourites. */
 export async function signIn(page, user) {
-  await page.goto('/personal');
-  await page.getByRole('link', { name: 'Sign in or register' }).click();
-  await submitCredentials(page, user);
-  await expect(page.getByRole('tab', { name: 'Favourites' })).toBeVisible();
+  await openSignedIn(page, user, '/personal');
+  await expect(page.getByRole('heading', { name: /^(No|\d+) favourite/ })).toBeVisible();
 }
 
 /** Adds a user who has each of `lots` as a favourite. */

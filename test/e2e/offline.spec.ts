@@ -1,5 +1,12 @@
 import { expect } from '@playwright/test';
-import { addUserWithFavourites, goOffline, listCacheKeys, listFavouriteIds, signIn } from '../support/account-page.ts';
+import {
+  addUserWithFavourites,
+  goOffline,
+  listCacheKeys,
+  listFavouriteIds,
+  openSignedIn,
+  signIn,
+} from '../support/account-page.ts';
 import { test } from '../support/fixtures.ts';
 import { getCards } from '../support/search-page.ts';
 
@@ -26,8 +33,7 @@ test('reopened offline, the app shows the banner, opens favourites and disables 
 
 test('a heart set offline survives a restart and is sent on reconnection', async ({ page, context, server }) => {
   const [lot, user] = await Promise.all([server.addLot(), server.addUser()]);
-  await signIn(page, user);
-  await page.goto(`/property/${lot.id}`);
+  await openSignedIn(page, user, `/property/${lot.id}`);
   await expect(page.getByRole('heading', { name: 'Appartamento a Monza' })).toBeVisible();
   await goOffline(page);
 
