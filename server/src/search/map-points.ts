@@ -7,7 +7,7 @@ import { containsBounds, doBoundsOverlap, intersectBounds } from './bounds.ts';
 import { restrictToBounds } from './criteria.ts';
 import { groupByBox, groupByCell } from './map-cells.ts';
 import { chooseCellSize } from './map-grid.ts';
-import type { SearchCache } from './search-cache.ts';
+import type { CacheReader } from './search-cache.ts';
 import { buildScopeCondition, type SearchScope } from './search-scope.ts';
 
 /** A viewport with smaller cells usually holds under 500 lots, and Italy has too many such cells to cache. */
@@ -49,7 +49,7 @@ async function clipCells(db: Database, scope: SearchScope, cells: MapPoint[], vi
 /** Returns the response of getMapPoints as JSON text. `scope` is not yet restricted to `viewport`. */
 export async function findMapPoints(
   db: Database,
-  cache: SearchCache,
+  cache: CacheReader,
   scope: SearchScope,
   viewport: Bounds,
 ): Promise<string> {
@@ -58,9 +58,7 @@ export async function findMapPoints(
 
   if (cellSize.width >= MIN_CACHED_CELL_WIDTH_DEGREES) {
     const key = ['cells', scope.criteria, scope.showPast, cellSize];
-    const allCells = await cache
-      .createReader(scope.asOf)
-      .getResultIfFrequent(key, () => groupByCell(db, scope, cellSize));
+    const allCells = await cache.getResultIfFrequent(key, () => groupByCell(db, scope, cellSize));
     const cells = await (allCells ? clipCells(db, scope, allCells, viewport) : groupByCell(db, visibleScope, cellSize));
     if (countLots(cells) > MAX_MAP_POINTS) return serializeCells(cells);
   }

@@ -1,4 +1,3 @@
-import { PAGE_SIZE } from '@aste/domain/api/search';
 import type { Database } from '../db/database.ts';
 import { countMatches } from './count-matches.ts';
 import { getPlaceColumn } from './match-condition.ts';
@@ -7,8 +6,8 @@ import { readSegment, type ListQuery, type PageKey } from './read-segment.ts';
 /** Up to this many matches, sorting them all is cheaper than scanning the sort key's index for a page of them. */
 const MAX_SORTED_MATCH_COUNT = 500;
 
-/** `keys` has more than PAGE_SIZE items if another page follows. */
-interface CountedKeys {
+/** `keys` has more items than the query's limit if another page follows. */
+export interface CountedKeys {
   keys: PageKey[];
   total: number;
 }
@@ -37,7 +36,7 @@ export async function readPageKeys(
   const plan = { shouldSortAll: total <= MAX_SORTED_MATCH_COUNT };
 
   const keys = query.cursor?.segment === 'past' ? [] : (await readSegment(db, query, 'upcoming', plan)).keys;
-  if (!query.showPast || keys.length > PAGE_SIZE) return { keys, total };
+  if (!query.showPast || keys.length > query.limit) return { keys, total };
 
   const skipsAllUpcoming = query.offset > 0 && keys.length === 0;
   const offset = skipsAllUpcoming

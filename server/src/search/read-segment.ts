@@ -1,4 +1,3 @@
-import { PAGE_SIZE } from '@aste/domain/api/search';
 import type { Sort } from '@aste/domain/search';
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
@@ -31,10 +30,11 @@ export interface ListQuery extends SearchScope {
   sort: Sort;
   cursor: Cursor | undefined;
   offset: number;
+  limit: number;
 }
 
 interface SegmentPage {
-  /** Up to one more than PAGE_SIZE, which tells whether another page follows. */
+  /** Up to one more than the query's limit, which tells whether another page follows. */
   keys: PageKey[];
   /** The number of rows before LIMIT and OFFSET. Known only with `shouldSortAll`, and if `keys` is not empty. */
   matchCount: number | undefined;
@@ -69,7 +69,9 @@ export async function readSegment(
     ? sql`select *, count(*) over () as match_count from (${matches} offset 0) match`
     : matches;
   const { rows } = await sql<{ id: string; key: number | string; match_count?: number }>`
-    ${candidates} order by key ${direction}, id ${direction} limit ${PAGE_SIZE + 1} offset ${query.offset}`.execute(db);
+    ${candidates} order by key ${direction}, id ${direction} limit ${query.limit + 1} offset ${query.offset}`.execute(
+    db,
+  );
   return {
     keys: rows.map(({ id, key }) => ({ segment, id, key: typeof key === 'number' ? key : Date.parse(key) })),
     matchCount: rows[0]?.match_count,

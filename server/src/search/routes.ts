@@ -24,12 +24,13 @@ export function registerSearchRoutes(
       const sort = body.sort ?? 'auction_date';
       const showPast = body.filters?.show_past ?? false;
       const cursor = body.cursor == null ? undefined : decodeCursor(body.cursor, sort);
-      const json = await listResults(db, searchCache, {
+      // A sale that ends between two pages must not come back among the past ones.
+      const asOf = showPast && cursor ? new Date(cursor.startedAt) : now();
+      const json = await listResults(db, searchCache.createReader(asOf), {
         criteria: buildCriteria(body),
         showPast,
         sort,
-        // A sale that ends between two pages must not come back among the past ones.
-        asOf: showPast && cursor ? new Date(cursor.startedAt) : now(),
+        asOf,
         cursor,
         offset: ((body.page ?? 1) - 1) * PAGE_SIZE,
       });
@@ -41,7 +42,7 @@ export function registerSearchRoutes(
     ...getMapPoints,
     async handler({ body: { bbox, ...search } }, reply) {
       const scope = { criteria: buildCriteria(search), showPast: search.filters?.show_past ?? false, asOf: now() };
-      return sendJsonText(reply, await findMapPoints(db, searchCache, scope, bbox));
+      return sendJsonText(reply, await findMapPoints(db, searchCache.createReader(scope.asOf), scope, bbox));
     },
   });
 }

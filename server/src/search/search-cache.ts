@@ -16,7 +16,7 @@ const MAX_SUMMARIES_LENGTH = 24_000_000;
 type CachedResult = number | object;
 
 /** `compute` may depend only on `key`, on the catalogue, and on which sales are upcoming at the reader's `asOf`. */
-interface CacheReader {
+export interface CacheReader {
   getResult: <Result extends CachedResult>(key: unknown[], compute: () => Promise<Result>) => Promise<Result>;
   /** For a result that costs more than one request needs. Returns undefined until `key` is frequent. */
   getResultIfFrequent: <Result extends CachedResult>(
