@@ -7,6 +7,8 @@ const MAX_ROOM_COUNT = 999;
 const SQUARE_METRES_PER_HECTARE = 10_000;
 const SQUARE_METRES_PER_ARE = 100;
 
+/** The form of most amounts, which needs none of the clean-up below. */
+const PLAIN_AMOUNT = /^\d{1,9}(\.\d\d?)?$/;
 const CURRENCY = /€\.?|(?<![a-z])euro?(?![a-z])\.?|[.,]?[-=]{1,2}$|^'/gi;
 const PRICE_LABEL = /^(prezzo base|base)( d['’]asta)?:?|(\+|oltre( ad?)?|più) ?(i\.?v\.?a|oneri|imposte)\D*$/gi;
 /** More than two decimals, where the separator cannot be one of thousands: "46037.109999" or "34527,8325". */
@@ -49,6 +51,7 @@ export function parseCount(text: string): number | null {
 }
 
 export function parseMoney(text: string, cell?: unknown): number | null {
+  if (PLAIN_AMOUNT.test(text)) return Number(text);
   return parseQuantity(
     removeFootnoteMark(toPlainText(text)).replace(PRICE_LABEL, '').trim().replace(CURRENCY, ''),
     cell,

@@ -27,6 +27,9 @@ const REQUIRED_COLUMNS: { label: string; fields: ImportField[] }[] = [
   { label: 'auction_at (Data asta)', fields: ['auction_at'] },
 ];
 
+/** Rows copied from one object share its shape. V8 would store a row built key by key as a slower hash table. */
+const EMPTY_VALUES: RowValues = Object.fromEntries(IMPORT_FIELDS.map((field) => [field, undefined]));
+
 const getHeaderKey = memoize((header) => {
   const words = normalizeText(
     header
@@ -94,7 +97,7 @@ export function assertRequiredColumns(columns: ImportColumn[]): void {
 }
 
 export function pickValues(columns: ImportColumn[], cells: unknown[]): RowValues {
-  const values: RowValues = {};
+  const values = { ...EMPTY_VALUES };
   columns.forEach(({ header, field }, index) => {
     if (!field) return;
     let cell = cells[index];
