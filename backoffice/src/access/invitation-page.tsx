@@ -2,16 +2,15 @@ import { acceptInvitation, openInvitation } from '@aste/domain/api/staff/auth';
 import { Stack, Typography } from '@mui/material';
 import { QRCodeSVG } from 'qrcode.react';
 import { useState, type ReactNode } from 'react';
-import { PasswordInput } from 'react-admin';
 import { useLocation } from 'react-router-dom';
 import { callApi } from '../api/call-api.ts';
 import { useApiQuery } from '../api/use-api-query.ts';
 import { useI18n } from '../i18n/use-i18n.ts';
 import { ApiForm } from '../ui/api-form.tsx';
 import { Hint } from '../ui/hint.tsx';
-import { PlainInput } from '../ui/inputs.tsx';
 import { LoadError, LoadingBar } from '../ui/query-state.tsx';
 import { AccessCard } from './access-card.tsx';
+import { CodeInput, NewPasswordInput } from './credential-inputs.tsx';
 import { RecoveryCodes } from './recovery-codes.tsx';
 
 export function InvitationPage(): ReactNode {
@@ -44,13 +43,8 @@ export function InvitationPage(): ReactNode {
         onSaved={({ recovery_codes }) => setRecoveryCodes(recovery_codes)}
         submitLabel={translate('access.activate')}
       >
-        <PlainInput source="code" autoComplete="one-time-code" label={translate('access.code')} />
-        <PasswordInput
-          source="password"
-          autoComplete="new-password"
-          label={translate('access.newPassword')}
-          helperText={translate('access.passwordHint')}
-        />
+        <CodeInput />
+        <NewPasswordInput />
       </ApiForm>
     </AccessCard>
   );

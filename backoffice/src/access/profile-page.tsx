@@ -1,15 +1,14 @@
 import { getProfile, renewCredentials } from '@aste/domain/api/staff/auth';
 import { Box } from '@mui/material';
 import { useState, type ReactNode } from 'react';
-import { PasswordInput } from 'react-admin';
 import { callApi } from '../api/call-api.ts';
 import { useApiQuery } from '../api/use-api-query.ts';
 import { useI18n } from '../i18n/use-i18n.ts';
 import { ApiForm } from '../ui/api-form.tsx';
-import { PlainInput } from '../ui/inputs.tsx';
 import { Page } from '../ui/page.tsx';
 import { PendingPage } from '../ui/query-state.tsx';
 import { Section } from '../ui/section.tsx';
+import { CodeInput, CurrentPasswordInput, NewPasswordInput } from './credential-inputs.tsx';
 import { RecoveryCodes } from './recovery-codes.tsx';
 
 export function ProfilePage(): ReactNode {
@@ -34,24 +33,9 @@ export function ProfilePage(): ReactNode {
               onSaved={({ recovery_codes }) => setRecoveryCodes(recovery_codes)}
               submitLabel={translate('common.save')}
             >
-              <PasswordInput
-                source="current_password"
-                autoComplete="current-password"
-                label={translate('access.currentPassword')}
-                helperText={false}
-              />
-              <PasswordInput
-                source="password"
-                autoComplete="new-password"
-                label={translate('access.newPassword')}
-                helperText={translate('access.passwordHint')}
-              />
-              <PlainInput
-                source="code"
-                autoComplete="one-time-code"
-                label={translate('access.code')}
-                helperText={translate('access.codeHint')}
-              />
+              <CurrentPasswordInput source="current_password" label={translate('access.currentPassword')} />
+              <NewPasswordInput />
+              <CodeInput hint={translate('access.codeHint')} />
             </ApiForm>
           )}
         </Section>

@@ -66,7 +66,6 @@ function UploadReview({ upload: { id, settings, result } }: { upload: Upload }):
         {(draft ?? failure) && (
           <ApiForm
             save={() => callApi(previewUpload, { params: { id }, body: draft ?? settings })}
-
             submitLabel={translate('upload.updatePreview')}
           />
         )}
