@@ -3,7 +3,7 @@ import type { Search } from '@aste/domain/search';
 import { sql } from 'kysely';
 import { runWithAccountLock } from '../accounts/account-queries.ts';
 import type { Database } from '../db/database.ts';
-import { ProblemError } from '../http/problem.ts';
+import { NotFoundError, ProblemError } from '../http/problem.ts';
 import { buildCriteria } from '../search/criteria.ts';
 import type { Services } from '../services.ts';
 
@@ -11,12 +11,6 @@ const PUBLIC_COLUMNS = ['id', 'name', 'filters', 'polygon', 'alerts_on', 'last_a
 
 /** The changes of an import that is still open are not visible here, so they count as later. */
 export const LATEST_CHANGE_ID = sql<number>`(select coalesce(max(id), 0) from catalogue_change)`;
-
-export class SavedSearchNotFoundError extends ProblemError {
-  constructor(searchId: string) {
-    super(404, 'not_found', `No saved search has id ${searchId}`);
-  }
-}
 
 export function findSavedSearches(db: Database, userId: string): Promise<SavedSearch[]> {
   return db
@@ -70,7 +64,7 @@ export function upsertSavedSearch(
           .where('saved_search.user_id', '=', userId),
       )
       .returning(PUBLIC_COLUMNS)
-      .executeTakeFirstOrThrow(() => new SavedSearchNotFoundError(id));
+      .executeTakeFirstOrThrow(() => new NotFoundError('saved search', id));
 
     if (!keepsBaseline) {
       await trx.deleteFrom('alert_match').where('saved_search_id', '=', id).where('is_pending', '=', true).execute();

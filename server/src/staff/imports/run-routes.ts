@@ -12,10 +12,10 @@ import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../../db/database.ts';
 import type { Api } from '../../http/api.ts';
 import { NotFoundError } from '../../http/problem.ts';
+import { sendCsv } from '../../http/send-csv.ts';
 import type { Services } from '../../services.ts';
 import { readPage } from '../read-page.ts';
 import { selectRuns } from './select-runs.ts';
-import { sendCsv } from '../../http/send-csv.ts';
 
 const BATCH_SIZE = 2000;
 const TEMPLATE_FIELDS: ImportField[] = [
