@@ -1,11 +1,14 @@
 import type { Site } from '@aste/domain/api/client-config';
 import addressparser from 'nodemailer/lib/addressparser';
+import pg from 'pg';
 import { z } from 'zod';
 import { photoSettingsShape } from './photos/photo-settings.ts';
 import { appLinkSettingsSchema } from './site/app-links.ts';
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '::1', '[::1]'];
 const DATABASE_URL_ERROR = 'Expected a PostgreSQL URL, such as postgresql://user:password@host/aste';
+const DATABASE_TLS_ERROR =
+  'Expected ?sslmode=verify-full for a database on another machine, or ?sslmode=disable if the network is trusted';
 const SECRET_ERROR = 'Expected at least 32 random characters, such as the output of "openssl rand -base64 32"';
 const SENDER_ERROR = 'Expected a sender, such as "Aste <avvisi@aste.example>"';
 
@@ -20,6 +23,23 @@ export function isSecureUrl(url: URL): boolean {
 function extractAddress(sender: string): string {
   return addressparser(sender, { flatten: true })[0]?.address ?? '';
 }
+
+/** Without `sslmode`, pg sends everything in clear text, where psql would try TLS. */
+function checkDatabaseUrl(databaseUrl: string, context: z.RefinementCtx): void {
+  try {
+    // This client never connects. It only resolves the URL and the PG* variables.
+    const { host, ssl } = new pg.Client(databaseUrl);
+    const isLocal = host.startsWith('/') || LOOPBACK_HOSTS.includes(host);
+    if (!isLocal && !ssl && !databaseUrl.includes('sslmode=disable')) context.addIssue(DATABASE_TLS_ERROR);
+  } catch (error) {
+    context.addIssue(`${DATABASE_URL_ERROR} (${(error as Error).message})`);
+  }
+}
+
+const databaseUrlSchema = z
+  .string({ error: DATABASE_URL_ERROR })
+  .regex(/^postgres(ql)?:\/\//, { error: DATABASE_URL_ERROR, abort: true })
+  .superRefine(checkDatabaseUrl);
 
 const publicUrlSchema = z
   .url({ protocol: /^https?$/, abort: true, error: 'Expected the public origin, such as https://aste.example' })
@@ -45,7 +65,7 @@ const proxyListSchema = z
 
 /** Every setting of the server. A command picks the ones that it uses. */
 export const settingsSchema = z.object({
-  DATABASE_URL: z.string({ error: DATABASE_URL_ERROR }).regex(/^postgres(ql)?:\/\//, DATABASE_URL_ERROR),
+  DATABASE_URL: databaseUrlSchema,
   PUBLIC_URL: publicUrlSchema,
   APP_SECRET: z.string({ error: SECRET_ERROR }).min(32, SECRET_ERROR),
   SMTP_URL: z.url({
