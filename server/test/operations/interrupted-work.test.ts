@@ -13,8 +13,8 @@ const MAILS_IN_FLIGHT = 4;
 /** Starts an alert run, and returns when the SMTP server has its first mails but has not yet answered. */
 async function startStalledAlertRun() {
   const deployment = await createDeployment();
-  const server = await deployment.startServer();
-  await saveSearches(await deployment.addUser(server), SEARCH_NAMES);
+  const [server] = deployment.servers;
+  await saveSearches(await deployment.addUser(), SEARCH_NAMES);
   await deployment.addLot();
   const gate = Promise.withResolvers();
   deployment.smtp.replyGate = gate.promise;
@@ -52,18 +52,17 @@ test('after a restart during the alert run every alert arrives once', async () =
 });
 
 test('a kill during the daily import changes nothing, and the next server loads the file', async () => {
-  const { db, queue, startServer, expireHeartbeats, waitForJob } = await createDeployment();
+  const { db, queue, servers, startServer, expireHeartbeats, waitForJob } = await createDeployment();
   const listLots = () => db.selectFrom('property').select('id').execute();
   const filePath = await writeTemporaryFile('lots.csv', formatCsv(createRows(3)), new Date('2020-01-01'));
   await saveSource(db, 'portal', { location: path.dirname(filePath) });
-  const server = await startServer();
 
   const jobId = await db.transaction().execute(async (trx) => {
     // The import blocks on this table in its last stage.
     await sql`lock table catalogue_change in share mode`.execute(trx);
     const id = await queue.send('import-sources');
     await waitForBlockedQuery(db);
-    await server.kill('SIGKILL');
+    await servers[0].kill('SIGKILL');
     return id;
   });
   expect(await listLots()).toEqual([]);
@@ -75,8 +74,8 @@ test('a kill during the daily import changes nothing, and the next server loads 
 });
 
 test('a server answers the request in progress before it exits, also after a second signal', async () => {
-  const { db, startServer } = await createDeployment();
-  const server = await startServer();
+  const { db, servers } = await createDeployment();
+  const [server] = servers;
 
   const { response, exitCode } = await db.transaction().execute(async (trx) => {
     await sql`lock table search_entry`.execute(trx);
