@@ -1,5 +1,6 @@
 import type { exportAccount } from '@aste/domain/api/account-settings';
 import type { ResponseOf } from '@aste/domain/api/contract';
+import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { findFavourites } from '../favourites/find-favourites.ts';
 import { exportWatchData } from '../favourites/watch-settings.ts';
@@ -41,7 +42,11 @@ export async function erasePersonalData(
       .where('user_id', '=', userId)
       .returning('id')
       .execute();
-    for (const { id } of requests) await trx.deleteFrom('contact_reply').where('request_id', '=', id).execute();
+    const requestIds = requests.map((request) => request.id);
+    await trx
+      .deleteFrom('contact_reply')
+      .where('request_id', '=', sql<string>`any(${requestIds})`)
+      .execute();
     await deleteMailJobs(queue, trx, userId);
     // An alert run locks searches in this order too, which prevents a deadlock.
     await trx.selectFrom('saved_search').select('id').where('user_id', '=', userId).orderBy('id').forUpdate().execute();
