@@ -17,6 +17,8 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     // page.route does not see the requests that a service worker answers. Offline tests allow it again.
     serviceWorkers: 'block',
+    // Tests then wait for no animation, and the map renders no frames between two views.
+    reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
     launchOptions: getLaunchOptions(),
   },

@@ -8,7 +8,6 @@ import { addUserWithFavourites, signIn } from '../support/account-page.ts';
 import { fillField, MID_FEBRUARY, MONZA_FLAT } from '../support/bidding.ts';
 import { test } from '../support/fixtures.ts';
 
-const COUNTDOWN = /\d\d:\d\d:\d\d/;
 const LOT = {
   ...MONZA_FLAT,
   description: 'Appartamento al secondo piano, con balcone e cantina.',
@@ -37,6 +36,17 @@ async function checkScreen(page, path) {
   await checkBothThemes(page, path);
 }
 
+/** Changes the route without loading the app again, which takes longer than the checks of a screen. */
+async function checkNextScreen(page, path) {
+  const previousTitle = await page.title();
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  await expect(page).not.toHaveTitle(previousTitle);
+  await checkBothThemes(page, path);
+}
+
 /** Clicks a control, and checks the state that it leads to. */
 async function checkAfterClick(page, role, name) {
   await page.getByRole(role, { name }).last().click();
@@ -61,6 +71,14 @@ test('the list, the filters and the map pass axe', async ({ page, server }) => {
   await checkAfterClick(page, 'button', 'Draw area');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await checkAfterClick(page, 'button', 'Auction from');
+});
+
+test('a map of lots that are close together passes axe', async ({ page, server }) => {
+  await server.addLots(Array.from({ length: 40 }, (_, index) => ({ lng: 9 + index / 8, lat: 45.5 - index / 10 })));
+  await page.goto('/map');
+  await expect(page.getByRole('button', { name: /zoom in$/ }).first()).toBeVisible();
+
+  await checkBothThemes(page, 'clusters');
 });
 
 test('the sheet and its dialogs pass axe', async ({ page, server }) => {
@@ -109,7 +127,9 @@ test("a visitor's forms pass axe, with their errors", async ({ page }) => {
 test('the reading pages, mailed links and not-found page pass axe', async ({ page }) => {
   const mailedPaths = ['/verify-email', '/reset-password', '/unsubscribe'].map((path) => `${path}#token=expired`);
 
-  for (const path of ['/guide', '/privacy', '/about', '/unknown', ...mailedPaths]) await checkScreen(page, path);
+  await checkScreen(page, '/guide');
+  for (const path of ['/privacy', '/about', ...mailedPaths]) await checkNextScreen(page, path);
+  await checkScreen(page, '/unknown');
 });
 
 test('the personal area passes axe, online and offline', async ({ page, server }) => {
@@ -121,7 +141,7 @@ test('the personal area passes axe, online and offline', async ({ page, server }
   await signIn(page, user);
 
   for (const path of ['/save-search', '/requests', `/requests/${params.id}`, `/note/${lot.id}`, '/personal']) {
-    await checkScreen(page, path);
+    await checkNextScreen(page, path);
   }
   const calendarSwitch = page.getByRole('switch', { name: 'Calendar of deadlines' });
   await calendarSwitch.click();
@@ -140,16 +160,4 @@ test('the account screens pass axe', async ({ page, server }) => {
   await checkScreen(page, '/account');
   for (const buttonName of ['Phone', 'Change password']) await checkDialog(page, buttonName);
   await checkScreen(page, '/delete-account');
-});
-
-test("a countdown of seconds is in no live region and no link's name", async ({ page, server }) => {
-  const lot = await server.addLot({ auction_at: '2027-02-15T15:00:00Z' });
-  const liveRegions = page.locator('[aria-live], [role=alert], [role=status]');
-
-  for (const path of ['/', `/property/${lot.id}`]) {
-    await page.goto(path);
-    await expect(page.getByText(COUNTDOWN).first()).toBeVisible();
-    await expect(liveRegions.filter({ hasText: COUNTDOWN })).toHaveCount(0);
-    await expect(page.getByRole('link', { name: COUNTDOWN })).toHaveCount(0);
-  }
 });

@@ -8,7 +8,7 @@ test.use({
 });
 
 async function downloadCalendarLines(page, lot) {
-  await page.goto(`/property/${lot.id}`, { waitUntil: 'networkidle' });
+  await page.goto(`/property/${lot.id}`);
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     page.getByRole('button', { name: 'Add to calendar' }).click(),

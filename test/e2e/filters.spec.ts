@@ -5,6 +5,36 @@ import { applyFilters, getApplyButton, getCards, openFilters, selectPlace } from
 // 00:30 on 15 February in Rome, and still the 14th in the zone of the browser.
 test.use({ serverOptions: { now: () => new Date('2027-02-14T23:30:00Z') } });
 
+test('province MI and residential list only those lots, soonest auction first', async ({ page, server }) => {
+  await server.addLots([
+    { city: 'Milano', auction_at: '2027-03-07T09:00:00Z' },
+    { city: 'Legnano', auction_at: '2027-02-25T09:00:00Z' },
+    { city: 'Rho', category: 'commercial', subtype: 'shop', auction_at: '2027-02-17T09:00:00Z' },
+    { city: 'Monza', auction_at: '2027-02-18T09:00:00Z' },
+  ]);
+  await openFilters(page);
+
+  await selectPlace(page, 'MI', 'Milano (MI) · Province');
+  await page.getByRole('checkbox', { name: 'Residential' }).click();
+  await applyFilters(page);
+
+  await expect(page.getByRole('heading', { name: '2 auctions' })).toBeVisible();
+  await expect(getCards(page)).toHaveText([/Legnano \(MI\)/, /Milano \(MI\)/]);
+});
+
+test('a minimum price above the maximum shows an error and disables Apply until it is corrected', async ({ page }) => {
+  await openFilters(page);
+
+  await page.getByLabel('Minimum price').fill('200000');
+  await page.getByLabel('Maximum price').fill('100000');
+  await expect(page.getByRole('alert')).toHaveText('Minimum price exceeds the maximum');
+  await expect(getApplyButton(page)).toBeDisabled();
+
+  await page.getByLabel('Maximum price').fill('200000');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(getApplyButton(page)).toBeEnabled();
+});
+
 test('"200.000" and "200000" give the same live count', async ({ page, server }) => {
   await server.addLots([150, 200_000, 200_001].map((price) => ({ starting_price_eur: price })));
   await openFilters(page);
@@ -123,15 +153,15 @@ for (const width of [390, 1440]) {
 
       await expect(page.getByRole('link', { name: 'Filters, 1 active' })).toBeFocused();
     });
-
-    test('"Draw area" applies the filters and opens the map in drawing mode', async ({ page }) => {
-      await openFilters(page);
-      await page.getByRole('checkbox', { name: 'Land' }).click();
-
-      await page.getByRole('button', { name: 'Draw area' }).click();
-
-      await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
-      await expect(page.getByRole('link', { name: 'Filters, 1 active' })).toBeVisible();
-    });
   });
 }
+
+test('"Draw area" applies the filters and opens the map in drawing mode', async ({ page }) => {
+  await openFilters(page);
+  await page.getByRole('checkbox', { name: 'Land' }).click();
+
+  await page.getByRole('button', { name: 'Draw area' }).click();
+
+  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Filters, 1 active' })).toBeVisible();
+});

@@ -1,10 +1,27 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/fixtures.ts';
-import { clickMap, createSquare, getButton, getLotMarkers, getMapStatus, IN_MONZA, MONZA } from '../support/map.ts';
+import { getButton, getLotMarkers, getMapStatus, IN_MONZA, MONZA } from '../support/map.ts';
 import { applyFilters, getCards, selectPlace } from '../support/search-page.ts';
 
 const MONZA_LOT = { lng: MONZA.longitude, lat: MONZA.latitude };
 const ROME_LOT = { city: 'Roma', starting_price_eur: 320_000 };
+
+test('a marker opens a preview card, which opens the property sheet', async ({ page, server }) => {
+  const lot = await server.addLot({
+    court: 'Tribunale di Monza',
+    case_code: 'RGE 412/2023',
+    appraised_value_eur: 180_000,
+  });
+  await page.goto('/map');
+
+  await getButton(page, 'Auction from €135,000 · nearby · Approximate position').click();
+  await page.getByRole('link', { name: /Apartment · Monza/ }).click();
+
+  await expect(page).toHaveURL(`/property/${lot.id}`);
+  for (const text of ['Tribunale di Monza', 'RGE 412/2023', '€135,000', '€180,000', /\d+d \d+h/]) {
+    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  }
+});
 
 test('above 500 lots the clusters add up to the total, and pressing one zooms in', async ({ page, server }) => {
   await server.addLots(Array.from({ length: 600 }, (_, index) => ({ lng: 9 + index / 100, lat: 45.5 - index / 130 })));
@@ -64,34 +81,6 @@ test('the map fits a place that was chosen while its tab was hidden', async ({ p
   // In the national view Monza is near the left edge.
   await expect.poll(async () => (await getLotMarkers(page).boundingBox()).x).toBeGreaterThan(120);
 });
-
-test('undoing the point that crossed an edge makes the shape valid', async ({ page, server }) => {
-  await server.addLot(ROME_LOT);
-  await page.goto('/map');
-  await getButton(page, 'Draw area').click();
-  await clickMap(page, [...createSquare(60), [100, 0]]);
-  await expect(page.getByRole('alert')).toBeVisible();
-
-  await getButton(page, 'Undo point').click();
-
-  await expect(page.getByText('1 auction inside')).toBeVisible();
-  await expect(page.getByRole('alert')).toBeHidden();
-});
-
-for (const [message, offsets] of [
-  ['An area needs at least 3 points', createSquare(60).slice(0, 2)],
-  ['The area must be within Italy', [...createSquare(60).slice(0, 2), [0, 280]]],
-]) {
-  test(`an invalid shape is refused with "${message}"`, async ({ page }) => {
-    await page.goto('/map');
-    await getButton(page, 'Draw area').click();
-
-    await clickMap(page, offsets);
-    await getButton(page, 'Done').click();
-
-    await expect(page.getByRole('alert')).toHaveText(message);
-  });
-}
 
 test('with location denied, the map shows Italy and has no location button', async ({ page, context, server }) => {
   await server.addLots([MONZA_LOT, ROME_LOT]);

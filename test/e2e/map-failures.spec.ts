@@ -9,18 +9,22 @@ const MAP_FAILURES = {
   'WebGL is missing': (page) => page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null)),
 };
 
-for (const [failure, causeFailure] of Object.entries(MAP_FAILURES)) {
-  test(`when ${failure}, the map shows a notice and the list works`, async ({ page, server }) => {
-    await server.addLot();
-    await causeFailure(page);
-    await page.goto('/map');
+test.describe('with the base map', () => {
+  test.use({ hasBaseMap: true });
 
-    await expect(page.getByText("The map can't be loaded")).toBeVisible();
-    await page.getByRole('link', { name: 'Open the list' }).click();
+  for (const [failure, causeFailure] of Object.entries(MAP_FAILURES)) {
+    test(`when ${failure}, the map shows a notice and the list works`, async ({ page, server }) => {
+      await server.addLot();
+      await causeFailure(page);
+      await page.goto('/map');
 
-    await expect(page.getByRole('link', { name: /Apartment · Monza/ })).toBeVisible();
-  });
-}
+      await expect(page.getByText("The map can't be loaded")).toBeVisible();
+      await page.getByRole('link', { name: 'Open the list' }).click();
+
+      await expect(page.getByRole('link', { name: /Apartment · Monza/ })).toBeVisible();
+    });
+  }
+});
 
 test('a failed request for lots can be retried', async ({ page, server }) => {
   await server.addLot();

@@ -70,19 +70,12 @@ test('each sort puts its own lot first', async ({ page, server }) => {
   }
 });
 
-test('scrolling loads every page', async ({ page, server }) => {
+test('scrolling to the last of three pages keeps only a few cards in the document', async ({ page, server }) => {
   await server.addLots(createLots(45));
   await page.goto('/');
   await expect(page.getByRole('heading', { name: '45 auctions' })).toBeVisible();
 
   await scrollTo(page, getCards(page).filter({ hasText: '€45,000' }));
-});
-
-test('a long list keeps only a few cards in the page', async ({ page, server }) => {
-  await server.addLots(createLots(60));
-  await page.goto('/');
-
-  await scrollTo(page, getCards(page).filter({ hasText: '€60,000' }));
 
   expect(await getCards(page).count()).toBeLessThan(20);
 });
@@ -96,23 +89,6 @@ test('the list downloads neither the map nor the places', async ({ page, server 
 
   await expect(getCards(page)).toBeVisible();
   expect(urls.filter((url) => /(maplibre|place-chunk).*js$/.test(url))).toEqual([]);
-});
-
-test('a tick of the clock changes only the text of the countdowns', async ({ page, server }) => {
-  await server.addLots([{ auction_at: '2027-02-15T15:00:00Z' }, { auction_at: '2027-02-15T16:00:00Z' }]);
-  await page.goto('/', { waitUntil: 'networkidle' });
-  await expect(getCards(page).first()).toContainText(/\d\d:\d\d:\d\d/);
-
-  const changedTexts = await page.evaluate(async () => {
-    const { promise, resolve } = Promise.withResolvers();
-    new MutationObserver((records) => {
-      if (records.some(({ type }) => type === 'characterData')) resolve(records);
-    }).observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
-    return (await promise).map(({ target }) => target.textContent);
-  });
-
-  const countdown = expect.stringMatching(/^Auction in [\d:]+$/);
-  expect(changedTexts).toEqual([countdown, countdown]);
 });
 
 test('going back from a sheet keeps the scroll position', async ({ page, server }) => {

@@ -28,7 +28,8 @@ test('Back and Forward step through the searches, also after a reload', async ({
   await expect(heading).toHaveText('1 auction');
 });
 
-test('the search stays in the URL across the tabs', async ({ page }) => {
+test('the search stays in the URL across the tabs', async ({ page, server }) => {
+  await server.addLots(LOTS);
   await page.goto('/?category=land&sort=newest');
 
   await page.getByRole('link', { name: 'Map' }).click();

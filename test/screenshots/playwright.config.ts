@@ -6,5 +6,5 @@ export default defineConfig(testConfig, {
   testDir: '.',
   globalSetup: path.join('..', testConfig.globalSetup),
   timeout: 600_000,
-  use: { locale: 'it-IT', deviceScaleFactor: 1.5, reducedMotion: 'reduce', actionTimeout: 60_000 },
+  use: { locale: 'it-IT', deviceScaleFactor: 1.5, hasBaseMap: true, actionTimeout: 60_000 },
 });
