@@ -9,8 +9,7 @@ import { restoreLanguage } from './i18n/language.ts';
 import { createCache } from './offline/cache.ts';
 import { createTokens } from './session/tokens.ts';
 import { createStore } from './store/store.ts';
-import { BrowserFontScaleContext } from './ui/font-scale.ts';
-import { ReducedMotionProvider } from './ui/reduced-motion.tsx';
+import { DisplaySettingsProvider } from './ui/display-settings.tsx';
 
 type RouterProps = ComponentProps<typeof ExpoRoot>;
 
@@ -25,11 +24,9 @@ export function createApp(device: Device, routes: RouterProps['context']): Compo
       <DeviceContext value={device}>
         <ClockContext value={clock}>
           <StoreProvider store={store}>
-            <BrowserFontScaleContext value={device.browserFontScale ?? 1}>
-              <ReducedMotionProvider>
-                <ExpoRoot context={routes} location={location} />
-              </ReducedMotionProvider>
-            </BrowserFontScaleContext>
+            <DisplaySettingsProvider browserFontScale={device.browserFontScale}>
+              <ExpoRoot context={routes} location={location} />
+            </DisplaySettingsProvider>
           </StoreProvider>
         </ClockContext>
       </DeviceContext>

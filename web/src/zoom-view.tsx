@@ -1,5 +1,5 @@
 import type { ZoomViewProps } from '@aste/mobile/src/device/device.ts';
-import { useIsMotionReduced } from '@aste/mobile/src/ui/reduced-motion.tsx';
+import { useDisplaySettings } from '@aste/mobile/src/ui/display-settings.tsx';
 import { TRANSITION_MS } from '@aste/mobile/src/ui/theme.ts';
 import { useEffect, useState, type ReactNode } from 'react';
 
@@ -7,7 +7,7 @@ const DOUBLE_TAP_SCALE_STEP = 1.5;
 
 /** Loads the gesture library when it first opens. Until then, and if that fails, `children` show without zoom. */
 export function BrowserZoomView({ maxScale, isZoomed, onZoomChange, children }: ZoomViewProps): ReactNode {
-  const isMotionReduced = useIsMotionReduced();
+  const { isMotionReduced } = useDisplaySettings();
   const [library, setLibrary] = useState<typeof import('react-zoom-pan-pinch')>();
   useEffect(() => {
     import('react-zoom-pan-pinch').then(setLibrary, () => undefined);

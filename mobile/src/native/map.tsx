@@ -19,7 +19,7 @@ import {
   type MapShape,
   type MapViewProps,
 } from '../features/map/map-adapter.ts';
-import { useIsMotionReduced } from '../ui/reduced-motion.tsx';
+import { useDisplaySettings } from '../ui/display-settings.tsx';
 import { GOOGLE_MAP_STYLES } from './map-style.ts';
 
 const TILE_TIMEOUT_MS = 10_000;
@@ -85,7 +85,7 @@ function GoogleMapView({
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [hasLoadedTiles, setHasLoadedTiles] = useState(false);
-  const isMotionReduced = useIsMotionReduced();
+  const { isMotionReduced } = useDisplaySettings();
 
   useImperativeHandle(ref, () => ({
     moveCamera(camera) {

@@ -6,7 +6,8 @@ import { useClientConfigSubscription } from '../api/client-config.ts';
 import { useDeviceEvents } from '../api/use-device-events.ts';
 import { useDevice } from '../device/use-device.ts';
 import { OfflineFrame } from '../offline/offline-frame.tsx';
-import { useColors, useThemeName } from '../ui/theme.ts';
+import { useDisplaySettings } from '../ui/display-settings.tsx';
+import { useColors } from '../ui/theme.ts';
 import { ToastProvider } from '../ui/toast.tsx';
 import { DocumentTitle } from './document-title.tsx';
 import { renderScene } from './scene.tsx';
@@ -20,7 +21,7 @@ const SHEET_OPTIONS = { presentation: 'modal' } as const;
 
 export function RootLayout(): ReactNode {
   const colors = useColors();
-  const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = useDisplaySettings().themeName === 'dark' ? DarkTheme : DefaultTheme;
   const { fonts, setDocumentTitle } = useDevice();
   const [areFontsLoaded, fontError] = useFonts(fonts);
   useClientConfigSubscription();

@@ -6,7 +6,7 @@ import { commonTexts } from '../i18n/common-texts.ts';
 import { useTexts } from '../i18n/texts.ts';
 import { IconButton } from './icon-button.tsx';
 import { layoutStyles, MAX_DIALOG_WIDTH, useBreakpoints } from './layout.ts';
-import { useIsMotionReduced } from './reduced-motion.tsx';
+import { useDisplaySettings } from './display-settings.tsx';
 import { Text } from './text.tsx';
 import { createStyles, RADIUS, SPACE } from './theme.ts';
 import { useWindowInsets } from './use-window-insets.ts';
@@ -49,7 +49,7 @@ export function Dialog({ title, accessory, onClose, isScrollable = true, childre
   // A Modal would cover any screen that opens over its own, such as the sign-in.
   const isFocused = useIsFocused();
   const { isWide } = useBreakpoints();
-  const isMotionReduced = useIsMotionReduced();
+  const { isMotionReduced } = useDisplaySettings();
   const sheetInsets = { marginTop: insets.top + SPACE.xl, paddingBottom: insets.bottom };
 
   // React Native Web leaves a Modal readable while another is open over it.

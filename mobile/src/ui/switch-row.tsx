@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { layoutStyles } from './layout.ts';
-import { useIsMotionReduced } from './reduced-motion.tsx';
+import { useDisplaySettings } from './display-settings.tsx';
 import { Text } from './text.tsx';
 import { createStyles, RADIUS, TOUCH_TARGET, TRANSITION_MS } from './theme.ts';
 import { Touchable } from './touchable.tsx';
@@ -21,7 +21,7 @@ export function SwitchRow({ label, hint, isOn, disabled, onChange }: SwitchRowPr
   const styles = useStyles();
   const toValue = isOn ? THUMB_TRAVEL : 0;
   const [translateX] = useState(() => new Animated.Value(toValue));
-  const duration = useIsMotionReduced() ? 0 : TRANSITION_MS;
+  const duration = useDisplaySettings().isMotionReduced ? 0 : TRANSITION_MS;
   useEffect(() => {
     Animated.timing(translateX, { toValue, duration, useNativeDriver: Platform.OS !== 'web' }).start();
   }, [translateX, toValue, duration]);

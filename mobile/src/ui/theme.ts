@@ -1,5 +1,6 @@
 import { DARK_COLORS, LIGHT_COLORS } from '@aste/domain/colors';
-import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { useDisplaySettings } from './display-settings.tsx';
 
 export type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
@@ -31,12 +32,8 @@ export const TEXT_VARIANTS = {
 };
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-export function useThemeName(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
-
 export function useColors(): Colors {
-  return useThemeName() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useDisplaySettings().themeName === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** Builds a style sheet for each theme, and returns the hook that selects the current one. */
@@ -48,6 +45,6 @@ export function createStyles<Styles extends Record<string, ViewStyle | TextStyle
     dark: StyleSheet.create(buildStyles(DARK_COLORS)),
   };
   return function useStyles() {
-    return sheets[useThemeName()];
+    return sheets[useDisplaySettings().themeName];
   };
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layoutStyles, MAX_DIALOG_WIDTH, useBreakpoints } from '../../ui/layout.ts';
+import { MAX_DIALOG_WIDTH, useBreakpoints } from '../../ui/layout.ts';
 import { SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
 import type { Padding } from './camera.ts';
 
@@ -9,7 +9,7 @@ import type { Padding } from './camera.ts';
 export const ATTRIBUTION_HEIGHT = 32;
 const ROW_HEIGHT = TOUCH_TARGET + SPACE.md;
 
-/** Returns the edges of the map that the overlay covers, plus room for half a marker. */
+/** Returns the edges of the map that the overlay covers, plus room for half a cluster disc. */
 export function useOverlayPadding(hasHeader: boolean): Padding {
   const insets = useSafeAreaInsets();
   const { isWide } = useBreakpoints();
@@ -58,9 +58,9 @@ export function DesktopMapOverlay({ notices, actions, cameraButtons, preview, le
         <View style={styles.cameraButtons}>{cameraButtons}</View>
       </View>
       {preview ?? (
-        <View style={styles.desktopBottom}>
+        <View style={legend ? styles.legendRow : styles.notices}>
           {legend}
-          <View style={[styles.desktopNotices, !legend && layoutStyles.fill]}>{notices}</View>
+          <View style={styles.desktopNotices}>{notices}</View>
         </View>
       )}
     </View>
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   notices: { ...PASS_THROUGH, width: '100%', maxWidth: MAX_DIALOG_WIDTH, alignSelf: 'center', gap: SPACE.md },
   bottom: { ...PASS_THROUGH, flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
   cameraButtons: { ...PASS_THROUGH, gap: SPACE.sm },
-  desktopBottom: {
+  legendRow: {
     ...PASS_THROUGH,
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

@@ -6,6 +6,8 @@ import type { Camera, MapHandle, Size } from './map-adapter.ts';
 import { getAreaKey, useSearchBoundsLoader } from './search-bounds.ts';
 
 const NEIGHBOURHOOD_ZOOM = 12;
+/** Half the width of a price marker, so that the outermost lots stay readable. */
+const LOT_MARGIN = 76;
 
 export interface CameraControls {
   /** Undefined until the size of the map and the bounds of the search are known. */
@@ -35,6 +37,7 @@ export function useCamera(
   const loadSearchBounds = useSearchBoundsLoader();
   const fittedAreaKey = useRef<string>(null);
   const wasAreaDrawn = useRef(false);
+  const lotPadding = { ...padding, horizontal: LOT_MARGIN };
 
   function moveCamera(target: Camera) {
     // Setting the state now lets the lots load during the animation.
@@ -43,11 +46,12 @@ export function useCamera(
   }
 
   function fitSearch() {
+    const searchPadding = areaKey && !search.polygon ? lotPadding : padding;
     void loadSearchBounds(search)
       // In a browser the download of the place list can fail.
       .catch(() => ITALY_BOUNDS)
       .then((bounds) => {
-        if (fittedAreaKey.current === areaKey) moveCamera(fitCamera(bounds, size, padding));
+        if (fittedAreaKey.current === areaKey) moveCamera(fitCamera(bounds, size, searchPadding));
       });
   }
 
@@ -70,7 +74,7 @@ export function useCamera(
       if (camera) moveCamera({ ...camera, zoom: clampZoom(camera.zoom + levels) });
     },
     zoomToBounds(bounds) {
-      const target = fitCamera(bounds, size, padding);
+      const target = fitCamera(bounds, size, lotPadding);
       if (camera) moveCamera({ ...target, zoom: clampZoom(Math.max(target.zoom, camera.zoom + 1)) });
     },
     zoomToPoint: (point) => moveCamera({ center: point, zoom: NEIGHBOURHOOD_ZOOM }),

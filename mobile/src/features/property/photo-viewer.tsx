@@ -9,7 +9,7 @@ import { useDevice } from '../../device/use-device.ts';
 import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { useIsMotionReduced } from '../../ui/reduced-motion.tsx';
+import { useDisplaySettings } from '../../ui/display-settings.tsx';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, SPACE } from '../../ui/theme.ts';
 import { useWindowInsets } from '../../ui/use-window-insets.ts';
@@ -35,7 +35,7 @@ export function PhotoViewer({ lot, initialIndex, onClose }: PhotoViewerProps): R
   const [isZoomed, setIsZoomed] = useState(false);
   const [zoomKey, setZoomKey] = useState(0);
   const { ZoomView } = useDevice();
-  const isMotionReduced = useIsMotionReduced();
+  const { isMotionReduced } = useDisplaySettings();
 
   function resetZoom() {
     if (isZoomed) setZoomKey(zoomKey + 1);

@@ -50,7 +50,7 @@ export function ResultsHeader({ results }: { results: Results }): ReactNode {
         </View>
         <View style={[layoutStyles.wrappingRow, styles.statusRow]}>
           <View style={[styles.status, hasLargeText && styles.fullRow]}>
-            <CatalogueStatus />
+            <CatalogueStatus hasTimeZone={isDesktop} />
           </View>
           {!isDesktop && saveButton}
         </View>

@@ -8,16 +8,26 @@ import { useBreakpoints } from '../../ui/layout.ts';
 import { Screen } from '../../ui/screen.tsx';
 import { SPACE } from '../../ui/theme.ts';
 import { ResultList } from './result-list.tsx';
+import { searchApi } from './search-api.ts';
 import { SearchBar } from './search-bar.tsx';
 import { SplitView } from './split-view.tsx';
 import { searchTexts } from './texts.ts';
-import { useSearchQuery } from './use-search.ts';
+import { useSearch, useSearchQuery } from './use-search.ts';
+
+function MapButton() {
+  const { t } = useTexts(searchTexts);
+  const { search, sort } = useSearch();
+  const { currentData, isError } = searchApi.endpoints.results.useInfiniteQueryState({ ...search, sort });
+  const href = `/map${useSearchQuery()}`;
+  // It would cover the action of an empty or error state.
+  const hasOutcome = currentData ? currentData.pages[0]?.total === 0 : isError;
+  if (hasOutcome) return null;
+  return <Button label={t('map')} href={href} icon={MapIcon} variant="floatingFilled" style={styles.mapButton} />;
+}
 
 export function SearchScreen(): ReactNode {
-  const { t } = useTexts(searchTexts);
   const { isDesktop, hasLargeText } = useBreakpoints();
   const isOnline = useIsOnline();
-  const searchQuery = useSearchQuery();
 
   return (
     <Screen>
@@ -30,15 +40,7 @@ export function SearchScreen(): ReactNode {
         <ResultList />
       </SplitView>
       {/* A large button would cover too much of the list, and the tab bar also leads to the map. */}
-      {!isDesktop && !hasLargeText && isOnline && (
-        <Button
-          label={t('map')}
-          href={`/map${searchQuery}`}
-          icon={MapIcon}
-          variant="floatingFilled"
-          style={styles.mapButton}
-        />
-      )}
+      {!isDesktop && !hasLargeText && isOnline && <MapButton />}
     </Screen>
   );
 }
