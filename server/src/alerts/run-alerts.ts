@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import pLimit from 'p-limit';
 import type { Database } from '../db/database.ts';
 import { addCircuitBreaker } from '../mail/circuit-breaker.ts';
 import type { AlertServices } from './alert-source.ts';
@@ -34,28 +33,34 @@ function runWithAlertLock<Result>(
   });
 }
 
+/** Takes the attempts one by one, because queueing them all at once costs a kilobyte of memory each. */
 async function sendAlerts(
   services: AlertServices,
   lockConnection: Database,
-  attempts: AlertAttempt[],
+  attempts: IteratorObject<AlertAttempt>,
 ): Promise<{ sentCount: number; failures: AlertAttempt[] }> {
-  const limit = pLimit(SEND_CONCURRENCY);
   const mailer = addCircuitBreaker(services.mailer);
-  const deliveries = attempts.map((attempt) =>
-    limit(async () => {
-      services.shutdownSignal?.throwIfAborted();
-      // Fails if the lock was lost with its connection, since another run could then send the same mail.
-      await sql`select`.execute(lockConnection);
-      return sendAlert({ ...services, mailer }, attempt);
-    }),
-  );
-  // An error must not release the alert lock while other deliveries are still running.
-  await Promise.allSettled(deliveries);
-  const results = await Promise.all(deliveries);
-  return {
-    sentCount: results.filter((result) => result === 'sent').length,
-    failures: attempts.filter((_attempt, index) => results[index] === 'failed'),
-  };
+  const failures: AlertAttempt[] = [];
+  let sentCount = 0;
+  let firstError: Error | undefined;
+
+  async function deliverAlert(attempt: AlertAttempt): Promise<void> {
+    services.shutdownSignal?.throwIfAborted();
+    // Fails if the lock was lost with its connection, since another run could then send the same mail.
+    await sql`select`.execute(lockConnection);
+    const result = await sendAlert({ ...services, mailer }, attempt);
+    if (result === 'sent') sentCount++;
+    if (result === 'failed') failures.push(attempt);
+  }
+
+  // An error neither withholds the other mails nor releases the alert lock while they are in flight.
+  async function runWorker(): Promise<void> {
+    for (const attempt of attempts) await deliverAlert(attempt).catch((error: Error) => (firstError ??= error));
+  }
+
+  await Promise.all(Array.from({ length: SEND_CONCURRENCY }, runWorker));
+  if (firstError) throw firstError;
+  return { sentCount, failures };
 }
 
 /** Mails the news of every saved search and of every user's favourites, and waits for that. */
@@ -64,18 +69,17 @@ export function runAlerts(services: AlertServices, retryDelayMs = DEFAULT_RETRY_
 
   return runWithAlertLock(db, async (lockConnection) => {
     const sources = [...(await collectFavouriteAlerts(services)), ...(await collectSearchAlerts(services))];
-    const attempts = sources
-      .filter((source) => source.isAddressConfirmed)
-      .map((source) => ({ source, alertId: randomUUID(), isRetry: false }));
+    const confirmedSources = sources.filter((source) => source.isAddressConfirmed);
+    const attempts = confirmedSources.values().map((source) => ({ source, alertId: randomUUID(), isRetry: false }));
     const firstPass = await sendAlerts(services, lockConnection, attempts);
 
     const retries = firstPass.failures.map((attempt) => ({ ...attempt, isRetry: true }));
     if (retries.length > 0) await sleep(retryDelayMs);
-    const retryPass = await sendAlerts(services, lockConnection, retries);
+    const retryPass = await sendAlerts(services, lockConnection, retries.values());
 
     const sent = firstPass.sentCount + retryPass.sentCount;
     const failed = retryPass.failures.length;
     await db.insertInto('alert_run').values({ finished_at: now(), sent_count: sent, failed_count: failed }).execute();
-    return { sent, failed, awaitingConfirmation: sources.length - attempts.length };
+    return { sent, failed, awaitingConfirmation: sources.length - confirmedSources.length };
   });
 }
