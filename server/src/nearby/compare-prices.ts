@@ -4,7 +4,6 @@ import type { Database } from '../db/database.ts';
 
 const MIN_LOT_COUNT = 10;
 const BIN_COUNT = sql.lit(12);
-const SCOPE_COLUMNS = { city: 'town_code', province: 'province' };
 
 /** search_entry has one row per lot, at its latest round, so a lot that returned several times counts once. */
 async function compareWithin(
@@ -13,7 +12,7 @@ async function compareWithin(
   propertyId: string,
   now: Date,
 ): Promise<PriceComparison | undefined> {
-  const scopeColumn = sql.ref(SCOPE_COLUMNS[scope]);
+  const isInScope = scope === 'city' ? sql`town_code = (select town_code from lot)` : sql`true`;
   const { rows } = await sql<PriceComparison>`
     with lot as (
       select entry.town_code, entry.province, entry.subtype, price_per_m2
@@ -23,7 +22,7 @@ async function compareWithin(
     ),
     peer as (
       select price_per_m2 from search_entry
-      where ${scopeColumn} = (select ${scopeColumn} from lot) and subtype = (select subtype from lot)
+      where province = (select province from lot) and subtype = (select subtype from lot) and ${isInScope}
         and property_id <> ${propertyId} and is_whole_ownership and price_per_m2 < 'Infinity'
         and auction_at >= ${now}::timestamptz - interval '2 years'
     ),
