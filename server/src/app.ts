@@ -81,7 +81,10 @@ export async function createApp({
   app.addHook('onRequest', createAddressRateLimitHook(publicRateLimit));
   await registerOpenApi(app);
   registerHealthRoutes(app, services);
-  registerSitemapRoutes(app, services);
+  await app.register(async (scope) => {
+    await registerCompression(scope);
+    registerSitemapRoutes(scope, services);
+  });
   await registerPhotoRoutes(app, services);
 
   await app.register(
