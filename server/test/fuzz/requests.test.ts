@@ -26,13 +26,13 @@ async function fuzzOperation({ url, lot, headersByAccess, readLot }, operation, 
   const name = `${operation.method} ${operation.path}`;
   const [access = 'public'] = operation.security.flatMap(Object.keys);
   const { parameters, body } = validRequest;
+  const failures = [];
   let hasSucceeded = false;
 
   async function checkRequest(request, headers) {
     const { status, text } = await sendRequest(url, operation, request, headers);
-    const description = `${name}: ${inspect(request, { depth: 5, maxStringLength: 40, maxArrayLength: 5 })}`;
-    expect.soft(status, description).toBeLessThan(500);
-    expect.soft(text, description).not.toMatch(STACK_FRAME);
+    if (status >= 500 || STACK_FRAME.test(text))
+      failures.push(`${inspect(request, { depth: 5, maxStringLength: 40, maxArrayLength: 5 })} returned ${text}`);
     return status;
   }
 
@@ -51,6 +51,7 @@ async function fuzzOperation({ url, lot, headersByAccess, readLot }, operation, 
   }
   // Access is checked before input, so one request stands for all in the other roles.
   for (const headers of Object.values(headersByAccess)) await checkRequest(validRequest, headers);
+  expect.soft(failures, name).toEqual([]);
   return hasSucceeded;
 }
 
