@@ -19,15 +19,23 @@ async function openListSignedIn(page, server) {
   return { lot, user };
 }
 
+async function openSecondTab(context) {
+  const tab = await context.newPage();
+  await Promise.all([tab.waitForResponse('**/api/v1/favourites'), tab.goto('/personal')]);
+  await expect(tab.getByText('No favourites yet')).toBeVisible();
+  return tab;
+}
+
 test('a refresh that gets no response signs nobody out', async ({ page, server }) => {
   await signIn(page, await addUserWithFavourites(server, [await server.addLot()]));
   await expect(getCards(page)).toBeVisible();
   await page.route('**/auth/refresh', (route) => route.abort());
 
   await page.reload();
-  await expect(page.getByRole('alert').first()).toHaveText("Can't reach server, retry");
-  await page.unroute('**/auth/refresh');
+  // One for the list, and one for the settings under it.
+  await expect(page.getByText("Can't reach server, retry")).toHaveCount(2);
   await expect(page.getByText(/^Saved on/)).toBeVisible();
+  await page.unroute('**/auth/refresh');
   await page.getByRole('button', { name: 'Retry' }).first().click();
 
   await expect(page.getByText(/^Saved on/)).toBeHidden();
@@ -49,16 +57,14 @@ test('a heart queued before the session ended is sent when the same user signs i
 
 test('a second tab shares hearts and the sign-out', async ({ page, context, server }) => {
   const { lot, user } = await openListSignedIn(page, server);
-  const secondTab = await context.newPage();
-  await secondTab.goto('/personal');
-  await expect(secondTab.getByText('No favourites yet')).toBeVisible();
+  const secondTab = await openSecondTab(context);
 
   await page.getByRole('button', { name: 'Add to favourites' }).click();
   await expect(getCards(secondTab)).toBeVisible();
   await expect.poll(() => listFavouriteIds(user)).toEqual([lot.id]);
 
   await secondTab.getByRole('link', { name: 'Account and settings' }).click();
-  await secondTab.getByRole('button', { name: 'Sign out' }).click();
+  await secondTab.getByRole('button', { name: 'Sign out', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Add to favourites' })).toBeVisible();
   await expect.poll(() => listCacheKeys(page)).toEqual([]);
   expect(await context.cookies()).toEqual([]);
@@ -66,11 +72,14 @@ test('a second tab shares hearts and the sign-out', async ({ page, context, serv
 
 test('two tabs refresh the session one at a time', async ({ page, context, server }) => {
   await signIn(page, await server.addUser());
+  const secondTab = await openSecondTab(context);
+  await context.setOffline(true);
+  for (const tab of [page, secondTab]) await expect(tab.getByText('Offline – showing saved data')).toBeVisible();
+  await server.db.deleteFrom('session_token').where('kind', '=', 'access').execute();
   const heldRoutes = [];
   await context.route('**/auth/refresh', (route) => heldRoutes.push(route));
-  const secondTab = await context.newPage();
 
-  await Promise.all([page.reload(), secondTab.goto('/personal')]);
+  await context.setOffline(false);
 
   const listWaitingLocks = () =>
     page.evaluate(async () => (await navigator.locks.query()).pending.map(({ name }) => name));

@@ -60,7 +60,7 @@ function logStorageError(error: unknown): undefined {
 export function createCache(device: Pick<Device, 'storage' | 'tabs'>): Cache {
   const { storage } = device;
   const runExclusive = createLock(device, 'cache');
-  const listLocks = {
+  const locksByList = {
     favourites: createLock(device, 'favourites'),
     saved_searches: createLock(device, 'saved_searches'),
     contact_requests: createLock(device, 'contact_requests'),
@@ -95,6 +95,6 @@ export function createCache(device: Pick<Device, 'storage' | 'tabs'>): Cache {
         unsavedEntries.clear();
         return storage.clear().catch(logStorageError);
       }),
-    runWithListLock: (name, task) => listLocks[name](task),
+    runWithListLock: (name, task) => locksByList[name](task),
   };
 }

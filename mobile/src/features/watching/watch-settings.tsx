@@ -12,7 +12,6 @@ import { Dialog } from '../../ui/dialog.tsx';
 import { FieldError } from '../../ui/field-error.tsx';
 import { SwitchRow } from '../../ui/switch-row.tsx';
 import { Text } from '../../ui/text.tsx';
-import { SPACE } from '../../ui/theme.ts';
 import { CalendarLinks } from './calendar-links.tsx';
 import { ExportButton } from './export-button.tsx';
 import { watchingTexts } from './texts.ts';
