@@ -125,6 +125,15 @@ test('past auctions show with their status until their chip is removed', async (
   await expect(page.getByRole('heading', { name: '0 auctions' })).toBeVisible();
 });
 
+test('typed text survives a rotation of the screen', async ({ page }) => {
+  await openFilters(page);
+  await page.getByLabel('City, province or region').fill('Monza');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(page.getByRole('button', { name: 'Monza (MB) · City' })).toBeVisible();
+});
+
 for (const width of [390, 1440]) {
   test.describe(`at ${width} px`, () => {
     test.use({ viewport: { width, height: 844 } });

@@ -41,12 +41,7 @@ export function Chip({ label, icon, isSelected, isRemovable, isStretched, style,
         ]}
       >
         {icon && <Icon source={icon} size={18} color={color} />}
-        <Text
-          variant="label"
-          color={color}
-          numberOfLines={1}
-          style={[styles.label, isStretched && styles.stretchedLabel]}
-        >
+        <Text variant="label" color={color} style={[styles.label, isStretched && styles.stretchedLabel]}>
           {label}
         </Text>
         {isSelected && !isStretched && <Icon source={CheckIcon} size={16} color={color} />}
@@ -66,7 +61,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACE.md,
     borderWidth: 1,
     borderColor: colors.outline,
-    borderRadius: RADIUS.pill,
+    borderRadius: TOUCH_TARGET / 2,
     backgroundColor: colors.surface,
   },
   label: { flexGrow: 1, flexShrink: 1 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Dialog, DialogHeader } from './dialog.tsx';
@@ -22,9 +22,10 @@ export function ModalScreen({ title, accessory, onClose, children }: ModalScreen
   const { isWide } = useBreakpoints();
   const { keyboardOffset, onLayout } = useKeyboardOffset();
   const dialogRef = useDialogKeyboard(onClose);
+  // The frame stays as it opened: a change on rotation would remount the form, and lose what was typed.
+  const [isDialog] = useState(isWide && Platform.OS === 'web');
 
-  // A phone or tablet keeps its native sheet: a change of frame on rotation would remount the form.
-  if (isWide && Platform.OS === 'web') {
+  if (isDialog) {
     return (
       <Dialog title={title} accessory={accessory} onClose={onClose} isScrollable={false}>
         {children}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { Button } from '../../ui/button.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
+import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
 import { createStyles, FLOATING_SHADOW, RADIUS, SPACE } from '../../ui/theme.ts';
 import { useAnnouncement } from '../../ui/use-announcement.ts';
@@ -20,6 +20,7 @@ export function DrawingBar({ drawing }: { drawing: Drawing }): ReactNode {
   const { t } = useTexts(mapTexts);
   const { t: tCommon } = useTexts(commonTexts);
   const styles = useStyles();
+  const { hasLargeText } = useBreakpoints();
   const { search } = useSearch();
   const { points, isValid, error } = drawing;
   const countQuery = useResultCountQuery(isValid ? { ...search, polygon: points } : skipToken);
@@ -31,7 +32,7 @@ export function DrawingBar({ drawing }: { drawing: Drawing }): ReactNode {
   return (
     <>
       <View style={[layoutStyles.wrappingRow, styles.bar]}>
-        <Text weight="semibold" aria-live="polite" style={styles.title}>
+        <Text weight="semibold" aria-live="polite" style={[styles.title, hasLargeText && styles.fullRowTitle]}>
           {title}
         </Text>
         <Button
@@ -59,4 +60,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   title: { flexGrow: 1, flexBasis: 80 },
+  fullRowTitle: { flexBasis: '100%' },
 }));

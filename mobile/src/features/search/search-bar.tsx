@@ -11,7 +11,7 @@ import { IconButton } from '../../ui/icon-button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { layoutStyles, useBreakpoints } from '../../ui/layout.ts';
 import { Text } from '../../ui/text.tsx';
-import { createStyles, FLOATING_SHADOW, RADIUS, SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
+import { createStyles, FLOATING_SHADOW, SPACE, TOUCH_TARGET } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { countFilters, listLocationLabels } from './active-filters.ts';
 import { searchTexts } from './texts.ts';
@@ -49,7 +49,7 @@ function LocationPill({ isFloating }: SearchBarProps) {
         {!hasLargeText && <Icon source={SearchIcon} />}
         <Text
           variant={hasLargeText || !isOnline ? 'label' : 'body'}
-          color={place ? 'ink' : 'muted'}
+          color={place || !isOnline ? 'ink' : 'muted'}
           weight={place ? 'medium' : 'regular'}
           numberOfLines={hasLargeText || !isOnline ? 3 : 1}
           style={layoutStyles.fill}
@@ -124,7 +124,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
-    borderRadius: RADIUS.pill,
+    borderRadius: TOUCH_TARGET / 2,
     backgroundColor: colors.surface,
   },
   outlined: { borderWidth: 1, borderColor: colors.outline },
