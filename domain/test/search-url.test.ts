@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { listPlaces, listTowns } from '../src/places/place-list.ts';
 import { PLACE_LEVELS } from '../src/places/place.ts';
 import { CATEGORIES, OCCUPANCIES, SUBTYPES } from '../src/property.ts';
-import { searchSchema, SORTS } from '../src/search.ts';
+import { filtersSchema, searchSchema, SORTS } from '../src/search.ts';
 import { createSearchParams, formatSearchQuery, parseSearchParams } from '../src/search-url.ts';
 
 const formatQuery = (sortedSearch) => formatSearchQuery(createSearchParams(sortedSearch));
@@ -22,31 +22,29 @@ const texts = fc
 const places = fc
   .oneof(...PLACE_LEVELS.map((level) => createChoice(listPlaces().filter((place) => place.level === level))))
   .map(({ level, name, code }) => ({ level, name, code }));
-const filters = fc.record(
-  {
-    places: fc
-      .uniqueArray(places, { minLength: 1, selector: ({ code }) => code })
-      .map((values) => values.toSorted(compareLevels)),
-    near: fc
-      .tuple(createChoice(listTowns()), createAmount(1, 200))
-      .map(([{ name, code }, radius_km]) => ({ name, code, radius_km })),
-    categories: createList(createChoice(CATEGORIES)),
-    subtypes: createList(createChoice(SUBTYPES)),
-    occupancies: createList(createChoice(OCCUPANCIES)),
-    courts: createList(texts),
-    price_min: createAmount(0, 1000),
-    price_max: createAmount(1000, 9_000_000),
-    price_basis: fc.constantFrom('starting_price', 'minimum_offer'),
-    area_min: createAmount(0, 100),
-    area_max: createAmount(100, 50_000),
-    date_from: fc.constant('2027-02-28'),
-    date_to: fc.constant('2027-12-31'),
-    text: texts,
-    whole_ownership_only: fc.constant(true),
-    show_past: fc.constant(true),
-  },
-  { requiredKeys: [] },
-);
+const FILTER_VALUES = {
+  places: fc
+    .uniqueArray(places, { minLength: 1, selector: ({ code }) => code })
+    .map((values) => values.toSorted(compareLevels)),
+  near: fc
+    .tuple(createChoice(listTowns()), createAmount(1, 200))
+    .map(([{ name, code }, radius_km]) => ({ name, code, radius_km })),
+  categories: createList(createChoice(CATEGORIES)),
+  subtypes: createList(createChoice(SUBTYPES)),
+  occupancies: createList(createChoice(OCCUPANCIES)),
+  courts: createList(texts),
+  price_min: createAmount(0, 1000),
+  price_max: createAmount(1000, 9_000_000),
+  price_basis: fc.constantFrom('starting_price', 'minimum_offer'),
+  area_min: createAmount(0, 100),
+  area_max: createAmount(100, 50_000),
+  date_from: fc.constant('2027-02-28'),
+  date_to: fc.constant('2027-12-31'),
+  text: texts,
+  whole_ownership_only: fc.constant(true),
+  show_past: fc.constant(true),
+};
+const filters = fc.record(FILTER_VALUES, { requiredKeys: [] });
 const triangles = fc.tuple(createAmount(7, 17), createAmount(36, 46)).map(([lng, lat]) => [
   [lng, lat],
   [lng + 1, lat],
@@ -55,6 +53,10 @@ const triangles = fc.tuple(createAmount(7, 17), createAmount(36, 46)).map(([lng,
 const sortedSearches = fc.record({
   search: fc.record({ filters, polygon: fc.option(triangles) }),
   sort: createChoice(SORTS),
+});
+
+test('the generated searches use every filter', () => {
+  expect(Object.keys(FILTER_VALUES).sort()).toEqual(Object.keys(filtersSchema.shape).sort());
 });
 
 test('every search is the same after a round trip through its URL', async () => {
