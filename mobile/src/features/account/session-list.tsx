@@ -5,6 +5,7 @@ import { api, buildRequest, CANCEL_WHEN_STALE } from '../../api/api.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { OnlineSection } from '../../offline/online-section.tsx';
 import { Button } from '../../ui/button.tsx';
+import { Text } from '../../ui/text.tsx';
 import { EndSessionsDialog } from './end-sessions-dialog.tsx';
 import { SessionRow } from './session-row.tsx';
 import { sessionTexts } from './session-texts.ts';
@@ -33,6 +34,11 @@ export function SessionList({ userId }: { userId: string }): ReactNode {
           {items.map((session) => (
             <SessionRow key={session.id} session={session} />
           ))}
+          {items.some(({ is_current }) => !is_current) && (
+            <Text variant="caption" weight="regular" color="muted">
+              {t('timeZone')}
+            </Text>
+          )}
           {items.filter(({ is_current }) => !is_current).length > 1 && (
             <Button label={t('signOutOthers')} variant="outlined" onPress={() => setIsConfirming(true)} />
           )}

@@ -10,8 +10,6 @@ import type { AmountField } from './cost-form-slice.ts';
 import { fieldTexts } from './field-texts.ts';
 import type { CostForm } from './use-cost-form.ts';
 
-const MIN_CELL_WIDTH = 140;
-
 interface AmountInputProps {
   form: CostForm;
   field: AmountField;
@@ -22,7 +20,7 @@ interface AmountInputProps {
 
 /** A labelled cell of `layoutStyles.grid`. */
 export function FieldCell({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  const cellStyle = useGridCellStyle(MIN_CELL_WIDTH);
+  const cellStyle = useGridCellStyle();
   return (
     <View style={[cellStyle, styles.cell]}>
       <Text variant="label" aria-hidden>

@@ -1,8 +1,7 @@
-import { convertToCents, convertToEuros } from '@aste/domain/costs/cents';
-import { formatNumber } from '@aste/domain/numbers';
+import { convertToCents } from '@aste/domain/costs/cents';
 import PencilIcon from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { Pressable, TextInput, View } from 'react-native';
+import { Pressable, TextInput, useWindowDimensions, View } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { getMaxAmountScale, useFont } from '../../ui/font-scale.ts';
 import { Icon } from '../../ui/icon.tsx';
@@ -16,8 +15,10 @@ import { costTexts } from './texts.ts';
 import type { CostForm } from './use-cost-form.ts';
 import { useMoneyFormats } from './use-money-formats.ts';
 
-const MAX_DISPLAY_AMOUNT_LENGTH = 7;
-const MAX_PRICE_AMOUNT_LENGTH = 10;
+/** In a narrower window the label and the amount do not fit on one line. */
+const MIN_INLINE_LABEL_WIDTH = 360;
+const MAX_DISPLAY_AMOUNT_LENGTH = 9;
+const MAX_PRICE_AMOUNT_LENGTH = 12;
 
 /** A longer amount gets a smaller font, so that the field shows all its digits. */
 function getAmountVariant(amountText: string) {
@@ -27,10 +28,11 @@ function getAmountVariant(amountText: string) {
 
 /** The offer, as a figure to type and as a slider. */
 export function OfferControl({ form }: { form: CostForm }): ReactNode {
-  const { t, language } = useTexts(costTexts);
+  const { t } = useTexts(costTexts);
   const styles = useStyles();
   const { formatAmount } = useMoneyFormats();
   const { hasLargeText } = useBreakpoints();
+  const isStacked = useWindowDimensions().width < MIN_INLINE_LABEL_WIDTH || hasLargeText;
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
   const { offer: offerText = '' } = form.values;
@@ -38,12 +40,12 @@ export function OfferControl({ form }: { form: CostForm }): ReactNode {
   const offerEur = form.getAmount('offer');
   const offerCents = offerEur === null ? scale.base : convertToCents(offerEur);
   const variant = getAmountVariant(offerText);
-  // The unit and the pencil take the room of about four characters.
-  const maxFontScale = getMaxAmountScale(variant, offerText.padEnd(offerText.length + 4));
+  // The pencil takes the room of about two characters.
+  const maxFontScale = getMaxAmountScale(variant, offerText.padEnd(offerText.length + 2));
   const font = useFont(variant, maxFontScale);
 
   function setOffer(cents: number) {
-    form.changeValues({ offer: formatNumber(convertToEuros(cents), language) });
+    form.changeValues({ offer: formatAmount(cents) });
   }
 
   function finishTyping() {
@@ -59,7 +61,7 @@ export function OfferControl({ form }: { form: CostForm }): ReactNode {
         onPress={() => inputRef.current?.focus()}
         style={[layoutStyles.wrappingRow, styles.field, isFocused && styles.focusedField]}
       >
-        <Text weight="semibold" aria-hidden style={hasLargeText && styles.fullWidthLabel}>
+        <Text weight="semibold" aria-hidden style={isStacked && styles.fullWidthLabel}>
           {t('yourOffer')}
         </Text>
         <TextInput
@@ -76,9 +78,6 @@ export function OfferControl({ form }: { form: CostForm }): ReactNode {
           maxFontSizeMultiplier={maxFontScale}
           style={[font, styles.input]}
         />
-        <Text maxFontSizeMultiplier={maxFontScale} style={font}>
-          €
-        </Text>
         <Icon source={PencilIcon} size={18} color="brand" />
       </Pressable>
       <Slider

@@ -1,13 +1,14 @@
 import { listTaxRegimes } from '@aste/domain/costs/tax-regime';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTexts } from '../../i18n/texts.ts';
 import { Dialog } from '../../ui/dialog.tsx';
 import { FieldFrame } from '../../ui/field-frame.tsx';
 import { Icon } from '../../ui/icon.tsx';
-import { layoutStyles } from '../../ui/layout.ts';
 import { RadioGroup } from '../../ui/radio-group.tsx';
 import { Text } from '../../ui/text.tsx';
+import { SPACE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { FieldCell } from './amount-input.tsx';
 import { fieldTexts } from './field-texts.ts';
@@ -25,7 +26,7 @@ export function RegimeSelect({ form }: { form: CostForm }): ReactNode {
     <FieldCell label={t('regime')}>
       <Touchable label={`${t('regime')}: ${t(regime)}`} onPress={() => setIsOpen(true)}>
         <FieldFrame>
-          <Text style={layoutStyles.fill}>{t(regime)}</Text>
+          <Text style={styles.value}>{t(regime)}</Text>
           <Icon source={ChevronDownIcon} size={18} color="muted" />
         </FieldFrame>
       </Touchable>
@@ -48,3 +49,5 @@ export function RegimeSelect({ form }: { form: CostForm }): ReactNode {
     </FieldCell>
   );
 }
+
+const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: SPACE.sm } });

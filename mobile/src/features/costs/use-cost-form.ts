@@ -1,7 +1,7 @@
 import { convertToCents, MAX_AMOUNT_EUR } from '@aste/domain/costs/cents';
 import { EXTRA_COSTS, type CostAssumptions } from '@aste/domain/costs/estimate';
 import { isHomeRegime, listTaxRegimes } from '@aste/domain/costs/tax-regime';
-import { formatNumber, parseAmount } from '@aste/domain/numbers';
+import { formatEuro, formatNumber, parseAmount } from '@aste/domain/numbers';
 import type { PropertySummary } from '@aste/domain/property';
 import { useDispatch, useSelector } from 'react-redux';
 import { useTexts } from '../../i18n/texts.ts';
@@ -33,7 +33,7 @@ export function useCostForm(lot: PropertySummary): CostForm {
   const dispatch = useDispatch();
   const { budget, valuesByLot } = useSelector(costFormSlice.selectors.selectCostForm);
   const values = {
-    offer: formatNumber(lot.starting_price_eur, language),
+    offer: formatEuro(lot.starting_price_eur, language),
     interestPercent: formatNumber(EXAMPLE_INTEREST_PERCENT, language),
     loanYears: String(EXAMPLE_LOAN_YEARS),
     ...budget,
@@ -41,8 +41,9 @@ export function useCostForm(lot: PropertySummary): CostForm {
   };
 
   function getAmount(field: AmountField): number | null {
+    const text = (values[field] ?? '').replace('€', '').trim();
     // A trailing separator is a number still being typed.
-    const amount = parseAmount((values[field] ?? '').replace(/€|[.,]$/g, ''));
+    const amount = parseAmount(text.replace(/[.,]$/, ''));
     const [min, max] = RANGES[field] ?? [0, MAX_AMOUNT_EUR];
     return amount !== null && amount >= min && amount <= max ? amount : null;
   }

@@ -46,30 +46,41 @@ export function SavedSearchCard({ search }: { search: SavedSearch }): ReactNode 
     setPendingAlertsOn(undefined);
   }
 
+  const description = (
+    <>
+      {!hasLargeText && (
+        <View style={styles.icon}>
+          <Icon source={polygon ? PentagonIcon : SearchIcon} color="brand" />
+        </View>
+      )}
+      <View style={layoutStyles.fill}>
+        <Text weight="semibold">{name}</Text>
+        <Text variant="label" weight="regular" color="muted">
+          {summary}
+        </Text>
+      </View>
+    </>
+  );
+
   return (
     <Card role="group" aria-label={name}>
       <View style={styles.top}>
-        <Touchable
-          label={t('run', { name })}
-          isNamedByContent
-          accessibilityHint={summary}
-          href={`/${formatSearchQuery(createSearchParams({ search: { filters, polygon }, sort }))}`}
-          disabled={!isOnline}
-          onPress={() => dispatch(searchSlice.actions.setSearch({ filters, polygon }))}
-          style={styles.link}
-        >
-          {!hasLargeText && (
-            <View style={styles.icon}>
-              <Icon source={polygon ? PentagonIcon : SearchIcon} color="brand" />
-            </View>
-          )}
-          <View style={layoutStyles.fill}>
-            <Text weight="semibold">{name}</Text>
-            <Text variant="label" weight="regular" color="muted">
-              {summary}
-            </Text>
+        {isOnline ? (
+          <Touchable
+            label={t('run', { name })}
+            isNamedByContent
+            accessibilityHint={summary}
+            href={`/${formatSearchQuery(createSearchParams({ search: { filters, polygon }, sort }))}`}
+            onPress={() => dispatch(searchSlice.actions.setSearch({ filters, polygon }))}
+            style={styles.link}
+          >
+            {description}
+          </Touchable>
+        ) : (
+          <View accessible style={styles.link}>
+            {description}
           </View>
-        </Touchable>
+        )}
         <IconButton
           label={t('edit', { name })}
           icon={PencilIcon}
