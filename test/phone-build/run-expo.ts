@@ -6,7 +6,9 @@ import { promisify } from 'node:util';
 export const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
 export const MOBILE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'mobile');
 
-const EXPO_CLI_PATH = createRequire(`${MOBILE_DIRECTORY}/`).resolve('expo/bin/cli');
+export const resolveMobileModule = createRequire(`${MOBILE_DIRECTORY}/`).resolve;
+
+const EXPO_CLI_PATH = resolveMobileModule('expo/bin/cli');
 
 const RELEASE_ENVIRONMENT = {
   NODE_ENV: 'production',
