@@ -7,12 +7,14 @@ import { drawFloorPlan, drawParcelMap } from './plans.ts';
 import { drawOrchard } from './scenery.ts';
 import { joinMarkup, transformMarkup, type Markup } from './shapes.ts';
 
+const ILLUSTRATION_DIRECTORY = new URL('../../mobile/assets/illustrations/', import.meta.url);
+
 type DrawScene = (random: Random, palette: Palette) => Markup;
 
-/** `roles` maps colours of the file illustrations/`name`.svg to the palette entries that replace them. */
+/** `roles` maps colours of the app's illustration `name` to the palette entries that replace them. */
 function recolorIllustration(name: string, roles: Record<string, keyof Palette>): DrawScene {
   return (_random, palette) =>
-    readFileSync(new URL(`illustrations/${name}.svg`, import.meta.url), 'utf8')
+    readFileSync(new URL(`${name}.svg`, ILLUSTRATION_DIRECTORY), 'utf8')
       .replace(/<\/?svg[^>]*>/g, '')
       .replace(/#[0-9A-F]{6}/g, (color) => (roles[color] ? palette[roles[color]] : color));
 }
