@@ -5,7 +5,8 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { QueryError } from '../../api/api-error.ts';
 import { api, buildRequest, CANCEL_WHEN_STALE } from '../../api/api.ts';
 import type { Viewport } from './camera.ts';
-import { groupLots, type LotGroup } from './group-lots.ts';
+import { groupLots } from './group-lots.ts';
+import type { LotGroup } from './lot-group.ts';
 
 interface VisibleLots {
   groups: LotGroup[];
