@@ -3,6 +3,7 @@ import { loadDemoCatalogue } from '@aste/dev/catalogue/load-demo-catalogue';
 import { addDemoUser } from '@aste/dev/demo-user';
 import { addDemoRequests } from '@aste/dev/staff/demo-requests';
 import { addDemoStaff } from '@aste/dev/staff/demo-staff';
+import { createSearchParams, DEFAULT_SORT, formatSearchQuery } from '@aste/domain/search-url';
 import { expect } from '@playwright/test';
 import { MID_FEBRUARY } from '../support/bidding.ts';
 import { test } from '../support/staff-page.ts';
@@ -10,8 +11,16 @@ import { test } from '../support/staff-page.ts';
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../docs/screenshots');
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
-/** Map tiles and photos fade in after their requests end, and signal nothing to the page. */
-const FADE_DURATION_MS = 2500;
+const HOMES_SEARCH = {
+  filters: {
+    places: [{ level: 'province', name: 'Monza e della Brianza', code: 'MB' }],
+    categories: ['residential'],
+    price_min: 100_000,
+    date_from: '2027-03-18',
+  },
+  polygon: null,
+};
+const STABLE_INTERVAL_MS = 3000;
 const PHONE_ROW_STYLE = `
   body { display: flex; gap: 32px; width: max-content; margin: 0; padding: 40px; background: #e2ded6 }
   img { width: 390px; border-radius: 28px; box-shadow: 0 4px 24px rgb(16 21 23 / 0.15) }`;
@@ -19,10 +28,26 @@ const PHONE_ROW_STYLE = `
 // The demo catalogue follows the date, so a fixed date gives the same lots on each run.
 test.use(MID_FEBRUARY);
 
+function areVisibleImagesLoaded() {
+  return [...document.images].every((image) => {
+    const { top, left } = image.getBoundingClientRect();
+    return image.complete || top >= innerHeight || left >= innerWidth;
+  });
+}
+
+/** The map signals nothing to the page when its tiles are drawn, so this waits for the pixels to stop changing. */
 async function captureScreen(page, options) {
   await page.mouse.move(0, 0);
-  await page.waitForTimeout(FADE_DURATION_MS);
-  return page.screenshot(options);
+  await page.waitForFunction(areVisibleImagesLoaded);
+  let previousImage;
+  let image = await page.screenshot(options);
+  do {
+    await page.waitForTimeout(STABLE_INTERVAL_MS);
+    previousImage = image;
+    image = await page.screenshot(options);
+  } while (!image.equals(previousImage));
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  return image;
 }
 
 function getOutputOptions(name) {
@@ -34,19 +59,17 @@ function getCards(page) {
 }
 
 async function searchHomes(page) {
-  await page.goto('/');
-  await page.getByRole('link', { name: /^Filtri/ }).click();
-  const dialog = page.getByRole('dialog');
-  await dialog.getByLabel('Comune, provincia o regione').fill('Monza');
-  await dialog.getByRole('button', { name: /^Monza.*Provincia/ }).click();
-  for (const name of ['Residenziale', 'Oltre 30 giorni']) await dialog.getByRole('checkbox', { name }).click();
-  await dialog.getByLabel('Prezzo minimo').fill('100000');
-  await dialog.getByRole('button', { name: /^Applica/ }).click();
+  await page.goto(`/${formatSearchQuery(createSearchParams({ search: HOMES_SEARCH, sort: DEFAULT_SORT }))}`);
   await expect(getCards(page).first()).toContainText('(MB)');
 }
 
+/** On a busy machine the map's request can time out while the server draws the demo photos. */
 async function waitForMarkers(page) {
-  await expect(page.getByRole('button', { name: /^Asta da|aste: ingrandisci/ }).first()).toBeAttached();
+  const retryButton = page.getByRole('button', { name: 'Riprova' });
+  const marker = page.getByRole('button', { name: /^Asta da|aste: ingrandisci/ }).first();
+  await expect(marker.or(retryButton)).toBeAttached();
+  if (await retryButton.isVisible()) await retryButton.click();
+  await expect(marker).toBeAttached();
 }
 
 async function capturePhoneScreens(page) {
