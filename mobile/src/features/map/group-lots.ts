@@ -13,8 +13,10 @@ const CLUSTER_RADIUS = 60;
 const MAX_STACK_SIZE = 160;
 /** The room that the largest marker of each shape needs, in either language. */
 const MARKER_FOOTPRINTS = {
-  disc: { width: 60, height: 60 },
-  pill: { width: 112, height: TOUCH_TARGET },
+  smallCluster: { width: TOUCH_TARGET, height: TOUCH_TARGET },
+  cluster: { width: 60, height: 60 },
+  lot: { width: 96, height: TOUCH_TARGET },
+  stack: { width: 120, height: TOUCH_TARGET },
   approximatePill: { width: 160, height: 64 },
 };
 const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
@@ -75,10 +77,15 @@ interface PlacedGroup extends Size {
   y: number;
 }
 
+function getFootprint(group: LotGroup): Size {
+  const kind = getGroupKind(group);
+  if (kind === 'cluster') return MARKER_FOOTPRINTS[group.count < 100 ? 'smallCluster' : 'cluster'];
+  return MARKER_FOOTPRINTS[group.isApproximate ? 'approximatePill' : kind];
+}
+
 function placeGroup(group: LotGroup, zoom: number): PlacedGroup {
   const [x, y] = projectToPixel(group.point, zoom);
-  const pillShape = group.isApproximate ? 'approximatePill' : 'pill';
-  return { group, x, y, ...MARKER_FOOTPRINTS[getGroupKind(group) === 'cluster' ? 'disc' : pillShape] };
+  return { group, x, y, ...getFootprint(group) };
 }
 
 function doMarkersOverlap(first: PlacedGroup, second: PlacedGroup): boolean {
@@ -88,16 +95,29 @@ function doMarkersOverlap(first: PlacedGroup, second: PlacedGroup): boolean {
   );
 }
 
-function mergeOverlappingGroups(groups: LotGroup[], zoom: number): LotGroup[] {
-  const placedGroups: PlacedGroup[] = [];
-  for (const group of groups) {
-    const candidate = placeGroup(group, zoom);
-    const overlapped = placedGroups.find((placed) => doMarkersOverlap(placed, candidate));
-    if (overlapped) Object.assign(overlapped, placeGroup(mergeGroups(overlapped.group, group), zoom));
-    else placedGroups.push(candidate);
+function findClosestOverlap(placedGroups: PlacedGroup[]): [PlacedGroup, PlacedGroup] | undefined {
+  let closestPair: [PlacedGroup, PlacedGroup] | undefined;
+  let minDistance = Infinity;
+  for (const [index, first] of placedGroups.entries()) {
+    for (const second of placedGroups.slice(index + 1)) {
+      const distance = doMarkersOverlap(first, second) ? Math.hypot(first.x - second.x, first.y - second.y) : Infinity;
+      if (distance >= minDistance) continue;
+      closestPair = [first, second];
+      minDistance = distance;
+    }
   }
-  const merged = placedGroups.map(({ group }) => group);
-  return merged.length === groups.length ? groups : mergeOverlappingGroups(merged, zoom);
+  return closestPair;
+}
+
+/** The closest pair merges first. Its disc is narrower than a price, which often frees its neighbours. */
+function mergeOverlappingGroups(groups: LotGroup[], zoom: number): LotGroup[] {
+  const placedGroups = groups.map((group) => placeGroup(group, zoom));
+  for (let pair = findClosestOverlap(placedGroups); pair; pair = findClosestOverlap(placedGroups)) {
+    const [first, second] = pair;
+    placedGroups[placedGroups.indexOf(first)] = placeGroup(mergeGroups(first.group, second.group), zoom);
+    placedGroups.splice(placedGroups.indexOf(second), 1);
+  }
+  return placedGroups.map(({ group }) => group);
 }
 
 /** Clusters above 100 lots. Up to 100, it groups only the lots whose markers would cover each other. */
