@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { buildUpcomingCondition } from '../search/match-condition.ts';
 import type { Services } from '../services.ts';
-import { rebuildSearchEntries } from './search-entries.ts';
+import { rebuildSearchEntries, vacuumSearchEntries } from './search-entries.ts';
 
 /** Makes catalogue writers take turns. Call it first in a transaction that changes lots or auctions; readers never wait. */
 export async function lockCatalogue(trx: Database): Promise<void> {
@@ -55,7 +55,7 @@ export async function publishCatalogueChanges(
   await rebuildSearchEntries(trx, propertyIds, now);
 }
 
-/** Archives the sales that have ended, and redacts the lots that left the market three months ago. */
+/** Archives the sales that have ended, redacts the lots that left the market three months ago, and vacuums. */
 export async function refreshStaleSearchEntries({ db, now }: Pick<Services, 'db' | 'now'>): Promise<void> {
   await db.transaction().execute(async (trx) => {
     await lockCatalogue(trx);
@@ -67,4 +67,5 @@ export async function refreshStaleSearchEntries({ db, now }: Pick<Services, 'db'
       now(),
     );
   });
+  await vacuumSearchEntries(db);
 }

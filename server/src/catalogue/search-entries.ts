@@ -53,3 +53,11 @@ export async function rebuildSearchEntries(trx: Database, propertyIds: readonly 
     ) public_position
     where property.id in (select unnest(${propertyIds}::uuid[])) and property.deleted_at is null`.execute(trx);
 }
+
+/**
+ * Marks pages as visible to all, without which an index-only scan also reads the table and takes twice as long.
+ * A snapshot older than a change prevents that for its pages, and autovacuum does not return to them.
+ */
+export async function vacuumSearchEntries(db: Database): Promise<void> {
+  await sql`vacuum (analyze) search_entry`.execute(db);
+}

@@ -3,6 +3,7 @@ import type { ImportReport } from '@aste/domain/import-report';
 import { sql } from 'kysely';
 import type { PoolClient } from 'pg';
 import { lockCatalogue, publishCatalogueChanges } from '../catalogue/publish.ts';
+import { vacuumSearchEntries } from '../catalogue/search-entries.ts';
 import type { Database } from '../db/database.ts';
 import type { Services } from '../services.ts';
 import { runCopyTransaction } from './copy-transaction.ts';
@@ -162,9 +163,9 @@ export async function importFiles(
   }
 
   if (!options.isDryRun && report.created + report.updated + report.withdrawn >= MIN_CHANGES_FOR_VACUUM) {
-    // Index-only scans need a current visibility map, and autovacuum may take minutes to start.
-    const tables = ['search_entry', 'property', 'auction'];
-    await Promise.all(tables.map((table) => sql`vacuum (analyze) ${sql.table(table)}`.execute(db)));
+    // Autovacuum may take minutes to start. The searches that began before the commit end during the first statement.
+    await sql`analyze property, auction`.execute(db);
+    await vacuumSearchEntries(db);
   }
   return report;
 }
