@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { AppState, RefreshControl } from 'react-native';
 import { pickDate } from './support/native-date-picker.ts';
 import { openAppLink } from './support/native-link.ts';
 import { pressControl } from './support/press-control.ts';
@@ -14,6 +14,20 @@ test('pull to refresh shows a lot that was added since', async () => {
   await server.addLot({ city: 'Lodi' });
 
   await act(() => RefreshControl.latestRef.props.onRefresh());
+
+  expect(await screen.findByText('Apartment · Lodi (LO)')).toBeOnTheScreen();
+});
+
+test('the list reloads when the app returns to the foreground after an import', async () => {
+  const server = await startServer();
+  await server.addLot();
+  AppState.addEventListener.mockClear();
+  await renderApp(server);
+  await screen.findByText('1 auction');
+  await server.addLot({ city: 'Lodi' });
+  await server.db.updateTable('source').set({ last_imported_at: '2027-02-15T06:00:00Z' }).execute();
+
+  await act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
 
   expect(await screen.findByText('Apartment · Lodi (LO)')).toBeOnTheScreen();
 });

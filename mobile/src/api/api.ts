@@ -10,7 +10,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, { dispat
 /** Each feature adds its endpoints with `api.injectEndpoints`. */
 export const api = createApi({
   baseQuery,
-  tagTypes: ['account', 'saved_searches', 'sessions'],
+  tagTypes: ['account', 'results', 'saved_searches', 'sessions'],
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });

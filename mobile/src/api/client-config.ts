@@ -18,6 +18,13 @@ const { clientConfig } = api.injectEndpoints({
         (extra as Services).clock.synchronize(config.server_time);
         return { data: config };
       },
+      // The list shows the time of the last import, so it must not keep prices and dates from before that import.
+      async onQueryStarted(_argument, { dispatch, getCacheEntry, queryFulfilled }) {
+        const previousConfig = getCacheEntry().data;
+        const config = (await queryFulfilled.catch(() => undefined))?.data;
+        if (previousConfig && config && config.catalogue_refreshed_at !== previousConfig.catalogue_refreshed_at)
+          dispatch(api.util.invalidateTags(['results']));
+      },
     }),
   }),
 }).endpoints;

@@ -9,6 +9,7 @@ export const searchApi = api.injectEndpoints({
   endpoints: (build) => ({
     results: build.infiniteQuery<ResultsPage, ResultsQuery, string | null>({
       ...CANCEL_WHEN_STALE,
+      providesTags: ['results'],
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: (lastPage) => lastPage.next_cursor,
