@@ -9,15 +9,16 @@ export interface FavouriteKey {
   property_id: string;
 }
 
-/** The plan_ticks of a favourite_details row, without the steps that were completed for an earlier round. */
+/** The plan_ticks of a favourite_details row, without the steps that were completed for an earlier or deleted round. */
 export const CURRENT_PLAN_TICKS = sql<FavouriteDetails['plan_ticks'] | null>`
   case when exists (
     select from auction planned join auction later using (property_id)
     where planned.id = plan_auction_id and get_rome_day(later.auction_at) > get_rome_day(planned.auction_at)
-  ) then plan_ticks - ${ROUND_STEPS}::text[] else plan_ticks end`;
+  ) or (plan_auction_id is not null and not exists (select from auction where id = plan_auction_id))
+  then plan_ticks - ${ROUND_STEPS}::text[] else plan_ticks end`;
 
 /** Makes the plans that match `filter` refer to the latest round of `lotId`. */
-async function advancePlans(db: Database, filter: Partial<FavouriteKey>, lotId: string): Promise<void> {
+async function movePlansToLatestRound(db: Database, filter: Partial<FavouriteKey>, lotId: string): Promise<void> {
   await db
     .updateTable('favourite_details')
     .set({
@@ -39,7 +40,7 @@ export async function saveFavouriteDetails(
     .values(key)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  await advancePlans(db, key, key.property_id);
+  await movePlansToLatestRound(db, key, key.property_id);
   await db
     .updateTable('favourite_details')
     .set({ ...fields, plan_ticks: sql`plan_ticks || ${JSON.stringify(plan_ticks)}::jsonb` })
@@ -73,12 +74,12 @@ export async function pruneRemovedDetails({ db, now }: Pick<Services, 'db' | 'no
  * the target that is reached first and the lower limit. Call it after the rounds have moved.
  */
 export async function mergeFavouriteDetails(trx: Database, lotId: string, duplicateId: string): Promise<void> {
-  for (const property_id of [lotId, duplicateId]) await advancePlans(trx, { property_id }, lotId);
+  for (const property_id of [lotId, duplicateId]) await movePlansToLatestRound(trx, { property_id }, lotId);
   await sql`
     with moved as (delete from favourite_details where property_id = ${duplicateId} returning *)
     insert into favourite_details as kept
-      (user_id, property_id, note, target_price_eur, offer_limit_eur, plan_ticks, removed_at)
-    select user_id, ${lotId}, note, target_price_eur, offer_limit_eur, plan_ticks, removed_at from moved
+      (user_id, property_id, note, target_price_eur, offer_limit_eur, plan_ticks, plan_auction_id, removed_at)
+    select user_id, ${lotId}, note, target_price_eur, offer_limit_eur, plan_ticks, plan_auction_id, removed_at from moved
     on conflict (user_id, property_id) do update set
       note = nullif(concat_ws(${'\n\n'}::text, kept.note, nullif(excluded.note, kept.note)), ''),
       target_price_eur = greatest(kept.target_price_eur, excluded.target_price_eur),

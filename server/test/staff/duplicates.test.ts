@@ -81,17 +81,41 @@ test('a merge leaves one favourite to each user who saved either lot', async () 
     expect((await user.call(listFavourites)).items).toMatchObject([{ property_id: pair.lot_id }]);
 });
 
-test("the duplicate's id edits and removes the favourite of the merged lot", async () => {
+test("the duplicate's id edits the favourite of the merged lot", async () => {
   const { pair, mergePair, addUser } = await createPairContext();
   const user = await addUser();
-  const params = { id: pair.duplicate_id };
   await mergePair();
 
-  const favourite = await user.call(updateFavourite, { params, body: { note: 'Da visitare' } });
-  await user.call(removeFavourite, { params });
+  const favourite = await user.call(updateFavourite, {
+    params: { id: pair.duplicate_id },
+    body: { note: 'Da visitare' },
+  });
 
   expect(favourite).toMatchObject({ property_id: pair.lot_id, note: 'Da visitare' });
-  expect((await user.call(listFavourites)).items).toEqual([]);
+});
+
+test('removing the duplicate from a stale list keeps the favourite of the merged lot', async () => {
+  const { pair, mergePair, addUser } = await createPairContext();
+  const user = await addUser();
+  for (const id of Object.values(pair)) await user.call(addFavourite, { params: { id } });
+  await mergePair();
+
+  await user.call(removeFavourite, { params: { id: pair.duplicate_id } });
+
+  expect((await user.call(listFavourites)).items).toMatchObject([{ property_id: pair.lot_id }]);
+});
+
+test("a new round after the merge clears the deposit step of the duplicate's plan", async () => {
+  const { pair, mergePair, addUser, importLot } = await createPairContext();
+  const user = await addUser();
+  const body = { plan_ticks: { visit: true, deposit: true } };
+  await user.call(updateFavourite, { params: { id: pair.duplicate_id }, body });
+  await mergePair();
+
+  await importLot({ ...DUPLICATE_ROW, status: 'deserted' }, 'agency');
+  await importLot({ ...DUPLICATE_ROW, auction_at: LATER_DAY }, 'agency');
+
+  expect((await user.call(listFavourites)).items[0].plan_ticks).toEqual({ visit: true });
 });
 
 test("a request with the duplicate's id is about the merged lot", async () => {
