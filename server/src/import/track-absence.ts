@@ -23,13 +23,16 @@ export async function withdrawMissingAuctions(
 ): Promise<void> {
   const { trx, sourceId, runId, now } = context;
   const loadHash = hash('sha256', [...new Set(files.map((file) => file.contentHash))].sort().join());
-  // An old file says nothing about the auctions that arrived after it.
   const latestRunId = files.reduce((latest, file) => Math.max(latest, file.earlierRunId ?? runId), 0);
+  const newerFiles = await sql`
+    select from imported_file where source_id = ${sourceId} and run_id > ${latestRunId} limit 1`.execute(trx);
+  // A load that newer files have superseded is no evidence of what is on sale now.
+  if (newerFiles.rows.length > 0) return;
 
   const { rows } = await sql<{ upcoming_count: number; missing_ids: string[] | null }>`
     select count(*) as upcoming_count, array_agg(id) filter (where present.source_key is null) as missing_ids
     from auction left join (select distinct source_key from staged_row) present using (source_key)
-    where source_id = ${sourceId} and first_run_id <= ${latestRunId}
+    where source_id = ${sourceId} and first_run_id is not null
       and status = 'scheduled' and 'status' <> all (corrected_fields)
       and auction_at >= case when auction_has_time then ${now} else date_trunc('day', ${now}::timestamptz, 'Europe/Rome') end`.execute(
     trx,

@@ -91,6 +91,17 @@ test('an old file that the source saves again puts a withdrawn lot back on sale'
   expect((await getLot()).status).toBe('scheduled');
 });
 
+test('old complete files, loaded again, do not withdraw a lot that has returned', async () => {
+  const { importComplete, importRows, getLot } = await createLoadedContext();
+  const oldFiles = [ROWS_WITHOUT_K1, ROWS_WITHOUT_K1.toReversed()];
+  for (const rows of oldFiles) await importRows(rows, { isComplete: true });
+  await importComplete(ALL_ROWS);
+
+  for (const rows of oldFiles) await importRows(rows, { isComplete: true });
+
+  expect((await getLot()).status).toBe('scheduled');
+});
+
 test('a past sale is not withdrawn by its absence', async () => {
   const { importComplete, getLot, setTime } = await createLoadedContext();
   setTime('2027-05-01');
