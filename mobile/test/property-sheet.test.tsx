@@ -99,3 +99,12 @@ test('Share passes the public link to the share sheet', async () => {
   const [{ url, message }] = share.mock.lastCall;
   expect(Platform.OS === 'ios' ? url : message).toContain(lotUrl);
 });
+
+test('a share sheet that cannot open is reported', async () => {
+  jest.spyOn(Share, 'share').mockRejectedValue(new Error('Failed to open share dialog'));
+  await openSheet();
+
+  await pressButton('Share');
+
+  expect(await screen.findByText("Couldn't share, try again")).toBeOnTheScreen();
+});

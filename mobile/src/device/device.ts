@@ -16,7 +16,7 @@ export interface CalendarEvent {
   start: string;
   /** An ISO 8601 timestamp. Absent for an all-day event and for one with no duration. */
   end?: string;
-  /** How long before `start` the calendar alerts the user. */
+  /** How long before `start` the calendar alerts the user. Android's form has its own default instead. */
   reminderMinutes: number;
 }
 export type CalendarResult = 'presented' | 'downloaded' | 'denied';

@@ -23,6 +23,7 @@ function toFormOptions({ title, notes, url, isAllDay, start, end, reminderMinute
     allDay: isAllDay,
     startDate,
     endDate: end ? new Date(end) : startDate,
+    // Only iOS reads this. Android's form offers the calendar app's default reminder.
     alarms: [{ relativeOffset: -reminderMinutes }],
     // In a new task Android resolves at once, and the next form would replace this one.
     startNewActivityTask: false,

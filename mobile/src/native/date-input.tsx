@@ -10,11 +10,13 @@ import { Button } from '../ui/button.tsx';
 import { DateFieldFrame } from '../ui/date-field-frame.tsx';
 import { Dialog } from '../ui/dialog.tsx';
 import { useColors } from '../ui/theme.ts';
+import { useErrorToast } from '../ui/toast.tsx';
 import { Touchable } from '../ui/touchable.tsx';
 
 export function PhoneDateInput({ label, prefix, value, hasError, onChange }: DateInputProps): ReactNode {
   const { t, language } = useTexts(commonTexts);
   const colors = useColors();
+  const showError = useErrorToast();
   const today = useToday();
   // The date highlighted in the iOS dialog; null while the dialog is closed.
   const [pendingDate, setPendingDate] = useState<Date | null>(null);
@@ -36,6 +38,7 @@ export function PhoneDateInput({ label, prefix, value, hasError, onChange }: Dat
       neutralButton: { label: t('clear') },
       onValueChange: (_event, date) => selectDay(getRomeDay(date)),
       onNeutralButtonPress: () => selectDay(null),
+      onError: showError,
     });
   }
 

@@ -78,7 +78,6 @@ function GoogleMapView({
   colorScheme,
   markers,
   shape,
-  isDrawing,
   onPress,
   onCameraChange,
   onTileStatusChange,
@@ -133,7 +132,6 @@ function GoogleMapView({
       toolbarEnabled={false}
       showsIndoors={false}
       moveOnMarkerPress={false}
-      zoomTapEnabled={!isDrawing}
       onPress={handlePress}
       onRegionChangeComplete={reportCamera}
       // The SDK drops any camera movement that is requested before it is ready.

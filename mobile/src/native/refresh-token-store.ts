@@ -9,5 +9,6 @@ export const phoneRefreshTokenStore: Device['refreshTokenStore'] = {
   // A token that the keystore cannot decrypt would fail every call, sign-out included. Null leads to a new sign-in.
   get: () => getItemAsync(KEY, OPTIONS).catch(() => null),
   set: (token) => setItemAsync(KEY, token, OPTIONS),
-  clear: () => deleteItemAsync(KEY, OPTIONS),
+  // The server has already ended the session, so a token that cannot be deleted must not stop the sign-out.
+  clear: () => deleteItemAsync(KEY, OPTIONS).catch(() => undefined),
 };

@@ -8,7 +8,7 @@ const SALE = { ...DEADLINE, title: 'Auction', start: '2027-03-18T09:30:00Z', end
 
 afterEach(() => jest.useRealTimers());
 
-test('with the permission granted, the form opens with the times and the reminder', async () => {
+test('with the permission granted, the form opens with the times, and on iOS the reminder', async () => {
   const { addEventWithForm } = stubCalendar();
 
   expect(await addPhoneCalendarEvents([SALE])).toBe('presented');
@@ -17,7 +17,7 @@ test('with the permission granted, the form opens with the times and the reminde
     title: 'Auction',
     startDate: new Date(SALE.start),
     endDate: new Date(SALE.end),
-    alarms: [{ relativeOffset: -1440 }],
+    ...Platform.select({ ios: { alarms: [{ relativeOffset: -1440 }] } }),
   });
 });
 

@@ -1,4 +1,4 @@
-import { getItemAsync, setItemAsync } from 'expo-secure-store';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { phoneRefreshTokenStore } from '../../src/native/refresh-token-store.ts';
 import { createSqliteStorage } from '../../src/native/sqlite-storage.ts';
 
@@ -55,6 +55,12 @@ describe('the refresh token', () => {
     getItemAsync.mockRejectedValueOnce(new Error('Could not decrypt the value'));
 
     expect(await phoneRefreshTokenStore.get()).toBeNull();
+  });
+
+  test('does not stop a sign-out when the keystore cannot delete it', async () => {
+    deleteItemAsync.mockRejectedValueOnce(new Error('Could not delete the value'));
+
+    await expect(phoneRefreshTokenStore.clear()).resolves.toBeUndefined();
   });
 
   test('rejects when the keystore cannot encrypt it', async () => {

@@ -27,6 +27,6 @@ jest.mock('expo-secure-store', () => {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
     getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
     setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
-    deleteItemAsync: async (key) => void items.delete(key),
+    deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
   };
 });
