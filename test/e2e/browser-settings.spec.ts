@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/fixtures.ts';
 import { getCards } from '../support/search-page.ts';
+import { waitForFrames } from '../support/wait-for-frames.ts';
 
 test.describe('with the font size at 200%', () => {
   test.use({ viewport: { width: 320, height: 640 } });
@@ -53,6 +54,7 @@ for (const [reducedMotion, expectedCount] of [
     await page.getByRole('button', { name: /^Sort by/ }).click();
 
     await expect(page.getByRole('dialog')).toBeVisible();
-    expect(await page.evaluate(() => window.animationCount)).toBe(expectedCount);
+    await waitForFrames(page);
+    await expect.poll(() => page.evaluate(() => window.animationCount)).toBe(expectedCount);
   });
 }

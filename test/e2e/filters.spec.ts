@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/fixtures.ts';
 import { applyFilters, getApplyButton, getCards, openFilters, selectPlace } from '../support/search-page.ts';
+import { waitForFrames } from '../support/wait-for-frames.ts';
 
 // 00:30 on 15 February in Rome, and still the 14th in the zone of the browser.
 test.use({ serverOptions: { now: () => new Date('2027-02-14T23:30:00Z') } });
@@ -130,8 +131,9 @@ test('typed text survives a rotation of the screen', async ({ page }) => {
   await page.getByLabel('City, province or region').fill('Monza');
 
   await page.setViewportSize({ width: 844, height: 390 });
+  await waitForFrames(page);
 
-  await expect(page.getByRole('button', { name: 'Monza (MB) · City' })).toBeVisible();
+  await expect(page.getByLabel('City, province or region')).toHaveValue('Monza');
 });
 
 for (const width of [390, 1440]) {

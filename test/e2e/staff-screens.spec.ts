@@ -13,6 +13,7 @@ K1;Monza;135000;${SALE_DAY};412/2023;Trilocale con balcone;
 K2;Lecco;90000;${SALE_DAY};7/2024;Casa di Mario Rossi, nato a Lecco;
 K3;Atlantide;50000;${SALE_DAY};;;
 `;
+const PATH_WITH_EDIT_DIALOG = /^(sources$|lots\/(?!create))/;
 const TEXT_KEY = /\b(ra|resources|common|error|lots|imports|audit|inbox)\.(?!csv)[a-z]/;
 
 /** Fills every screen, and returns their paths under /staff. */
@@ -73,9 +74,11 @@ for (const [locale, colorScheme, runOnly] of [
         await expectAccessible(page, { runOnly });
         await expect(page.getByRole('main')).not.toContainText(TEXT_KEY);
 
-        const editButton = page.getByRole('button', { name: /^(Edit|Modifica)$/ }).first();
-        if (await editButton.isVisible()) {
-          await editButton.click();
+        if (PATH_WITH_EDIT_DIALOG.test(path)) {
+          await page
+            .getByRole('button', { name: /^(Edit|Modifica)$/ })
+            .first()
+            .click();
           await expectAccessible(page, { runOnly });
           await page.keyboard.press('Escape');
         }
