@@ -7,7 +7,7 @@ import { sendDetails } from '../src/features/watching/use-save-details.ts';
 import { phoneRefreshTokenStore } from '../src/native/refresh-token-store.ts';
 import { createSqliteStorage } from '../src/native/sqlite-storage.ts';
 import { createCache } from '../src/offline/cache.ts';
-import { enqueueHeart, sendQueuedHearts } from '../src/offline/heart-queue.ts';
+import { enqueueFavouriteChange, flushFavouriteQueue } from '../src/offline/favourite-queue.ts';
 import { reloadList, restoreLists } from '../src/offline/list-thunks.ts';
 import { offlineSlice } from '../src/offline/offline-slice.ts';
 import { clearSession, expireSession, startSession } from '../src/session/session-thunks.ts';
@@ -40,8 +40,8 @@ function reloadFavourites() {
   return reloadList('favourites', callApi(listFavourites, {}));
 }
 
-function setHeart({ id }, isFavourite) {
-  return enqueueHeart({ lot: { id }, isFavourite });
+function setFavourite({ id }, isFavourite) {
+  return enqueueFavouriteChange({ lot: { id }, isFavourite });
 }
 
 /** Holds back the next response. Resolves, once the server has sent it, to the function that delivers it. */
@@ -61,7 +61,7 @@ test.each([
 ])('setting a heart to %s costs one %s request', async (isFavourite, method) => {
   const { dispatch, fetch } = await startApp();
 
-  await dispatch(setHeart(lot, isFavourite));
+  await dispatch(setFavourite(lot, isFavourite));
 
   expect(fetch.mock.calls).toMatchObject([[`${server.url}/api/v1/favourites/${lot.id}`, { method }]]);
 });
@@ -70,13 +70,15 @@ test('after overlapping hearts, the store and the cache equal the list on the se
   const { dispatch, getState, cache, user } = await startApp();
   await user.call(updateFavourite, { params: { id: lot.id }, body: { note: 'Damp cellar' } });
   await dispatch(reloadFavourites());
-  await dispatch(setHeart(lot, false));
+  await dispatch(setFavourite(lot, false));
 
-  await Promise.all([setHeart(otherLot, false), setHeart(otherLot, true), setHeart(lot, true)].map(dispatch));
+  await Promise.all(
+    [setFavourite(otherLot, false), setFavourite(otherLot, true), setFavourite(lot, true)].map(dispatch),
+  );
 
   const { items } = await user.call(listFavourites);
   expect(items).toMatchObject([{ note: 'Damp cellar' }, { property_id: otherLot.id }]);
-  expect(getState().offline).toMatchObject({ lists: { favourites: { items } }, heartQueue: [] });
+  expect(getState().offline).toMatchObject({ lists: { favourites: { items } }, favouriteQueue: [] });
   expect((await cache.read('favourites', user.id)).items).toEqual(items);
 });
 
@@ -87,7 +89,7 @@ test('entries of format version 1 open whole, and a queued heart joins the list 
   await storeEntry('favourites', { items: (await user.call(listFavourites)).items, synced_at: SYNCED_AT });
   await storeEntry('heart_queue', [{ id: 'change', lot: { id: lot.id }, isFavourite: true }]);
 
-  await Promise.all([dispatch(restoreLists()), dispatch(sendQueuedHearts())]);
+  await Promise.all([dispatch(restoreLists()), dispatch(flushFavouriteQueue())]);
 
   const { items } = await user.call(listFavourites);
   expect(items).toHaveLength(2);
@@ -97,7 +99,7 @@ test('entries of format version 1 open whole, and a queued heart joins the list 
 test('a heart does not mark a list that was never loaded as synced', async () => {
   const { dispatch, getState } = await startApp();
 
-  await dispatch(setHeart(lot, true));
+  await dispatch(setFavourite(lot, true));
 
   expect(getState().offline.lists.favourites).toEqual({ items: [expect.objectContaining({ property_id: lot.id })] });
 });
@@ -120,10 +122,10 @@ test('a slow reload does not overwrite a later note', async () => {
 test('a removal that is still queued does not undo a later plan step', async () => {
   const { dispatch, user } = await startApp();
   dispatch(offlineSlice.actions.setIsOnline(false));
-  await dispatch(setHeart(lot, false));
+  await dispatch(setFavourite(lot, false));
 
   await dispatch(sendDetails(lot.id, { plan_ticks: { visit: true } }));
-  await dispatch(sendQueuedHearts());
+  await dispatch(flushFavouriteQueue());
 
   expect((await user.call(listFavourites)).items).toMatchObject([{ plan_ticks: { visit: true } }]);
 });
@@ -159,7 +161,7 @@ test('a 401 refreshes the session and repeats the call', async () => {
   const { dispatch, user } = await startApp();
   await dispatch(startSession({ ...user.session, access_token: 'expired' }));
 
-  await dispatch(setHeart(lot, true));
+  await dispatch(setFavourite(lot, true));
 
   expect((await user.call(listFavourites)).items).toMatchObject([{ property_id: lot.id }]);
 });
@@ -168,11 +170,11 @@ test('a heart queued before the session expired never lands in another account',
   const { dispatch, user } = await startApp();
   const nextUser = await server.addUser();
   dispatch(offlineSlice.actions.setIsOnline(false));
-  await dispatch(setHeart(lot, true));
+  await dispatch(setFavourite(lot, true));
   await dispatch(expireSession(user.session.account));
 
   await dispatch(startSession(nextUser.session));
-  await dispatch(sendQueuedHearts());
+  await dispatch(flushFavouriteQueue());
 
   expect((await nextUser.call(listFavourites)).items).toEqual([]);
 });

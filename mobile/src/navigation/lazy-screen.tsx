@@ -13,7 +13,7 @@ type Chunk<Name extends string = string> = Record<Name, ComponentType>;
 /** By loader, so that the screens of a loaded chunk open without a spinner. */
 const loadedChunks = new WeakMap<object, Chunk>();
 
-async function loadAndKeepChunk(loadChunk: () => Promise<Chunk>): Promise<Chunk> {
+async function loadAndCacheChunk(loadChunk: () => Promise<Chunk>): Promise<Chunk> {
   const chunk = await loadChunk();
   loadedChunks.set(loadChunk, chunk);
   return chunk;
@@ -21,7 +21,7 @@ async function loadAndKeepChunk(loadChunk: () => Promise<Chunk>): Promise<Chunk>
 
 export function preloadChunk(loadChunk: () => Promise<Chunk>): void {
   // The first screen that needs the chunk tries again, and reports a failure.
-  loadAndKeepChunk(loadChunk).catch(() => undefined);
+  loadAndCacheChunk(loadChunk).catch(() => undefined);
 }
 
 /** Returns a screen whose code loads when it first opens. `Frame` wraps its loading and error states. */
@@ -36,7 +36,7 @@ export function createLazyScreen<Name extends string>(
     const [chunk, setChunk] = useState(loadedChunks.get(loadChunk));
     const [hasFailed, setHasFailed] = useState(false);
     useEffect(() => {
-      if (!hasFailed) loadAndKeepChunk(loadChunk).then(setChunk, () => setHasFailed(true));
+      if (!hasFailed) loadAndCacheChunk(loadChunk).then(setChunk, () => setHasFailed(true));
     }, [hasFailed]);
 
     // After a release, the chunk that an open page refers to no longer exists.

@@ -6,9 +6,9 @@ import { useTexts } from '../i18n/texts.ts';
 import { useIntentHandler } from '../session/use-intent.ts';
 import { useAppDispatch } from '../store/thunk.ts';
 import { useToast } from '../ui/toast.tsx';
-import { enqueueHeart } from './heart-queue.ts';
+import { enqueueFavouriteChange } from './favourite-queue.ts';
 import { restoreLists } from './list-thunks.ts';
-import { selectHeartQueue, selectRefusal } from './offline-slice.ts';
+import { selectFavouriteQueue, selectRefusal } from './offline-slice.ts';
 import { useAccountSyncQuery, useFavouritesSyncQuery, useSavedSearchesSyncQuery } from './sync-api.ts';
 import { offlineTexts } from './texts.ts';
 import { useIsOnline } from './use-is-online.ts';
@@ -22,20 +22,20 @@ export function BackgroundSync({ userId }: { userId: string }): null {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const hasQueuedHearts = useSelector(selectHeartQueue).length > 0;
+  const hasQueuedChanges = useSelector(selectFavouriteQueue).length > 0;
 
   useEffect(() => {
     void dispatch(restoreLists());
     return tabs?.subscribe(() => void dispatch(restoreLists()));
   }, [dispatch, tabs, userId]);
 
-  const pollingInterval = isOnline && hasQueuedHearts ? HEART_RETRY_INTERVAL_MS : 0;
+  const pollingInterval = isOnline && hasQueuedChanges ? HEART_RETRY_INTERVAL_MS : 0;
   useFavouritesSyncQuery(userId, { refetchOnFocus: true, pollingInterval });
   useSavedSearchesSyncQuery(userId, { refetchOnFocus: true });
   useAccountSyncQuery(userId, { refetchOnFocus: true });
 
   useIntentHandler('favourite', ({ lot }) => {
-    void dispatch(enqueueHeart({ lot, isFavourite: true }));
+    void dispatch(enqueueFavouriteChange({ lot, isFavourite: true }));
     showToast(t('heartSaved'));
   });
 

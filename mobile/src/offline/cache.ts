@@ -23,14 +23,14 @@ export interface List<Item> {
 export type Lists = { [Name in ListName]: List<ListItems[Name]> };
 
 /** The state that the user chose for one heart, until the server has it. */
-export interface HeartChange {
+export interface FavouriteChange {
   id: string;
   lot: PropertySummary;
   isFavourite: boolean;
 }
 
 interface Entries extends Lists {
-  heart_queue: HeartChange[];
+  heart_queue: FavouriteChange[];
   sheet: Property & { synced_at: string };
   /** Property ids, most recently viewed first. */
   sheet_index: string[];

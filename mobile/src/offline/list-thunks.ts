@@ -3,7 +3,7 @@ import { SIGNED_OUT_ERROR } from '../api/send-request.ts';
 import { selectUserId } from '../session/session-slice.ts';
 import type { AppThunk } from '../store/thunk.ts';
 import type { List, ListItems, ListName, Lists } from './cache.ts';
-import { offlineSlice, selectHeartQueue, selectLists } from './offline-slice.ts';
+import { offlineSlice, selectFavouriteQueue, selectLists } from './offline-slice.ts';
 
 /** Copies the cached lists and heart queue of the signed-in user into the store. */
 export function restoreLists(): AppThunk {
@@ -11,7 +11,7 @@ export function restoreLists(): AppThunk {
     const before = getState();
     const userId = selectUserId(before);
     if (!userId) return;
-    const [favourites, saved_searches, contact_requests, heartQueue = []] = await Promise.all([
+    const [favourites, saved_searches, contact_requests, favouriteQueue = []] = await Promise.all([
       cache.read('favourites', userId),
       cache.read('saved_searches', userId),
       cache.read('contact_requests', userId),
@@ -22,10 +22,10 @@ export function restoreLists(): AppThunk {
     const isStale =
       selectUserId(after) !== userId ||
       selectLists(after) !== selectLists(before) ||
-      selectHeartQueue(after) !== selectHeartQueue(before);
+      selectFavouriteQueue(after) !== selectFavouriteQueue(before);
     if (isStale) return dispatch(restoreLists());
     dispatch(offlineSlice.actions.setLists({ favourites, saved_searches, contact_requests }));
-    dispatch(offlineSlice.actions.setHeartQueue(heartQueue));
+    dispatch(offlineSlice.actions.setFavouriteQueue(favouriteQueue));
   };
 }
 

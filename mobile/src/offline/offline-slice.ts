@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionSlice } from '../session/session-slice.ts';
-import type { HeartChange, Lists } from './cache.ts';
+import type { FavouriteChange, Lists } from './cache.ts';
 
 /** The connection state, and a copy in memory of the cache entries of the signed-in user. */
 export interface OfflineState {
@@ -8,12 +8,12 @@ export interface OfflineState {
   userId?: string;
   lists: Partial<Lists>;
   /** At most one change for each lot, oldest first. */
-  heartQueue: HeartChange[];
+  favouriteQueue: FavouriteChange[];
   /** The latest heart that the server refused. */
   refusal?: { code: string };
 }
 
-const initialState: OfflineState = { isOnline: true, lists: {}, heartQueue: [] };
+const initialState: OfflineState = { isOnline: true, lists: {}, favouriteQueue: [] };
 
 export const offlineSlice = createSlice({
   name: 'offline',
@@ -25,8 +25,8 @@ export const offlineSlice = createSlice({
     setLists(state, { payload }: PayloadAction<Partial<Lists>>) {
       Object.assign(state.lists, payload);
     },
-    setHeartQueue(state, { payload }: PayloadAction<HeartChange[]>) {
-      state.heartQueue = payload;
+    setFavouriteQueue(state, { payload }: PayloadAction<FavouriteChange[]>) {
+      state.favouriteQueue = payload;
     },
     setRefusal(state, { payload }: PayloadAction<string>) {
       state.refusal = { code: payload };
@@ -39,9 +39,9 @@ export const offlineSlice = createSlice({
   selectors: {
     selectIsOnline: (state) => state.isOnline,
     selectLists: (state) => state.lists,
-    selectHeartQueue: (state) => state.heartQueue,
+    selectFavouriteQueue: (state) => state.favouriteQueue,
     selectRefusal: (state) => state.refusal,
   },
 });
 
-export const { selectIsOnline, selectLists, selectHeartQueue, selectRefusal } = offlineSlice.selectors;
+export const { selectIsOnline, selectLists, selectFavouriteQueue, selectRefusal } = offlineSlice.selectors;

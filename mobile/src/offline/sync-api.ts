@@ -4,7 +4,7 @@ import { listSavedSearches } from '@aste/domain/api/saved-searches';
 import { api, CANCEL_WHEN_STALE, createQueryFn } from '../api/api.ts';
 import { callApi } from '../api/call-api.ts';
 import { storeAccount } from '../session/session-thunks.ts';
-import { runAfterQueuedHearts } from './heart-queue.ts';
+import { runAfterFavouriteQueue } from './favourite-queue.ts';
 import { reloadList } from './list-thunks.ts';
 
 /** These queries take the user's id and refresh the copy on the device. Screens read that copy, and only a status here. */
@@ -22,7 +22,7 @@ export const { useAccountSyncQuery, useFavouritesSyncQuery, useSavedSearchesSync
     }),
     favouritesSync: build.query<null, string>({
       ...CANCEL_WHEN_STALE,
-      queryFn: createQueryFn(() => runAfterQueuedHearts(reloadList('favourites', callApi(listFavourites, {})))),
+      queryFn: createQueryFn(() => runAfterFavouriteQueue(reloadList('favourites', callApi(listFavourites, {})))),
     }),
     savedSearchesSync: build.query<null, string>({
       ...CANCEL_WHEN_STALE,

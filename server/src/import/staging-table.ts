@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { RowLocation } from './listing.ts';
 import { getCellText } from './normalize/cell-text.ts';
-import { namesPerson } from './normalize/detect-person.ts';
+import { containsPersonName } from './normalize/detect-person.ts';
 import type { NormalizedRow } from './normalize/normalize-row.ts';
 import type { RowValues } from './read/source-row.ts';
 
@@ -53,7 +53,7 @@ export async function storeRejectedRows(trx: Database, runId: number): Promise<v
 }
 
 function omitPersonalCells(values: RowValues): RowValues {
-  return Object.fromEntries(Object.entries(values).filter(([, cell]) => !namesPerson(getCellText(cell))));
+  return Object.fromEntries(Object.entries(values).filter(([, cell]) => !containsPersonName(getCellText(cell))));
 }
 
 /** Returns one row of staged_row as a line in the text format of COPY. */

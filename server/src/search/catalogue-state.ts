@@ -39,7 +39,7 @@ export function createCatalogueStateReader(pool: Pool): (asOf: Date) => Promise<
     nextQuery ??= { asOf, result: queryAfterTurn(asOf) };
     const sharedQuery = nextQuery;
     const state = await sharedQuery.result;
-    const holdsAtAsOf = sharedQuery.asOf.getTime() <= asOf.getTime() && asOf.getTime() < state.nextSaleEndMs;
-    return holdsAtAsOf ? state : queryCatalogueState(pool, asOf);
+    const isStateValid = sharedQuery.asOf.getTime() <= asOf.getTime() && asOf.getTime() < state.nextSaleEndMs;
+    return isStateValid ? state : queryCatalogueState(pool, asOf);
   };
 }

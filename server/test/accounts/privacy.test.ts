@@ -53,7 +53,7 @@ function listSecrets({ user, mailbox }) {
   return [user.password, user.session.access_token, user.session.refresh_token, ...linkTokens];
 }
 
-test('check 12: after deletion the user is signed out and cannot sign in', async () => {
+test('after deletion the user is signed out and cannot sign in', async () => {
   const { user, send } = await createPersonalData();
 
   await user.call(deleteAccount);

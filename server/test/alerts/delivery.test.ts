@@ -18,7 +18,7 @@ async function createMatchingLot(userOptions) {
   return { ...context, lot };
 }
 
-test('check 8: a matching lot yields one mail and sets last_alert_at', async () => {
+test('a matching lot yields one mail and sets last_alert_at', async () => {
   const { user, lot, mailbox, runJob, getLastAlertAt, listAlertLogs } = await createMatchingLot();
 
   await runJob();
@@ -28,7 +28,7 @@ test('check 8: a matching lot yields one mail and sets last_alert_at', async () 
   expect(await listAlertLogs()).toEqual([{ result: 'sent', property_ids: [lot.id] }]);
 });
 
-test('check 8: the alerts command delivers the mail over SMTP', async () => {
+test('the alerts command delivers the mail over SMTP', async () => {
   const { user, lot, url, databaseUrl, services, updateLot, getLastAlertAt } = await createMatchingLot();
   const smtp = await startSmtpServer();
   // The command reads the system clock.
@@ -51,7 +51,7 @@ test('check 8: the alerts command delivers the mail over SMTP', async () => {
   expect(await getLastAlertAt()).not.toBeNull();
 });
 
-test('check 9: a second run with no new lots sends nothing', async () => {
+test('a second run with no new lots sends nothing', async () => {
   const { mailbox, runJob } = await createMatchingLot();
   await runJob();
   const mailCount = mailbox.mails.length;

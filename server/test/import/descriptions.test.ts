@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { namesPerson } from '../../src/import/normalize/detect-person.ts';
+import { containsPersonName } from '../../src/import/normalize/detect-person.ts';
 import { extractArea } from '../../src/import/normalize/extract-area.ts';
 import { extractRight } from '../../src/import/normalize/extract-right.ts';
 
@@ -129,7 +129,7 @@ describe('personal names', () => {
     'Intestatario: Zampirone',
     'Zampirone Evelina, n. a Lodi il 3.2.1960.',
     'Zampirone Evelina nata Lodi 03/02/1960.',
-  ])('"%s" names a person', (text) => expect(namesPerson(text)).toBe(true));
+  ])('"%s" names a person', (text) => expect(containsPersonName(text)).toBe(true));
 
   test.each([
     'Occupato dal debitore. Libero al decreto.',
@@ -153,5 +153,5 @@ describe('personal names', () => {
     'Fallimento Alfa Edile S.r.l.',
     'Piena proprietà Capannone Industriale',
     'Edificio nato a fine Ottocento.',
-  ])('"%s" names nobody', (text) => expect(namesPerson(text)).toBe(false));
+  ])('"%s" names nobody', (text) => expect(containsPersonName(text)).toBe(false));
 });

@@ -11,7 +11,7 @@ function putRequest(client, body = {}, id = randomUUID()) {
   return client.send(sendContactRequest, { params: { id }, body: { message: MESSAGE, ...body } });
 }
 
-test('check 10: a request about a lot is listed with status sent', async () => {
+test('a request about a lot is listed with status sent', async () => {
   const { addUser, addLot } = await createTestContext();
   const [user, lot] = [await addUser(), await addLot()];
 

@@ -3,7 +3,7 @@ import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTexts } from '../../i18n/texts.ts';
 import { useOpenTab } from '../../navigation/use-open-tab.ts';
-import { sendQueuedHearts } from '../../offline/heart-queue.ts';
+import { flushFavouriteQueue } from '../../offline/favourite-queue.ts';
 import { OfflineHint } from '../../offline/offline-hint.tsx';
 import { useIsOnline } from '../../offline/use-is-online.ts';
 import { signOut } from '../../session/session-thunks.ts';
@@ -33,7 +33,7 @@ export function AccountScreen(): ReactNode {
   async function signOutAndLeave() {
     setIsSigningOut(true);
     // Signing out deletes the queue. A heart that the server cannot take must not keep the user signed in.
-    await dispatch(sendQueuedHearts());
+    await dispatch(flushFavouriteQueue());
     const error = await dispatch(signOut());
     setIsSigningOut(false);
     if (error) showError(error);

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useClock } from '../../clock/use-clock.ts';
 import { useTexts } from '../../i18n/texts.ts';
 import { OfflineHint } from '../../offline/offline-hint.tsx';
-import { selectHeartQueue } from '../../offline/offline-slice.ts';
+import { selectFavouriteQueue } from '../../offline/offline-slice.ts';
 import { useFavouritesSyncQuery } from '../../offline/sync-api.ts';
 import { SyncedList } from '../../offline/synced-list.tsx';
 import { SortButton } from '../../ui/sort-button.tsx';
@@ -24,7 +24,7 @@ export function FavouriteList({ userId }: { userId: string }): ReactNode {
   const minuteStartMs = useClock((nowMs) => nowMs - (nowMs % MINUTE_MS));
   const rows = sortFavourites(useFavouriteRows(), sort, minuteStartMs);
   const sortOptions = FAVOURITE_SORTS.map((value) => ({ value, label: t(value) }));
-  const unsentCount = useSelector(selectHeartQueue).length;
+  const unsentCount = useSelector(selectFavouriteQueue).length;
 
   return (
     <SyncedList

@@ -2,8 +2,8 @@ import type { Favourite } from '@aste/domain/api/favourites';
 import type { PropertySummary } from '@aste/domain/property';
 import { createSelector } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
-import { enqueueHeart } from '../../offline/heart-queue.ts';
-import { selectHeartQueue, selectLists, type OfflineState } from '../../offline/offline-slice.ts';
+import { enqueueFavouriteChange } from '../../offline/favourite-queue.ts';
+import { selectFavouriteQueue, selectLists, type OfflineState } from '../../offline/offline-slice.ts';
 import { useAccount } from '../../session/use-account.ts';
 import { useRequestSignIn } from '../../session/use-intent.ts';
 import { useAppDispatch } from '../../store/thunk.ts';
@@ -17,7 +17,7 @@ export interface FavouriteRow {
 }
 
 /** The favourites that the server last listed, with the queued changes applied. Newest first. */
-const selectRows = createSelector([selectLists, selectHeartQueue], ({ favourites }, queue) => {
+const selectRows = createSelector([selectLists, selectFavouriteQueue], ({ favourites }, queue) => {
   const oldestFirst = [...(favourites?.items ?? [])].reverse();
   const rows = new Map<string, FavouriteRow>(
     oldestFirst.map((favourite) => [
@@ -52,7 +52,7 @@ export function useSetFavourite(): (lot: PropertySummary, isFavourite: boolean) 
   const account = useAccount();
   const requestSignIn = useRequestSignIn();
   return (lot, isFavourite) => {
-    if (account) void dispatch(enqueueHeart({ lot, isFavourite }));
+    if (account) void dispatch(enqueueFavouriteChange({ lot, isFavourite }));
     else requestSignIn({ type: 'favourite', lot });
   };
 }

@@ -11,11 +11,11 @@ import { useLinkToken } from './use-link-token.ts';
 
 export function UnsubscribeScreen(): ReactNode {
   const token = useLinkToken();
-  return <Unsubscription key={token} token={token} />;
+  return <UnsubscribeForm key={token} token={token} />;
 }
 
 /** Waits for a press, because mail scanners open links and run their scripts. */
-function Unsubscription({ token }: { token: string }) {
+function UnsubscribeForm({ token }: { token: string }) {
   const { t } = useTexts(mailLinkTexts);
   const [unsubscribe, { data, error, isLoading }] = useUnsubscribeMutation();
   const action = { label: t('unsubscribe'), disabled: isLoading, onPress: () => void unsubscribe(token) };

@@ -12,7 +12,7 @@ const CLUSTER_RADIUS = 60;
 /** Lots that are this close on screen at the highest zoom are on one spot. */
 const MAX_STACK_SIZE = 160;
 /** The room that the largest marker of each shape needs, in either language. */
-const MARKER_FOOTPRINTS = {
+const MAX_MARKER_SIZES = {
   smallCluster: { width: TOUCH_TARGET, height: TOUCH_TARGET },
   cluster: { width: 60, height: 60 },
   lot: { width: 96, height: TOUCH_TARGET },
@@ -77,15 +77,15 @@ interface PlacedGroup extends Size {
   y: number;
 }
 
-function getFootprint(group: LotGroup): Size {
+function getMaxMarkerSize(group: LotGroup): Size {
   const kind = getGroupKind(group);
-  if (kind === 'cluster') return MARKER_FOOTPRINTS[group.count < 100 ? 'smallCluster' : 'cluster'];
-  return MARKER_FOOTPRINTS[group.isApproximate ? 'approximatePill' : kind];
+  if (kind === 'cluster') return MAX_MARKER_SIZES[group.count < 100 ? 'smallCluster' : 'cluster'];
+  return MAX_MARKER_SIZES[group.isApproximate ? 'approximatePill' : kind];
 }
 
 function placeGroup(group: LotGroup, zoom: number): PlacedGroup {
   const [x, y] = projectToPixel(group.point, zoom);
-  return { group, x, y, ...getFootprint(group) };
+  return { group, x, y, ...getMaxMarkerSize(group) };
 }
 
 function doMarkersOverlap(first: PlacedGroup, second: PlacedGroup): boolean {

@@ -28,8 +28,8 @@ export function formatUnitPrice(eurPerSquareMetre: number, language: Language): 
 
 /** Puts a label on the side of its marker that faces away from the other marker, unless that side is too narrow. */
 function getLabelPosition(ratio: number, otherRatio: number, widthRatio: number) {
-  const minRoom = Math.min(widthRatio, 0.5);
-  const isOnLeft = ratio > 1 - minRoom || (ratio > minRoom && ratio < otherRatio);
+  const minWidthRatio = Math.min(widthRatio, 0.5);
+  const isOnLeft = ratio > 1 - minWidthRatio || (ratio > minWidthRatio && ratio < otherRatio);
   return isOnLeft ? { right: formatPercentage(1 - ratio) } : { left: formatPercentage(ratio) };
 }
 

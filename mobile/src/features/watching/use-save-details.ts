@@ -6,7 +6,7 @@ import { callApi, type ApiThunk } from '../../api/call-api.ts';
 import type { ApiError } from '../../api/send-request.ts';
 import { commonTexts } from '../../i18n/common-texts.ts';
 import { useTexts } from '../../i18n/texts.ts';
-import { runAfterQueuedHearts } from '../../offline/heart-queue.ts';
+import { runAfterFavouriteQueue } from '../../offline/favourite-queue.ts';
 import { sendListChange, upsertItem } from '../../offline/list-thunks.ts';
 import { useAppDispatch } from '../../store/thunk.ts';
 import { watchingTexts } from './texts.ts';
@@ -23,7 +23,7 @@ interface DetailSaver {
 /** Saves `changes` on the server and in the copy on the device. The lot thereby becomes a favourite. */
 export function sendDetails(lotId: string, changes: DetailChanges): ApiThunk {
   const call = callApi(updateFavourite, { params: { id: lotId }, body: changes });
-  return runAfterQueuedHearts(sendListChange('favourites', call, upsertItem));
+  return runAfterFavouriteQueue(sendListChange('favourites', call, upsertItem));
 }
 
 export function useSaveDetails(lotId: string): DetailSaver {

@@ -66,7 +66,7 @@ function isFullName(cue: string, words: string[]): boolean {
 }
 
 /** True if `text` seems to name a person. It errs towards true, since staff review what is held. */
-export function namesPerson(text: string): boolean {
+export function containsPersonName(text: string): boolean {
   if (TAX_CODE.test(text) || BIRTH.test(text)) return true;
   if (text.matchAll(POSSIBLE_PARTY).some(([, cue = '', ...words]) => isFullName(cue, words))) return true;
   return (

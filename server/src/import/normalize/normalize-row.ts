@@ -1,7 +1,7 @@
 import { createIssue, type ImportIssue } from '@aste/domain/import-issues';
 import type { Listing } from '../listing.ts';
 import type { SourceRow } from '../read/source-row.ts';
-import { namesPerson } from './detect-person.ts';
+import { containsPersonName } from './detect-person.ts';
 import { parseHttpUrl } from './parse-links.ts';
 import { readLot } from './read-lot.ts';
 import { readTown } from './read-place.ts';
@@ -27,7 +27,7 @@ function readSourceKey(reader: RowReader): string | null {
 }
 
 function findHoldReason({ lot, sale }: Listing): ImportIssue | null {
-  const field = FREE_TEXT_FIELDS.find((name) => lot[name] !== null && namesPerson(lot[name]));
+  const field = FREE_TEXT_FIELDS.find((name) => lot[name] !== null && containsPersonName(lot[name]));
   if (field) return createIssue('names_person', { town: lot.city }, { field });
 
   const { starting_price_eur: base, minimum_offer_eur: minimumOffer } = sale;

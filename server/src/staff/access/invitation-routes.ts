@@ -7,7 +7,7 @@ import { InvalidRequestError } from '../../http/problem.ts';
 import type { Services } from '../../services.ts';
 import { recordAudit } from '../audit/record-audit.ts';
 import { lockInvitedMember } from './invitations.ts';
-import { replaceRecoveryCodes, spendCode } from './second-factor.ts';
+import { replaceRecoveryCodes, consumeCode } from './second-factor.ts';
 import { createStaffSession, replaceSessionCookie } from './sessions.ts';
 import { decryptTotpSecret, encryptTotpSecret } from './totp.ts';
 
@@ -45,7 +45,7 @@ export function registerInvitationRoutes(
       const passwordHash = await hashNewPassword(body.password);
       const { token, recoveryCodes } = await db.transaction().execute(async (trx) => {
         const member = await lockInvitedMember(trx, body.token, now());
-        if (!(await spendCode(trx, services, member, body.code)))
+        if (!(await consumeCode(trx, services, member, body.code)))
           throw new InvalidRequestError({
             field: 'code',
             code: 'wrong_code',

@@ -23,7 +23,7 @@ export async function replaceRecoveryCodes(trx: Database, memberId: string): Pro
 }
 
 /** Spends a TOTP or recovery code. Returns false if it is wrong or spent. The caller has locked the row `member`. */
-export async function spendCode(
+export async function consumeCode(
   trx: Database,
   { appSecret, now }: Pick<Services, 'appSecret' | 'now'>,
   member: MemberRow,

@@ -8,7 +8,7 @@ import { ProblemError } from '../../http/problem.ts';
 import type { Services } from '../../services.ts';
 import { recordAudit } from '../audit/record-audit.ts';
 import { readMember } from './members.ts';
-import { replaceRecoveryCodes, spendCode } from './second-factor.ts';
+import { replaceRecoveryCodes, consumeCode } from './second-factor.ts';
 import { createStaffSession, endStaffSessions, replaceSessionCookie } from './sessions.ts';
 
 export function registerStaffSessionRoutes(
@@ -45,7 +45,7 @@ export function registerStaffSessionRoutes(
         .executeTakeFirst();
       const canSignIn =
         member && isPasswordCorrect && !member.is_disabled && member.password_hash === stored?.password_hash;
-      if (!canSignIn || !(await spendCode(trx, services, member, code))) {
+      if (!canSignIn || !(await consumeCode(trx, services, member, code))) {
         request.logSecurityEvent('credentials_refused', { staffId: member?.id });
         throw new ProblemError(401, 'invalid_credentials', 'The email, the password or the code is incorrect');
       }

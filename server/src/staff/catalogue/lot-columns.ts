@@ -2,7 +2,7 @@ import type { LotInput } from '@aste/domain/api/staff/lot-input';
 import { findTownByCode } from '@aste/domain/places/place-list';
 import { InvalidRequestError } from '../../http/problem.ts';
 import type { LotFacts } from '../../import/listing.ts';
-import { namesPerson } from '../../import/normalize/detect-person.ts';
+import { containsPersonName } from '../../import/normalize/detect-person.ts';
 import { readCase } from '../../import/normalize/read-case.ts';
 import { readPosition } from '../../import/normalize/read-place.ts';
 import { RowReader } from '../../import/normalize/row-reader.ts';
@@ -20,7 +20,7 @@ export function assertNoPersonNamed(input: LotInput, published?: LotColumns): vo
   if (input.is_text_checked) return;
   for (const field of ['title', 'description', 'address'] as const) {
     const text = input[field];
-    if (text && text !== published?.[field] && namesPerson(text))
+    if (text && text !== published?.[field] && containsPersonName(text))
       rejectField(field, 'names_person', 'Expected text that names no person, or is_text_checked');
   }
 }

@@ -4,35 +4,35 @@ import { callApi, type ApiThunk } from '../api/call-api.ts';
 import { SIGNED_OUT_ERROR, type ApiError } from '../api/send-request.ts';
 import { selectUserId } from '../session/session-slice.ts';
 import type { AppThunk } from '../store/thunk.ts';
-import type { HeartChange } from './cache.ts';
+import type { FavouriteChange } from './cache.ts';
 import { runListTask, updateItems, upsertItem } from './list-thunks.ts';
-import { offlineSlice, selectHeartQueue, selectIsOnline } from './offline-slice.ts';
+import { offlineSlice, selectFavouriteQueue, selectIsOnline } from './offline-slice.ts';
 
 /** Sending the change again would get the same response. */
 const PERMANENT_STATUSES = [400, 404, 409];
 
-function updateQueue(userId: string, getNext: (queue: HeartChange[]) => HeartChange[]): AppThunk {
+function updateQueue(userId: string, getNext: (queue: FavouriteChange[]) => FavouriteChange[]): AppThunk {
   return async (dispatch, getState, { cache, device }) => {
     if (selectUserId(getState()) !== userId) return;
-    dispatch(offlineSlice.actions.setHeartQueue(getNext(selectHeartQueue(getState()))));
+    dispatch(offlineSlice.actions.setFavouriteQueue(getNext(selectFavouriteQueue(getState()))));
     await cache.update('heart_queue', userId, (queue = []) => getNext(queue));
     device.tabs?.notify();
   };
 }
 
-/** Every heart goes through the queue, online too: it shows at once, and is sent as soon as possible. */
-export function enqueueHeart(heart: Pick<HeartChange, 'lot' | 'isFavourite'>): AppThunk {
+/** Every change goes through the queue, online too: it shows at once, and is sent as soon as possible. */
+export function enqueueFavouriteChange(fields: Pick<FavouriteChange, 'lot' | 'isFavourite'>): AppThunk {
   return async (dispatch, getState) => {
     const userId = selectUserId(getState());
     if (!userId) return;
-    const change = { ...heart, id: nanoid() };
+    const change = { ...fields, id: nanoid() };
     await dispatch(updateQueue(userId, (queue) => [...queue.filter(({ lot }) => lot.id !== change.lot.id), change]));
-    if (selectIsOnline(getState())) await dispatch(sendQueuedHearts());
+    if (selectIsOnline(getState())) await dispatch(flushFavouriteQueue());
   };
 }
 
 /** Sends one request, and applies it to the copy of the favourites on the device. */
-function sendHeart({ lot, isFavourite }: HeartChange): AppThunk<Promise<ApiError | undefined>> {
+function sendFavouriteChange({ lot, isFavourite }: FavouriteChange): AppThunk<Promise<ApiError | undefined>> {
   const params = { id: lot.id };
   return async (dispatch) => {
     if (isFavourite) {
@@ -48,8 +48,8 @@ function sendHeart({ lot, isFavourite }: HeartChange): AppThunk<Promise<ApiError
   };
 }
 
-/** Sends the queued hearts of the signed-in user. It stops at the first error that a retry may overcome. */
-export function sendQueuedHearts(): ApiThunk<null> {
+/** Sends the queued changes of the signed-in user. It stops at the first error that a retry may overcome. */
+export function flushFavouriteQueue(): ApiThunk<null> {
   return runListTask('favourites', async (dispatch, getState, { cache }) => {
     const userId = selectUserId(getState());
     if (!userId) return { error: SIGNED_OUT_ERROR };
@@ -59,7 +59,7 @@ export function sendQueuedHearts(): ApiThunk<null> {
 
     for (const change of queue) {
       if (selectUserId(getState()) !== userId) return { error: SIGNED_OUT_ERROR };
-      const error = await dispatch(sendHeart(change));
+      const error = await dispatch(sendFavouriteChange(change));
       if (error) {
         if (!error.problem || !PERMANENT_STATUSES.includes(error.problem.status)) return { error };
         dispatch(offlineSlice.actions.setRefusal(error.problem.code));
@@ -71,10 +71,10 @@ export function sendQueuedHearts(): ApiThunk<null> {
   });
 }
 
-/** Runs `task` once the server has the queued hearts, so that an earlier removal cannot undo what `task` saves. */
-export function runAfterQueuedHearts<Data>(task: ApiThunk<Data>): ApiThunk<Data> {
+/** Runs `task` once the server has the queued changes, so that an earlier removal cannot undo what `task` saves. */
+export function runAfterFavouriteQueue<Data>(task: ApiThunk<Data>): ApiThunk<Data> {
   return async (dispatch) => {
-    const { error } = await dispatch(sendQueuedHearts());
+    const { error } = await dispatch(flushFavouriteQueue());
     return error ? { error } : dispatch(task);
   };
 }
