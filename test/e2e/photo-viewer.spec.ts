@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../support/fixtures.ts';
+import { waitForFrames } from '../support/wait-for-frames.ts';
 
 const SCREEN_WIDTH = 390;
 
@@ -59,4 +60,11 @@ test('a double click zooms the photo until "Next photo" leaves it', async ({ pag
   await expect(page.getByRole('dialog')).toContainText('2/2');
   await expect(getPhoto(page, 'second')).toBeInViewport({ ratio: 0.9 });
   await expect.poll(() => getPhotoScale(page)).toBe(1);
+});
+
+test('the viewer stays open when the sheet changes to two columns', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await waitForFrames(page);
+
+  await expect(page.getByRole('dialog')).toContainText('1/2');
 });

@@ -19,7 +19,8 @@ export function useGridCellStyle(minWidth = 156): ViewStyle {
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // In a browser, text does not otherwise shrink below its longest word.
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   // The negative margin cancels the part of each touch target that lies outside its chip.

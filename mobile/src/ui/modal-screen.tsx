@@ -50,7 +50,11 @@ export function ModalScreen({ title, accessory, onClose, children }: ModalScreen
         backgroundColor: colors.surface,
       }}
     >
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={layoutStyles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
+        style={[layoutStyles.fill, layoutStyles.column]}
+      >
         <DialogHeader title={title} accessory={accessory} onClose={onClose} />
         {children}
       </KeyboardAvoidingView>

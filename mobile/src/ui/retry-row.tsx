@@ -12,8 +12,8 @@ import { SPACE } from './theme.ts';
 export function RetryRow({ error, onRetry }: { error: QueryError; onRetry: () => void }): ReactNode {
   const { t } = useTexts(commonTexts);
   return (
-    <View style={[layoutStyles.row, styles.row]}>
-      <View style={layoutStyles.fill}>
+    <View style={[layoutStyles.wrappingRow, styles.row]}>
+      <View style={styles.message}>
         <FieldError message={t(getErrorTextKey(error))} />
       </View>
       <Button label={t('retry')} variant="outlined" isCompact onPress={onRetry} />
@@ -21,4 +21,7 @@ export function RetryRow({ error, onRetry }: { error: QueryError; onRetry: () =>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: SPACE.sm } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACE.sm, rowGap: SPACE.sm },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+});

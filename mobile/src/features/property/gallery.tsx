@@ -10,17 +10,20 @@ import { Touchable } from '../../ui/touchable.tsx';
 import { CountdownChip } from '../lot/countdown-chip.tsx';
 import { LotPhoto } from '../lot/lot-photo.tsx';
 import { PhotoPager } from './photo-pager.tsx';
-import { PhotoViewer } from './photo-viewer.tsx';
 import { propertyTexts } from './texts.ts';
 
 const MOSAIC_SIDE_INDEXES = [1, 2];
 
-/** A carousel on phones and a mosaic on wide screens. Pressing a photo opens it full screen. */
-export function Gallery({ lot }: { lot: PropertySummary }): ReactNode {
+interface GalleryProps {
+  lot: PropertySummary;
+  onPhotoPress: (index: number) => void;
+}
+
+/** A carousel on phones and a mosaic on wide screens. */
+export function Gallery({ lot, onPhotoPress }: GalleryProps): ReactNode {
   const { t } = useTexts(propertyTexts);
   const { isWide, isDesktop, hasLargeText } = useBreakpoints();
   const [carouselIndex, setCarouselIndex] = useState(0);
-  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const total = lot.photos.length;
 
   function renderPhoto(index: number) {
@@ -30,7 +33,7 @@ export function Gallery({ lot }: { lot: PropertySummary }): ReactNode {
       <Touchable
         key={index}
         label={t('openPhoto', { number: index + 1, total })}
-        onPress={() => setViewerIndex(index)}
+        onPress={() => onPhotoPress(index)}
         style={layoutStyles.fill}
       >
         <LotPhoto lot={lot} index={index} size="full" overlay={hasCounter && counter} style={layoutStyles.fill} />
@@ -63,9 +66,6 @@ export function Gallery({ lot }: { lot: PropertySummary }): ReactNode {
     <View style={[isWide ? styles.wideFrame : styles.frame, isDesktop && styles.roundedFrame]}>
       {renderPhotos()}
       <CountdownChip lot={lot} style={[styles.chip, hasLargeText && styles.chipAboveCounter]} />
-      {viewerIndex !== null && (
-        <PhotoViewer lot={lot} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
-      )}
     </View>
   );
 }

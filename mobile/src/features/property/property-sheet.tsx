@@ -14,6 +14,7 @@ import { DatesPanel } from './dates-panel.tsx';
 import { FactGrid } from './fact-grid.tsx';
 import { Gallery } from './gallery.tsx';
 import { RiskNotices, StatusNotice } from './notices.tsx';
+import { PhotoViewer } from './photo-viewer.tsx';
 import { Prices } from './prices.tsx';
 import { PropertyHeader } from './property-header.tsx';
 import { propertyTexts } from './texts.ts';
@@ -29,11 +30,25 @@ interface PropertySheetProps {
   details: ReactNode;
 }
 
-export function PropertySheet(props: PropertySheetProps): ReactNode {
-  return useBreakpoints().isDesktop ? <TwoColumnSheet {...props} /> : <OneColumnSheet {...props} />;
+interface SheetLayoutProps extends PropertySheetProps {
+  gallery: ReactNode;
 }
 
-function OneColumnSheet({ lot, notice, details }: PropertySheetProps) {
+export function PropertySheet(props: PropertySheetProps): ReactNode {
+  const SheetLayout = useBreakpoints().isDesktop ? TwoColumnSheet : OneColumnSheet;
+  // The viewer is outside the layout, which changes when a tablet rotates.
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  return (
+    <>
+      <SheetLayout {...props} gallery={<Gallery lot={props.lot} onPhotoPress={setViewerIndex} />} />
+      {viewerIndex !== null && (
+        <PhotoViewer lot={props.lot} initialIndex={viewerIndex} onClose={() => setViewerIndex(null)} />
+      )}
+    </>
+  );
+}
+
+function OneColumnSheet({ lot, gallery, notice, details }: SheetLayoutProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -47,7 +62,7 @@ function OneColumnSheet({ lot, notice, details }: PropertySheetProps) {
         onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET)}
         contentContainerStyle={{ paddingTop: insets.top, paddingBottom: SPACE.lg }}
       >
-        <Gallery lot={lot} />
+        {gallery}
         <View style={styles.content}>
           <View style={styles.group}>
             <Title lot={lot} />
@@ -68,14 +83,14 @@ function OneColumnSheet({ lot, notice, details }: PropertySheetProps) {
   );
 }
 
-function TwoColumnSheet({ lot, notice, details }: PropertySheetProps) {
+function TwoColumnSheet({ lot, gallery, notice, details }: SheetLayoutProps) {
   const pageMargin = Math.max(0, (useWindowDimensions().width - MAX_PAGE_WIDTH) / 2);
   return (
     <>
       <PropertyHeader lot={lot} />
       <View style={layoutStyles.fill}>
         <ScrollView contentContainerStyle={[layoutStyles.page, styles.content, styles.mainColumn]}>
-          <Gallery lot={lot} />
+          {gallery}
           <Title lot={lot} />
           {notice}
           <Facts lot={lot} />
