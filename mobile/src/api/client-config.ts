@@ -19,11 +19,11 @@ const { clientConfig } = api.injectEndpoints({
         return { data: config };
       },
       // The list shows the time of the last import, so it must not keep prices and dates from before that import.
-      async onQueryStarted(_argument, { dispatch, getCacheEntry, queryFulfilled }) {
-        const previousConfig = getCacheEntry().data;
-        const config = (await queryFulfilled.catch(() => undefined))?.data;
+      async onQueryStarted(_argument, lifecycle) {
+        const previousConfig = lifecycle.getCacheEntry().data;
+        const config = (await lifecycle.queryFulfilled.catch(() => undefined))?.data;
         if (previousConfig && config && config.catalogue_refreshed_at !== previousConfig.catalogue_refreshed_at)
-          dispatch(api.util.invalidateTags(['results']));
+          lifecycle.dispatch(api.util.invalidateTags(['results']));
       },
     }),
   }),
