@@ -1,5 +1,4 @@
 import { pipeline } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
 import type { ImportColumn } from '@aste/domain/import-fields';
 import { createIssue } from '@aste/domain/import-issues';
 import { sql } from 'kysely';
@@ -8,16 +7,15 @@ import { from as copyFrom } from 'pg-copy-streams';
 import type { ImportContext, LoadFile } from './import-context.ts';
 import { attachFileName, ImportError } from './import-error.ts';
 import type { Listing, RowLocation } from './listing.ts';
-import { normalizeRow, type NormalizedRow } from './normalize/normalize-row.ts';
 import { NotationCheck } from './normalize/notation-check.ts';
+import { prepareBatches } from './prepare-batches.ts';
+import type { RowBatch } from './prepare-rows.ts';
 import type { ReadContext, ReadOptions, ReplyPage, SourceRow } from './read/source-row.ts';
 import { ReportBuilder } from './report-builder.ts';
-import { createStagingTable, formatStagedRow } from './staging-table.ts';
+import { createStagingTable } from './staging-table.ts';
 
 const MAX_ROW_COUNT = 1_000_000;
-const ROWS_PER_WRITE = 200;
-/** The server's requests share the event loop with an import, and each needs several turns of it. */
-const ROWS_PER_EVENT_LOOP_TURN = 4;
+const ROWS_PER_BATCH = 100;
 
 interface StageOptions extends ReadOptions {
   requireWholeFiles: boolean;
@@ -71,10 +69,35 @@ async function assertRowLimit(file: LoadFile, options: StageOptions): Promise<vo
   }
 }
 
-function reportRow(result: NormalizedRow, location: RowLocation, report: ReportBuilder): void {
-  if (result.outcome === 'rejected') report.rejected.push({ ...result.issue, ...location });
-  else if (result.outcome === 'held') report.holds.push({ ...result.issue, ...location });
-  else for (const warning of result.warnings) report.addWarning({ ...warning, ...location });
+async function* readBatches(
+  context: ImportContext,
+  files: LoadFile[],
+  options: StageOptions,
+): AsyncGenerator<RowBatch> {
+  let rowCount = 0;
+  for (const [fileIndex, file] of files.entries()) {
+    const createBatch = (): RowBatch => ({
+      rows: [],
+      offset: rowCount,
+      fileName: file.name,
+      fileIndex,
+      isRepeatedFile: file.earlierRunId !== null,
+      shouldReturnListings: options.onListing !== undefined,
+      now: context.now,
+    });
+    let batch = createBatch();
+    for await (const row of readFileRows(file, options, context.report)) {
+      if (++rowCount > MAX_ROW_COUNT)
+        throw new ImportError('too_many_rows', { limit: MAX_ROW_COUNT }, { file: file.name });
+      batch.rows.push(row);
+      if (batch.rows.length === ROWS_PER_BATCH) {
+        yield batch;
+        batch = createBatch();
+      }
+    }
+    if (batch.rows.length > 0) yield batch;
+  }
+  if (rowCount === 0) throw new ImportError('empty_file', {}, { file: files[0]?.name ?? null });
 }
 
 async function* generateCopyText(
@@ -82,41 +105,18 @@ async function* generateCopyText(
   files: LoadFile[],
   options: StageOptions,
 ): AsyncGenerator<string> {
+  const { report } = context;
   let rowCount = 0;
-  let text = '';
-  for (const [fileIndex, file] of files.entries()) {
-    for await (const sourceRow of readFileRows(file, options, context.report)) {
-      if (++rowCount > MAX_ROW_COUNT)
-        throw new ImportError('too_many_rows', { limit: MAX_ROW_COUNT }, { file: file.name });
-      if (sourceRow.isSkipped) {
-        context.report.counts.skipped++;
-        continue;
-      }
-      const { row, sheet } = sourceRow;
-      const location = { file: file.name, sheet, row };
-      const result = normalizeRow(sourceRow, context.now);
-      reportRow(result, location, context.report);
-      if (result.outcome === 'accepted') options.onListing?.(result.listing, location);
-
-      text += formatStagedRow({
-        ordinal: rowCount,
-        fileIndex,
-        location,
-        values: sourceRow.values,
-        result,
-        isRepeatedFile: file.earlierRunId !== null,
-      });
-      if (rowCount % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
-      if (rowCount % ROWS_PER_WRITE === 0) {
-        context.onProgress?.({ stage: 'reading', rowCount });
-        yield text;
-        text = '';
-      }
-    }
+  for await (const prepared of prepareBatches(readBatches(context, files, options))) {
+    report.counts.skipped += prepared.skippedCount;
+    report.rejected.push(...prepared.rejected);
+    report.holds.push(...prepared.holds);
+    for (const warning of prepared.warnings) report.addWarning(warning);
+    for (const { listing, location } of prepared.listings) options.onListing?.(listing, location);
+    rowCount += prepared.rowCount;
+    context.onProgress?.({ stage: 'reading', rowCount });
+    yield prepared.copyText;
   }
-  if (rowCount === 0) throw new ImportError('empty_file', {}, { file: files[0]?.name ?? null });
-  context.onProgress?.({ stage: 'reading', rowCount });
-  yield text;
 }
 
 /** Reads and normalises the files into the temporary table staged_row. `client` is the connection of `context.trx`. */

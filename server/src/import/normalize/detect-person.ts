@@ -68,7 +68,9 @@ function isFullName(cue: string, words: string[]): boolean {
 /** True if `text` seems to name a person. It errs towards true, since staff review what is held. */
 export function containsPersonName(text: string): boolean {
   if (TAX_CODE.test(text) || BIRTH.test(text)) return true;
-  if (text.matchAll(POSSIBLE_PARTY).some(([, cue = '', ...words]) => isFullName(cue, words))) return true;
+  // matchAll copies its pattern, which takes longer than searching a short text.
+  const possibleParties = text.search(POSSIBLE_PARTY) < 0 ? [] : text.matchAll(POSSIBLE_PARTY);
+  if (possibleParties.some(([, cue = '', ...words]) => isFullName(cue, words))) return true;
   return (
     PARTY_HINT.test(text) &&
     text.matchAll(PARTY).some(([, firstWord = '', secondWord = '']) => isName(firstWord, secondWord))

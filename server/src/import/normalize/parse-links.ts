@@ -32,9 +32,7 @@ function splitLinks(cell: unknown): unknown[] {
 
 /** Parses a cell of links, each a URL, "kind: URL" or `{ kind, url }`. An invalid link is left out. */
 export function parseLinks(cell: unknown): { links: AuctionDocument[]; hasInvalidLink: boolean } {
-  const results = [cell]
-    .flat()
-    .flatMap(splitLinks)
+  const results = (Array.isArray(cell) ? cell.flatMap(splitLinks) : splitLinks(cell))
     .filter((item) => isJsonObject(item) || !isNoValue(getCellText(item)))
     .slice(0, MAX_LINK_COUNT)
     .map((item) => {

@@ -75,6 +75,15 @@ function listCandidateNames(city: string, address: string): string[] {
   return lastName.startsWith(`${firstName} (`) && isTownName(lastName) ? [lastName] : [firstName, lastName];
 }
 
+const findCandidateTowns = memoize((key) => {
+  const [city = '', province = '', address = ''] = key.split('\0');
+  const names = listCandidateNames(city, address);
+  return {
+    townsInProvince: [...new Set(names.flatMap((name) => findNamedTowns(name, province)))],
+    namesakes: [...new Set(names.flatMap((name) => findNamedTowns(name.replace(/ ?\(.*/, ''), '')))],
+  };
+});
+
 function narrowByRegion(towns: Town[], reader: RowReader): Town[] {
   if (towns.length < 2) return towns;
   const [region] = findPlacesByName('region', reader.getText('region') ?? '');
@@ -85,9 +94,9 @@ function narrowByRegion(towns: Town[], reader: RowReader): Town[] {
 export function readTown(reader: RowReader): Town | null {
   const city = readPlaceName(reader, 'city');
   const province = readPlaceName(reader, 'province');
-  const names = listCandidateNames(city, reader.getText('address') ?? '');
-  const towns = narrowByRegion([...new Set(names.flatMap((name) => findNamedTowns(name, province)))], reader);
-  const namesakes = [...new Set(names.flatMap((name) => findNamedTowns(name.replace(/ ?\(.*/, ''), '')))];
+  const address = city === '' ? (reader.getText('address') ?? '') : '';
+  const { townsInProvince, namesakes } = findCandidateTowns(`${city}\0${province}\0${address}`);
+  const towns = narrowByRegion(townsInProvince, reader);
 
   const codedTown = reader.readOptional('town_code', (code) => findTownByCode(code) ?? null);
   if (codedTown && (namesakes.length === 0 || namesakes.includes(codedTown))) return codedTown;

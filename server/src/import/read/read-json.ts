@@ -1,13 +1,15 @@
 import type { ImportColumn } from '@aste/domain/import-fields';
 import { createIssue } from '@aste/domain/import-issues';
 import { ImportError } from '../import-error.ts';
-import { isJsonObject, parseJson, toJsonObject, type JsonObject } from './json-object.ts';
+import { isJsonObject, parseJson, toJsonObject, truncateNesting, type JsonObject } from './json-object.ts';
 import { assertRequiredColumns, listMissingColumns, mapColumns, pickValues } from './map-columns.ts';
 import { readPvpRow } from './pvp-rows.ts';
 import { MAX_ROW_BYTES, readText } from './read-text.ts';
-import type { ReadContext, SourceRow } from './source-row.ts';
+import type { ReadContext, RowValues, SourceRow } from './source-row.ts';
 
 const MAX_NESTING_DEPTH = 3;
+/** No parser reads deeper into a row, and copying a very deep one to a worker thread would overflow the stack. */
+const MAX_ROW_DEPTH = 6;
 /** Keys whose object describes where the lot is. Other nested objects, such as a custodian, have their own address. */
 const LOCATION_KEY = /^(address|indirizzo|location|ubicazione|coordinates?|geo|position|posizione)$/i;
 /** A portal may have one date key for each sale mode, and leave the others null. */
@@ -76,7 +78,7 @@ async function* readRecords(
     const pvpRow = readPvpRow(record);
     if (pvpRow) {
       hasPvpRows = true;
-      yield { row, ...pvpRow };
+      yield { row, ...pvpRow, values: truncateNesting(pvpRow.values, MAX_ROW_DEPTH) as RowValues };
       continue;
     }
     const entries = omitNullSaleDates(listEntries(record));
@@ -87,13 +89,8 @@ async function* readRecords(
       );
       for (const column of columns) if (!seenColumns.get(column.header)?.field) seenColumns.set(column.header, column);
     }
-    yield {
-      row,
-      values: pickValues(
-        columns,
-        entries.map(([, value]) => value),
-      ),
-    };
+    const cells = entries.map(([, value]) => value);
+    yield { row, values: truncateNesting(pickValues(columns, cells), MAX_ROW_DEPTH) as RowValues };
   }
 
   context.onColumns([...seenColumns.values()]);
