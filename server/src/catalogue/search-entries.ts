@@ -2,15 +2,18 @@ import { SUBTYPE_LABELS } from '@aste/domain/labels';
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 
+const ENTRY_COLUMNS = sql`
+  property_id, auction_id, auction_at, ends_at, created_at, starting_price_eur, lowest_offer_eur,
+  appraisal_ratio, price_per_m2, is_live, is_redacted, stale_at, has_exact_position, lng, lat, location, mercator,
+  region_code, province, town_code, category, subtype, occupancy, court, area_m2, is_whole_ownership, words`;
+
 /** Rewrites the search_entry rows of the given lots as of `now`. The caller holds the catalogue lock. */
 export async function rebuildSearchEntries(trx: Database, propertyIds: readonly string[], now: Date): Promise<void> {
   await sql`delete from search_entry where property_id in (select unnest(${propertyIds}::uuid[]))`.execute(trx);
+  // Stemming many descriptions is worth a parallel plan, which CREATE TABLE AS can have and INSERT cannot.
+  await sql`set local max_parallel_workers_per_gather = 1`.execute(trx);
   await sql`
-    insert into search_entry (
-      property_id, auction_id, auction_at, ends_at, created_at, starting_price_eur, lowest_offer_eur,
-      appraisal_ratio, price_per_m2, is_live, is_redacted, stale_at, has_exact_position, lng, lat, location, mercator,
-      region_code, province, town_code, category, subtype, occupancy, court, area_m2, is_whole_ownership, words
-    )
+    create temporary table new_entry (${ENTRY_COLUMNS}) as
     select
       property.id, auction.id, auction_at, ends_at, property.created_at,
       starting_price_eur, coalesce(minimum_offer_eur, starting_price_eur),
@@ -24,10 +27,12 @@ export async function rebuildSearchEntries(trx: Database, propertyIds: readonly 
         case when not is_redacted then description end
       )))) || array_to_tsvector(array_remove(array[case_number || '/' || case_year], null))
     from property
-    cross join lateral (
-      select * from auction where property_id = property.id and not is_duplicate
-      order by auction_at desc, round_index desc limit 1
-    ) auction
+    -- The latest auction. A subquery with LIMIT would rule out the parallel plan.
+    join auction on auction.property_id = property.id and not auction.is_duplicate and not exists (
+      select from auction later
+      where later.property_id = auction.property_id and not later.is_duplicate
+        and (later.auction_at, later.round_index, later.id) > (auction.auction_at, auction.round_index, auction.id)
+    )
     cross join lateral (
       select
         ${JSON.stringify(SUBTYPE_LABELS)}::jsonb -> subtype as subtype_labels,
@@ -51,7 +56,9 @@ export async function rebuildSearchEntries(trx: Database, propertyIds: readonly 
         case when has_exact_position then exact_lng else town_lng end as lng,
         case when has_exact_position then exact_lat else town_lat end as lat
     ) public_position
-    where property.id in (select unnest(${propertyIds}::uuid[])) and property.deleted_at is null`.execute(trx);
+    where property.id = any(${propertyIds}) and property.deleted_at is null`.execute(trx);
+  await sql`insert into search_entry (${ENTRY_COLUMNS}) select * from new_entry`.execute(trx);
+  await sql`drop table new_entry`.execute(trx);
 }
 
 /**
@@ -59,5 +66,7 @@ export async function rebuildSearchEntries(trx: Database, propertyIds: readonly 
  * A snapshot older than a change prevents that for its pages, and autovacuum does not return to them.
  */
 export async function vacuumSearchEntries(db: Database): Promise<void> {
-  await sql`vacuum (analyze) search_entry`.execute(db);
+  // The searches that began before the change end during the first statement.
+  await sql`analyze search_entry`.execute(db);
+  await sql`vacuum search_entry`.execute(db);
 }

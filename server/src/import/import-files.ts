@@ -22,7 +22,7 @@ import { storeRejectedRows } from './staging-table.ts';
 import { storeHeldRows } from './store-held-rows.ts';
 import { assertAllPages, restorePresentAuctions, withdrawMissingAuctions } from './track-absence.ts';
 
-const MIN_CHANGES_FOR_VACUUM = 1000;
+const LARGE_CHANGE_AUCTION_COUNT = 1000;
 
 /** `encoding` and `columnMapping` override the source's saved ones for this load. */
 export interface ImportOptions extends Partial<ReadOptions> {
@@ -44,6 +44,10 @@ export interface ImportOptions extends Partial<ReadOptions> {
   onColumns?: ReadContext['onColumns'];
   /** Runs last in the transaction of a load that is not a dry run. */
   beforeCommit?: (trx: Database, runId: number) => Promise<void>;
+}
+
+function isLargeChange({ created, updated, withdrawn }: ImportReport): boolean {
+  return created + updated + withdrawn >= LARGE_CHANGE_AUCTION_COUNT;
 }
 
 async function runStages(
@@ -119,6 +123,7 @@ async function runLoad(
     await trx.updateTable('source').set({ last_imported_at: now }).where('id', '=', source.id).execute();
   if (context.changedPropertyIds.size > 0) {
     onProgress?.({ stage: 'publishing', rowCount: context.changedPropertyIds.size });
+    if (isLargeChange(report)) await sql`analyze property, auction`.execute(trx);
     await publishCatalogueChanges(trx, [...context.changedPropertyIds], { now: getTime(), shouldAlert });
   }
   await options.beforeCommit?.(trx, runId);
@@ -162,10 +167,7 @@ export async function importFiles(
     throw error;
   }
 
-  if (!options.isDryRun && report.created + report.updated + report.withdrawn >= MIN_CHANGES_FOR_VACUUM) {
-    // Autovacuum may take minutes to start. The searches that began before the commit end during the first statement.
-    await sql`analyze property, auction`.execute(db);
-    await vacuumSearchEntries(db);
-  }
+  // Autovacuum may take minutes to start.
+  if (!options.isDryRun && isLargeChange(report)) await vacuumSearchEntries(db);
   return report;
 }
