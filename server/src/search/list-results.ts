@@ -1,6 +1,5 @@
 import { PAGE_SIZE } from '@aste/domain/api/search';
 import type { Database } from '../db/database.ts';
-import { countMatches } from './count-matches.ts';
 import { encodeCursor } from './cursor.ts';
 import { readPageKeys, type CountedKeys } from './page-keys.ts';
 import type { ListQuery } from './read-segment.ts';
@@ -12,16 +11,14 @@ const NUMBERED_BLOCK_SIZE = 10 * PAGE_SIZE;
 type PageQuery = Omit<ListQuery, 'limit'>;
 
 /** Returns the keys from the query's position on. They are more than PAGE_SIZE if another page follows. */
-async function getPageKeys(db: Database, { getResult }: CacheReader, query: PageQuery): Promise<CountedKeys> {
+async function getPageKeys(db: Database, cache: CacheReader, query: PageQuery): Promise<CountedKeys> {
   const { criteria, showPast, sort, cursor } = query;
   const limit = query.offset === 0 ? PAGE_SIZE : NUMBERED_BLOCK_SIZE;
   const offset = query.offset - (query.offset % limit);
 
-  // Every sort and page of a search shares its count.
-  const getTotal = (): Promise<number> => getResult(['count', criteria, showPast], () => countMatches(db, query));
   // startedAt differs between users, and affects the page only through asOf.
   const cacheKey = ['keys', criteria, showPast, sort, offset, limit, { ...cursor, startedAt: undefined }];
-  const { keys, total } = await getResult(cacheKey, () => readPageKeys(db, { ...query, offset, limit }, getTotal));
+  const { keys, total } = await cache.getResult(cacheKey, () => readPageKeys(db, cache, { ...query, offset, limit }));
   return { keys: keys.slice(query.offset - offset), total };
 }
 

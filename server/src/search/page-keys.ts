@@ -1,7 +1,9 @@
 import type { Database } from '../db/database.ts';
 import { countMatches } from './count-matches.ts';
 import { getPlaceColumn } from './match-condition.ts';
+import { countFromPriceHistogram } from './price-histogram.ts';
 import { readSegment, type ListQuery, type PageKey } from './read-segment.ts';
+import type { CacheReader } from './search-cache.ts';
 
 /** Up to this many matches, sorting them all is cheaper than scanning the sort key's index for a page of them. */
 const MAX_SORTED_MATCH_COUNT = 500;
@@ -13,24 +15,21 @@ export interface CountedKeys {
 }
 
 /** Counting the matches of words, an area or provinces reads the same rows as sorting them, so one query does both. */
-function canCountWhileSorting({ criteria, showPast, cursor, offset }: ListQuery): boolean {
-  if (showPast || cursor || offset > 0) return false;
+function canCountWhileSorting({ criteria, showPast, offset }: ListQuery): boolean {
+  if (showPast || offset > 0) return false;
   const hasOnlyProvinces = criteria.place_codes?.every((code) => getPlaceColumn(code) === 'province');
   return hasOnlyProvinces || criteria.words !== undefined || criteria.west !== undefined;
 }
 
-/** `getTotal` counts the matches of `query`. It is called only if the total is not a by-product of reading the keys. */
-export async function readPageKeys(
-  db: Database,
-  query: ListQuery,
-  getTotal: () => Promise<number>,
-): Promise<CountedKeys> {
-  if (canCountWhileSorting(query)) {
+export async function readPageKeys(db: Database, cache: CacheReader, query: ListQuery): Promise<CountedKeys> {
+  let total = query.cursor?.total ?? (await countFromPriceHistogram(db, cache, query));
+  if (total === undefined && canCountWhileSorting(query)) {
     const { keys, matchCount = 0 } = await readSegment(db, query, 'upcoming', { shouldSortAll: true });
     return { keys, total: matchCount };
   }
 
-  const total = query.cursor?.total ?? (await getTotal());
+  // Every sort and page of a search shares its count.
+  total ??= await cache.getResult(['count', query.criteria, query.showPast], () => countMatches(db, query));
   if (query.offset >= total) return { keys: [], total };
   // The planner overestimates filters that rarely hold together, and would scan a whole index for their few matches.
   const plan = { shouldSortAll: total <= MAX_SORTED_MATCH_COUNT };

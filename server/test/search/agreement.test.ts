@@ -3,6 +3,7 @@ import { ITALY_BOUNDS } from '@aste/domain/geometry';
 import { SORTS } from '@aste/domain/search';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { FREQUENT_REQUEST_COUNT } from '../../src/search/search-cache.ts';
 import { startTestServer } from '../support/test-server.ts';
 import { bboxArbitrary, lotArbitrary, NOW, searchArbitrary, TOWNS } from './arbitraries.ts';
 import { createRecord, matchesSearch, sortRecords } from './reference-search.ts';
@@ -59,6 +60,26 @@ test('a numbered page is that slice of the matching lots, with their total', asy
       });
     }),
     { numRuns: 300 },
+  );
+});
+
+test('the total of a price range stays exact once its search is frequent', async () => {
+  const lotPrice = fc.constantFrom(...records.map((record) => record.starting_price_eur));
+  const bound = fc.option(fc.oneof(lotPrice, fc.integer({ min: 0, max: 2_000_000 })), { freq: 4 });
+  const range = fc.tuple(bound, bound).filter(([min, max]) => min === null || max === null || min <= max);
+  const ranges = fc.array(range, { minLength: 3 * FREQUENT_REQUEST_COUNT, maxLength: 4 * FREQUENT_REQUEST_COUNT });
+
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(searchArbitrary, fc.constant({ filters: {} })), ranges, async (baseSearch, bounds) => {
+      for (const [price_min, price_max] of bounds) {
+        const search = { ...baseSearch, filters: { ...baseSearch.filters, price_min, price_max } };
+
+        const { total } = await server.call(searchProperties, { body: search });
+
+        expect(total).toBe(findExpectedRecords(search).length);
+      }
+    }),
+    { numRuns: 30 },
   );
 });
 

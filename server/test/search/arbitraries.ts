@@ -18,7 +18,7 @@ const day = fc
   .integer({ min: -3, max: 12 })
   .map((days) => Temporal.PlainDate.from('2027-03-26').add({ days }).toString());
 // Few distinct values, so that sort keys tie and limits fall exactly on values.
-const price = fc.constantFrom(139.21, 34_527.83, 46_037.11, 90_000, 135_000, 1_250_000);
+const price = fc.constantFrom(139.21, 34_527.83, 46_037.11, 49_999.99, 90_000, 90_000.01, 135_000, 1e6, 1_250_000);
 const area = fc.constantFrom(14, 82.5, 104, 1242);
 const offsetDegrees = fc.integer({ min: -20_000, max: 20_000 }).map((steps) => steps / 100_000);
 

@@ -71,6 +71,18 @@ test('a cached answer ends at the millisecond when the next sale does', async ()
   expect(await fetchTotals(reader)).toEqual({ list: 509, map: 509 });
 });
 
+test('the cached count of a price range follows a new price at once', async () => {
+  const { writer, reader, firstLot } = await startServerPair();
+  let priceMax = 1000;
+  const countCheapLots = async () =>
+    (await reader.call(searchProperties, { body: { filters: { price_max: priceMax++ } } })).total;
+  expect(await repeatUntilCached(countCheapLots)).toBe(0);
+
+  await writer.updateLot(firstLot.id, { starting_price_eur: 900 });
+
+  expect(await countCheapLots()).toBe(1);
+});
+
 test('a repeated key is computed once', async () => {
   const { getResult } = await createCacheContext();
   const compute = vi.fn(async () => 0);
