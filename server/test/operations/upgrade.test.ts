@@ -10,6 +10,7 @@ import { runAlerts } from '../../src/alerts/run-alerts.ts';
 import { createDatabase, createPool } from '../../src/db/database.ts';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/db/migrate.ts';
 import { createLogger } from '../../src/logger.ts';
+import { selectInbox } from '../../src/staff/inbox/select-inbox.ts';
 import { createTemporaryDirectory } from '../import/import-context.ts';
 import { createTestContext } from '../support/test-context.ts';
 import { createTestDatabase } from '../support/test-database.ts';
@@ -68,6 +69,16 @@ test('a session of release 1 can be refreshed and listed after an upgrade', asyn
   const session = await server.call(refreshSession, { body: { refresh_token: 'release-1-refresh' } });
   expect((await createUserClient(server.url, session).call(listSessions)).items).toMatchObject([
     { is_current: true, client: null, created_at: '2027-01-05T00:00:00.000Z' },
+  ]);
+});
+
+test('a request of release 1 is listed by the time of its last reply', async () => {
+  const { db } = await createReleasedDatabase();
+
+  await migrateDatabase(db);
+
+  expect(await selectInbox(db).execute()).toMatchObject([
+    { status: 'sent', last_message_at: '2027-01-12T00:00:00.000Z' },
   ]);
 });
 

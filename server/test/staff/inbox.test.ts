@@ -49,6 +49,20 @@ test('waiting requests are listed oldest first, with the contact', async () => {
   ]);
 });
 
+test("a user's later message moves the request behind those that have waited longer", async () => {
+  const { user, id, setTime, buildReply, listRequests } = await createRequestContext();
+  setTime('2027-02-15T08:01:00Z');
+  await user.call(sendContactRequest, { params: { id: randomUUID() }, body: { message: 'Una seconda domanda' } });
+
+  setTime('2027-02-15T08:02:00Z');
+  await user.call(sendContactReply, buildReply('Anche domenica'));
+
+  expect(await listRequests('sent')).toMatchObject([
+    { last_message_at: '2027-02-15T08:01:00.000Z' },
+    { id, last_message_at: '2027-02-15T08:02:00.000Z' },
+  ]);
+});
+
 test('a reply reaches the user once, however often it is sent', async () => {
   const { member, user, url, buildReply, waitForMail } = await createRequestContext();
   const reply = buildReply(REPLY);

@@ -14,8 +14,7 @@ import { enqueueMail } from '../../mail/mail-queue.ts';
 import { findReplies, insertReply } from '../../requests/replies.ts';
 import type { Services } from '../../services.ts';
 import { recordAudit } from '../audit/record-audit.ts';
-import { readPage } from '../read-page.ts';
-import { selectInbox } from './select-inbox.ts';
+import { readInboxPage, selectInbox } from './select-inbox.ts';
 
 type RequestTable = Tables['contact_request'];
 
@@ -50,17 +49,7 @@ export function registerInboxRoutes(api: Api, { db, queue }: Pick<Services, 'db'
     });
   }
 
-  api.route({
-    ...listInbox,
-    handler({ query }) {
-      const isOpen = query.status === 'sent' || query.status === 'in_progress';
-      const requests = selectInbox(db)
-        .where('status', '=', query.status)
-        .orderBy('last_message_at', isOpen ? 'asc' : 'desc')
-        .orderBy('id');
-      return readPage(requests, query);
-    },
-  });
+  api.route({ ...listInbox, handler: ({ query }) => readInboxPage(db, query) });
 
   api.route({ ...getConversation, handler: ({ params }) => readConversation(db, params.id) });
 
