@@ -56,6 +56,33 @@ test('lots with no case are suggested by town, price and day, but never within o
   expect((await member.call(listDuplicates)).total).toBe(2);
 });
 
+test.for([
+  ['no year', { case_code: '412' }, 1],
+  ['no lot number', { lot_number: '' }, 1],
+  ['another year', { case_code: '412/2021' }, 0],
+  ['another lot number', { lot_number: 2 }, 0],
+])('a lot of the same case number with %s is suggested only if it can be the same', async ([, fields, total]) => {
+  const { member, importLot } = await createStaffContext();
+  await importLot(createRow({ ...CASE, lot_number: 1 }));
+
+  await importLot(createRow({ ...CASE, lot_number: 1, auction_at: LATER_DAY, ...fields }), 'agency');
+
+  expect((await member.call(listDuplicates)).total).toBe(total);
+});
+
+test('lots with one price are suggested within a Rome day, also when the clocks change', async () => {
+  const { member, importLot } = await createStaffContext();
+  await importLot(createRow({ auction_at: '2027-10-30 23:59' }), 'previous-day');
+  await importLot(createRow({ auction_at: '2027-11-01 00:01' }), 'next-day');
+
+  const sameDayIds = [
+    await importLot(createRow({ auction_at: '2027-10-31 00:01' }), 'morning'),
+    await importLot(createRow({ auction_at: '2027-10-31 23:59' }), 'evening'),
+  ];
+
+  expect((await member.call(listDuplicates)).items).toMatchObject([{ id: sameDayIds.sort().join() }]);
+});
+
 test("the duplicate's link opens the merged lot, with one round and the facts of both", async () => {
   const { pair, mergePair, call } = await createPairContext();
 

@@ -10,21 +10,39 @@ import { getOffset } from '../read-page.ts';
  * part of their references may differ, and no source may list both for one day, which would make them two lots.
  */
 const LIKELY_PAIRS = sql<{ ids: string[] }>`
-  with similar_lots as (
-    -- Most cases give each of their lots another number, which rules out all of their pairs at once.
-    select array_agg(id) as lot_ids from property
-    where case_number is not null and deleted_at is null
-    group by town_code collate "C", case_number collate "C"
-    having count(*) > greatest(1, count(distinct lot_number))
+  with lot_reference as (
+    select town_code, case_number, count(*) as lot_count, case_year is null or lot_number is null as is_incomplete
+    from property where case_number is not null
+    group by town_code, case_number, case_year, lot_number
+  ),
+  sale_day as (
+    select day at time zone 'Europe/Rome' as day_start, (day + '1 day') at time zone 'Europe/Rome' as day_end
+    from (select min(auction_at), max(auction_at) from search_entry where is_live) live,
+      generate_series(get_rome_day(live.min)::timestamp, get_rome_day(live.max), '1 day') day
+  ),
+  similar_lots as materialized (
+    -- Most cases give each of their lots another reference, which rules out all of their pairs at once.
+    select array(
+      select id from property
+      where town_code = lot_reference.town_code and case_number = lot_reference.case_number and deleted_at is null
+    ) as lot_ids
+    from lot_reference group by town_code, case_number
+    having max(lot_count) > 1 or (count(*) > 1 and bool_or(is_incomplete))
     union all
-    select array_agg(property_id) from search_entry
-    where auction_at > (select min(auction_at) - interval '2 days' from search_entry where is_live)
-    group by starting_price_eur, town_code, get_rome_day(auction_at)
-    having count(*) > 1
+    -- One day's lots can be grouped in memory.
+    select same_price.lot_ids from sale_day cross join lateral (
+      select array_agg(property_id) as lot_ids from search_entry where auction_at >= day_start and auction_at < day_end
+      group by starting_price_eur, town_code having count(*) > 1
+    ) same_price
   ),
   candidate as materialized (
     select lot_id, other_id from similar_lots, unnest(lot_ids) lot_id, unnest(lot_ids) other_id
-    where lot_id <> other_id and exists (select from search_entry where is_live and property_id = lot_id)
+    where lot_id <> other_id and (select is_live from search_entry where property_id = lot_id)
+      -- A source that lists all of them for one day, such as a row of garages, rules out every pair.
+      and not exists (
+        select from auction where property_id = any(lot_ids) and first_run_id is not null
+        group by source_id, get_rome_day(auction_at) having count(distinct property_id) = cardinality(lot_ids)
+      )
   )
   select distinct array[least(lot_id, other_id), greatest(lot_id, other_id)] as ids
   from candidate
