@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { fetchPhotos } from '../../src/photos/fetch-photos.ts';
@@ -46,6 +47,21 @@ test('a photo is served upright as WebP in two sizes, without metadata, and cach
     expect(metadata).toMatchObject({ format: 'webp', ...size });
     expect(metadata.exif).toBeUndefined();
   }
+});
+
+test('the card of a very detailed photo stays under 40 KB', async () => {
+  const noise = createHash('shake256', { outputLength: 240 * 160 }).digest();
+  const detailedPhoto = await sharp(noise, { raw: { width: 240, height: 160, channels: 1 } })
+    .resize(480)
+    .png()
+    .toBuffer();
+  const { services, getLot, url } = await createPhotoContext((_request, response) => response.end(detailedPhoto));
+
+  await fetchPhotos(services, ALLOW_LOOPBACK);
+
+  const card = await (await fetch(url + (await getLot()).photos[0].replace('full', 'card'))).bytes();
+  expect(await sharp(card).metadata()).toMatchObject({ width: 480, height: 320 });
+  expect(card.length).toBeLessThanOrEqual(40_000);
 });
 
 test('a source URL is public only if it is https and its host is not listed', async () => {
