@@ -59,19 +59,22 @@ async function findRelatedPropertyIds({ trx, sourceId }: ImportContext, listings
     source_key,
     town_code: lot.town_code,
     case_number: lot.case_number,
+    case_year: lot.case_year,
   }));
   // Lateral look-ups use the indexes even while a first load makes the table statistics wrong.
   const { rows } = await sql<{ id: string }>`
     with listed as (
-      select * from json_to_recordset(${JSON.stringify(keys)}) listed (source_key text, town_code text, case_number text)
+      select * from json_to_recordset(${JSON.stringify(keys)})
+        listed (source_key text, town_code text, case_number text, case_year integer)
     )
     select related.id from listed cross join lateral (
       select property_id as id from auction where source_id = ${sourceId} and source_key = listed.source_key offset 0
     ) related
     union
-    select related.id from (select distinct town_code, case_number from listed) court_case cross join lateral (
+    select related.id from (select distinct town_code, case_number, case_year from listed) court_case cross join lateral (
       select id from property
       where town_code = court_case.town_code and case_number = court_case.case_number
+        and (case_year = court_case.case_year) is not false
         and ${sourceId} = any(array(select source_id from auction where property_id = property.id))
       offset 0
     ) related`.execute(trx);

@@ -33,7 +33,8 @@ async function compareStagedKeys({ trx, sourceId }: ImportContext): Promise<void
     left join (
       select source_key, count(*) as round_count, array_agg(listing_hash) as hashes,
         bool_or(property_id in (select id from property where deleted_at is not null)) as is_deleted
-      from auction where source_id = ${sql.lit(sourceId)} group by source_key
+      from auction where source_id = ${sql.lit(sourceId)} and source_key in (select source_key from staged_row)
+      group by source_key
     ) stored using (source_key)`.execute(trx);
 }
 
