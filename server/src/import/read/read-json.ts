@@ -7,7 +7,7 @@ import { readPvpRow } from './pvp-rows.ts';
 import { MAX_ROW_BYTES, readText } from './read-text.ts';
 import type { ReadContext, RowValues, SourceRow } from './source-row.ts';
 
-const MAX_NESTING_DEPTH = 3;
+const MAX_WRAPPER_DEPTH = 3;
 /** No parser reads deeper into a row, and copying a very deep one to a worker thread would overflow the stack. */
 const MAX_ROW_DEPTH = 6;
 /** Keys whose object describes where the lot is. Other nested objects, such as a custodian, have their own address. */
@@ -19,7 +19,7 @@ type NumberedRecord = [row: number, record: unknown];
 
 function listEntries(record: JsonObject, depth = 1): [string, unknown][] {
   return Object.entries(record).flatMap(([key, value]): [string, unknown][] =>
-    isJsonObject(value) && depth < MAX_NESTING_DEPTH && LOCATION_KEY.test(key)
+    isJsonObject(value) && depth < MAX_WRAPPER_DEPTH && LOCATION_KEY.test(key)
       ? listEntries(value, depth + 1)
       : [[key, value]],
   );
@@ -32,7 +32,7 @@ function omitNullSaleDates(entries: [string, unknown][]): [string, unknown][] {
 
 function findLists(value: unknown, depth = 0): unknown[][] {
   if (Array.isArray(value)) return value.some(isJsonObject) ? [value] : [];
-  return depth < MAX_NESTING_DEPTH
+  return depth < MAX_WRAPPER_DEPTH
     ? Object.values(toJsonObject(value)).flatMap((child) => findLists(child, depth + 1))
     : [];
 }
