@@ -123,7 +123,9 @@ async function runLoad(
     await trx.updateTable('source').set({ last_imported_at: now }).where('id', '=', source.id).execute();
   if (context.changedPropertyIds.size > 0) {
     onProgress?.({ stage: 'publishing', rowCount: context.changedPropertyIds.size });
-    if (isLargeChange(report)) await sql`analyze property, auction`.execute(trx);
+    // Publishing gets its parallel plan only with these statistics. Autovacuum collects the others.
+    if (isLargeChange(report))
+      await sql`analyze property (id, deleted_at), auction (property_id, is_duplicate)`.execute(trx);
     await publishCatalogueChanges(trx, [...context.changedPropertyIds], { now: getTime(), shouldAlert });
   }
   await options.beforeCommit?.(trx, runId);

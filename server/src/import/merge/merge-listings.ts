@@ -7,11 +7,13 @@ import { applyListing, createLot } from './apply-listing.ts';
 import { combineRepeats } from './combine-repeats.ts';
 import { linkLots } from './link-lots.ts';
 import { findLatestRound, type Lot, type Round } from './lot.ts';
-import { loadRelatedLots, saveListedRounds, saveProperties } from './lot-store.ts';
+import { serializeLots, type SerializedLots } from './save-lots.ts';
 
 interface ListingBatch {
   /** In the order of the load. All rows of one id, and of one case, belong in the same batch. */
   rows: LocatedListing[];
+  /** The stored lots that the rows can update or join. */
+  relatedLots: Lot[];
   listingHashes: Map<string, number>;
   /** Auctions that this load already put back on sale. */
   restoredAuctionIds: Set<string>;
@@ -71,17 +73,17 @@ function warnIfDateIgnored({ report }: ImportContext, lot: Lot, { source_key: id
   report.addWarning(createIssue('corrected_date_kept', { id, day }));
 }
 
-/** Merges listings into the catalogue, links new ids to their lots, and counts the result. */
-export async function mergeListings(
+/** Merges listings into their lots, links new ids to those, and counts the result. The caller saves it. */
+export function mergeListings(
   context: ImportContext,
-  { rows, listingHashes, restoredAuctionIds }: ListingBatch,
-): Promise<void> {
+  { rows, relatedLots, listingHashes, restoredAuctionIds }: ListingBatch,
+): SerializedLots {
   const { sourceId, now, report } = context;
   const clock = { instant: now.toISOString(), day: getRomeDay(now) };
   const repeatedRows = Map.groupBy(rows, (row) => `${row.fileIndex} ${row.listing.source_key}`);
   const listings = [...repeatedRows.values()].flatMap((repeats) => combineRepeats(repeats, clock, report));
 
-  const lots = await loadRelatedLots(context, listings);
+  const lots = [...relatedLots];
   const lotsByKey = new Map(
     lots.flatMap((lot) =>
       lot.rounds.filter((round) => round.sourceId === sourceId).map((round) => [round.sourceKey, lot]),
@@ -101,8 +103,7 @@ export async function mergeListings(
 
   const linkedLots = linkLots(lots, clock);
   const changedLots = linkedLots.filter((lot) => hasChanged(lot) || lot.rounds.some(hasChanged));
-  await saveProperties(context, changedLots);
-  await saveListedRounds(context, linkedLots, listingHashes);
   for (const lot of changedLots) context.changedPropertyIds.add(lot.id);
   for (const lot of linkedLots) countAuctions(context, lot, restoredAuctionIds);
+  return serializeLots(context, { lots: linkedLots, changedLots }, listingHashes);
 }

@@ -1,18 +1,28 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
 import type { ImportContext, LoadFile } from '../import-context.ts';
-import type { Listing } from '../listing.ts';
+import type { Listing, LocatedListing } from '../listing.ts';
+import { findRelatedPropertyIds, loadLots, type ListingKey } from './load-lots.ts';
+import type { Lot } from './lot.ts';
 import { mergeListings } from './merge-listings.ts';
+import { saveAuctions, saveProperties, type SerializedLots } from './save-lots.ts';
 
 /** Merging a batch blocks the event loop, so a larger one would delay the server's requests. */
-const KEYS_PER_BATCH = 400;
+export const KEYS_PER_BATCH = 400;
 /** Keeps a sum of row hashes exact as a JavaScript number. */
 const HASH_MODULUS = 2 ** 52;
 
-interface StagedListing {
+/** Both members are PostgreSQL array literals. */
+interface StagedBatch {
+  ordinals: string;
+  hashes: string;
+}
+
+interface StagedListing extends ListingKey {
   file_index: number;
   sheet: string | null;
   row_number: number;
-  source_key: string;
   listing: string;
   listing_hash: number;
 }
@@ -27,7 +37,7 @@ async function compareStagedKeys({ trx, sourceId }: ImportContext): Promise<void
     from (
       select source_key, array_agg(ordinal) filter (where listing_hash is not null) as ordinals,
         (sum(listing_hash) % ${sql.lit(HASH_MODULUS)})::bigint as listing_hash,
-        count(distinct sale_day) as day_count, coalesce(min(case_key), source_key) as batch_key
+        count(distinct sale_day) as day_count, coalesce(min(town_code || ' ' || case_number), source_key) as batch_key
       from staged_row where outcome = 'accepted' group by source_key
     ) staged
     left join (
@@ -51,7 +61,35 @@ async function countUnchangedKeys({ trx, report }: ImportContext, restoredAuctio
   }
 }
 
-/** Merges the staged ids whose rows changed, in batches that bound memory and never split a case. */
+/** Splits the ids whose rows changed into batches, which bound memory and never split a case. */
+async function listBatches(trx: Database): Promise<StagedBatch[]> {
+  const { rows } = await sql<StagedBatch>`
+    select array_agg(ordinal)::text as ordinals, array_agg(listing_hash)::text as hashes
+    from (
+      select ordinals, listing_hash, rank() over (order by batch_key collate "C") / ${KEYS_PER_BATCH} as batch_index
+      from staged_key where has_changed
+    ) changed, unnest(ordinals) ordinal
+    group by batch_index order by batch_index`.execute(trx);
+  return rows;
+}
+
+async function readBatch(trx: Database, { ordinals, hashes }: StagedBatch): Promise<StagedListing[]> {
+  const { rows } = await sql<StagedListing>`
+    select file_index, sheet, row_number, source_key, town_code, case_number, case_year, listing, batch.listing_hash
+    from unnest(${ordinals}::integer[], ${hashes}::bigint[]) batch (ordinal, listing_hash)
+    join staged_row using (ordinal) order by ordinal`.execute(trx);
+  return rows;
+}
+
+function parseListing(row: StagedListing, files: LoadFile[]): LocatedListing {
+  return {
+    listing: JSON.parse(row.listing) as Listing,
+    location: { file: files[row.file_index]?.name ?? '', sheet: row.sheet ?? undefined, row: row.row_number },
+    fileIndex: row.file_index,
+  };
+}
+
+/** Merges the staged ids whose rows changed. PostgreSQL saves the auctions of one batch while the next is merged. */
 export async function mergeStagedRows(
   context: ImportContext,
   files: LoadFile[],
@@ -60,30 +98,39 @@ export async function mergeStagedRows(
   const { trx } = context;
   await compareStagedKeys(context);
   await countUnchangedKeys(context, restoredAuctionIds);
-  const { rows: batches } = await sql<{ ordinals: string; hashes: string }>`
-    select array_agg(ordinal)::text as ordinals, array_agg(listing_hash)::text as hashes
-    from (
-      select ordinals, listing_hash, rank() over (order by batch_key collate "C") / ${KEYS_PER_BATCH} as batch_index
-      from staged_key where has_changed
-    ) changed, unnest(ordinals) ordinal
-    group by batch_index order by batch_index`.execute(trx);
+
+  /** A batch whose properties are saved, and whose auctions are not. */
+  let pendingLots: SerializedLots | undefined;
+  async function savePendingAuctions(): Promise<void> {
+    if (pendingLots) await saveAuctions(context, pendingLots);
+    pendingLots = undefined;
+  }
+
+  async function mergeBatch(stagedRows: StagedListing[], relatedLots: Lot[]): Promise<SerializedLots> {
+    // The pending statement needs turns of the event loop to be written to its socket.
+    await setImmediate();
+    const rows = stagedRows.map((row) => parseListing(row, files));
+    await setImmediate();
+    const listingHashes = new Map(stagedRows.map((row) => [row.source_key, row.listing_hash]));
+    return mergeListings(context, { rows, relatedLots, listingHashes, restoredAuctionIds });
+  }
 
   let rowCount = 0;
-  for (const { ordinals, hashes } of batches) {
-    const { rows } = await sql<StagedListing>`
-      select file_index, sheet, row_number, source_key, listing, batch.listing_hash
-      from unnest(${ordinals}::integer[], ${hashes}::bigint[]) batch (ordinal, listing_hash)
-      join staged_row using (ordinal) order by ordinal`.execute(trx);
-    await mergeListings(context, {
-      rows: rows.map((row) => ({
-        listing: JSON.parse(row.listing) as Listing,
-        location: { file: files[row.file_index]?.name ?? '', sheet: row.sheet ?? undefined, row: row.row_number },
-        fileIndex: row.file_index,
-      })),
-      listingHashes: new Map(rows.map((row) => [row.source_key, row.listing_hash])),
-      restoredAuctionIds,
-    });
+  for (const batch of await listBatches(trx)) {
+    const rows = await readBatch(trx, batch);
+    const relatedIds = await findRelatedPropertyIds(context, rows);
+    // Two batches can share a lot, which must be whole before it is loaded again.
+    if (relatedIds.some((id) => pendingLots?.propertyIds.has(id))) await savePendingAuctions();
+    const relatedLots = await loadLots(trx, relatedIds);
+
+    const tasks = [mergeBatch(rows, relatedLots), savePendingAuctions()] as const;
+    // If one fails, the other must end before the transaction is rolled back.
+    await Promise.allSettled(tasks);
+    const [mergedLots] = await Promise.all(tasks);
+    await saveProperties(context, mergedLots);
+    pendingLots = mergedLots;
     rowCount += rows.length;
     context.onProgress?.({ stage: 'merging', rowCount });
   }
+  await savePendingAuctions();
 }

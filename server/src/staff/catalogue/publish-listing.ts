@@ -6,7 +6,9 @@ import type { Database, Tables } from '../../db/database.ts';
 import { ProblemError } from '../../http/problem.ts';
 import type { ImportContext } from '../../import/import-context.ts';
 import type { Listing } from '../../import/listing.ts';
+import { findRelatedPropertyIds, loadLots } from '../../import/merge/load-lots.ts';
 import { mergeListings } from '../../import/merge/merge-listings.ts';
+import { saveAuctions, saveProperties } from '../../import/merge/save-lots.ts';
 import { inferFacts } from '../../import/normalize/infer-facts.ts';
 import { ReportBuilder } from '../../import/report-builder.ts';
 import type { Services } from '../../services.ts';
@@ -51,11 +53,15 @@ async function mergeListing(
     report: new ReportBuilder(),
     changedPropertyIds: new Set(),
   };
-  await mergeListings(context, {
+  const relatedIds = await findRelatedPropertyIds(context, [{ source_key: listing.source_key, ...listing.lot }]);
+  const lots = mergeListings(context, {
+    relatedLots: await loadLots(trx, relatedIds),
     rows: [{ listing, location: { file: '', row: 1 }, fileIndex: 0 }],
     listingHashes: new Map([[listing.source_key, MARKER_HASH]]),
     restoredAuctionIds: new Set(),
   });
+  await saveProperties(context, lots);
+  await saveAuctions(context, lots);
   return trx
     .updateTable('auction')
     .set({ listing_hash: null })
