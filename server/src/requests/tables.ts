@@ -1,5 +1,6 @@
 import type { ContactRequest } from '@aste/domain/api/contact-requests';
-import type { Generated } from 'kysely';
+import type { InboxItem } from '@aste/domain/api/staff/requests';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from '../db/column-types.ts';
 
 interface ContactRequestTable {
@@ -11,6 +12,10 @@ interface ContactRequestTable {
   status: Generated<ContactRequest['status']>;
   assignee_id: string | null;
   is_closed: Generated<boolean>;
+  inbox_status: GeneratedAlways<InboxItem['status']>;
+  /** A trigger on contact_reply sets it. */
+  last_reply_at: GeneratedAlways<string | null>;
+  last_message_at: GeneratedAlways<string>;
   created_at: Timestamp;
 }
 

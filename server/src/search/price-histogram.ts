@@ -14,19 +14,19 @@ interface PriceBucket {
   count: number;
 }
 
-/** Each multiple of the width has a bucket to itself, so a round price cuts no bucket from either side. */
+/** Each multiple of the width has a bucket to itself, so a range with round bounds holds only whole buckets. */
 async function readPriceHistogram(db: Database, scope: SearchScope): Promise<PriceBucket[]> {
   const position = sql`least(starting_price_eur, ${LAST_BUCKET_EUR}) / ${BUCKET_WIDTH_EUR}`;
   const { rows } = await sql<PriceBucket>`
     select min(starting_price_eur), max(starting_price_eur), count(*)
     from search_entry entry where ${buildScopeCondition(scope)}
-    group by floor(${position}) + ceil(${position})`.execute(db);
+    group by floor(${position}), ceil(${position})`.execute(db);
   return rows;
 }
 
 /**
- * Counts the matches of a price range from the cached histogram of the same search without it. Only the buckets that
- * the range cuts are read from the database. Returns undefined if there is no range, or that search is not frequent.
+ * Counts the matches of a price range from the cached histogram of the same search without it. A bucket that is only
+ * partly in the range is counted by the database. Returns undefined if there is no range, or no frequent search.
  */
 export async function countFromPriceHistogram(
   db: Database,

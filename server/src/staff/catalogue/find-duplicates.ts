@@ -5,38 +5,40 @@ import { findProperties } from '../../catalogue/find-properties.ts';
 import type { Database } from '../../db/database.ts';
 import { getOffset } from '../read-page.ts';
 
+/** Groups the lots of a case, unless each has a whole reference that differs from the others'. */
+const SAME_CASE_GROUPS = sql`
+  select array(
+    select id from property
+    where town_code = lot_reference.town_code and case_number = lot_reference.case_number and deleted_at is null
+  ) as lot_ids
+  from (
+    select town_code, case_number, count(*) as lot_count, case_year is null or lot_number is null as is_incomplete
+    from property where case_number is not null
+    group by town_code, case_number, case_year, lot_number
+  ) lot_reference
+  group by town_code, case_number
+  having max(lot_count) > 1 or (count(*) > 1 and bool_or(is_incomplete))`;
+
+/** Groups the lots with one town, price and sale day. Each day is grouped on its own, which fits in memory. */
+const SAME_PRICE_GROUPS = sql`
+  select lot_ids
+  from (select min(auction_at), max(auction_at) from search_entry where is_live) live
+  cross join generate_series(get_rome_day(live.min)::timestamp, get_rome_day(live.max), '1 day') day
+  cross join lateral (
+    select array_agg(property_id) as lot_ids from search_entry
+    where auction_at >= day at time zone 'Europe/Rome' and auction_at < (day + '1 day') at time zone 'Europe/Rome'
+    group by starting_price_eur, town_code having count(*) > 1
+  ) same_price`;
+
 /**
  * Pairs an upcoming lot with another in its town that has the same case, or the same price and sale day. No known
  * part of their references may differ, and no source may list both for one day, which would make them two lots.
  */
 const LIKELY_PAIRS = sql<{ ids: string[] }>`
-  with lot_reference as (
-    select town_code, case_number, count(*) as lot_count, case_year is null or lot_number is null as is_incomplete
-    from property where case_number is not null
-    group by town_code, case_number, case_year, lot_number
-  ),
-  sale_day as (
-    select day at time zone 'Europe/Rome' as day_start, (day + '1 day') at time zone 'Europe/Rome' as day_end
-    from (select min(auction_at), max(auction_at) from search_entry where is_live) live,
-      generate_series(get_rome_day(live.min)::timestamp, get_rome_day(live.max), '1 day') day
-  ),
-  similar_lots as materialized (
-    -- Most cases give each of their lots another reference, which rules out all of their pairs at once.
-    select array(
-      select id from property
-      where town_code = lot_reference.town_code and case_number = lot_reference.case_number and deleted_at is null
-    ) as lot_ids
-    from lot_reference group by town_code, case_number
-    having max(lot_count) > 1 or (count(*) > 1 and bool_or(is_incomplete))
-    union all
-    -- One day's lots can be grouped in memory.
-    select same_price.lot_ids from sale_day cross join lateral (
-      select array_agg(property_id) as lot_ids from search_entry where auction_at >= day_start and auction_at < day_end
-      group by starting_price_eur, town_code having count(*) > 1
-    ) same_price
-  ),
+  with similar_lots as materialized (${SAME_CASE_GROUPS} union all ${SAME_PRICE_GROUPS}),
   candidate as materialized (
     select lot_id, other_id from similar_lots, unnest(lot_ids) lot_id, unnest(lot_ids) other_id
+    -- With EXISTS, the planner would hash every upcoming lot to test these few.
     where lot_id <> other_id and (select is_live from search_entry where property_id = lot_id)
       -- A source that lists all of them for one day, such as a row of garages, rules out every pair.
       and not exists (
