@@ -1,14 +1,24 @@
 import { SUBTYPE_LABELS } from '@aste/domain/labels';
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
+import { deferIndexes } from '../db/defer-indexes.ts';
 
 const ENTRY_COLUMNS = sql`
   property_id, auction_id, auction_at, ends_at, created_at, starting_price_eur, lowest_offer_eur,
   appraisal_ratio, price_per_m2, is_live, is_redacted, stale_at, has_exact_position, lng, lat, location, mercator,
   region_code, province, town_code, category, subtype, occupancy, court, area_m2, is_whole_ownership, words`;
 
+export const MIN_BULK_LOAD_LOT_COUNT = 5000;
+
+async function isCatalogueEmpty(trx: Database): Promise<boolean> {
+  const { rows } = await sql`select from search_entry limit 1`.execute(trx);
+  return rows.length === 0;
+}
+
 /** Rewrites the search_entry rows of the given lots as of `now`. The caller holds the catalogue lock. */
 export async function rebuildSearchEntries(trx: Database, propertyIds: readonly string[], now: Date): Promise<void> {
+  // A bulk load makes searches wait, which is acceptable only while they have nothing to find.
+  const isBulkLoad = propertyIds.length >= MIN_BULK_LOAD_LOT_COUNT && (await isCatalogueEmpty(trx));
   await sql`delete from search_entry where property_id in (select unnest(${propertyIds}::uuid[]))`.execute(trx);
   // Stemming many descriptions is worth a parallel plan, which CREATE TABLE AS can have and INSERT cannot.
   await sql`set local max_parallel_workers_per_gather = 1`.execute(trx);
@@ -57,7 +67,9 @@ export async function rebuildSearchEntries(trx: Database, propertyIds: readonly 
         case when has_exact_position then exact_lat else town_lat end as lat
     ) public_position
     where property.id = any(${propertyIds}) and property.deleted_at is null`.execute(trx);
-  await sql`insert into search_entry (${ENTRY_COLUMNS}) select * from new_entry`.execute(trx);
+  const insertEntries = (): Promise<unknown> =>
+    sql`insert into search_entry (${ENTRY_COLUMNS}) select * from new_entry`.execute(trx);
+  await (isBulkLoad ? deferIndexes(trx, 'search_entry', insertEntries) : insertEntries());
   await sql`drop table new_entry`.execute(trx);
 }
 

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { searchProperties } from '@aste/domain/api/search';
 import { expect, test } from 'vitest';
+import { MIN_BULK_LOAD_LOT_COUNT } from '../../src/catalogue/search-entries.ts';
 import { KEYS_PER_BATCH } from '../../src/import/merge/merge-staged-rows.ts';
 import { MAIN_THREAD_ROW_COUNT, prepareBatches } from '../../src/import/prepare-batches.ts';
 import { createImportContext, createRow, createRows, PAST_DAY } from './import-context.ts';
@@ -95,4 +96,27 @@ test('a batch sees the round that the previous batch added to the same lot', asy
   await importRows([latestRound, ...FILLER_ROWS, { ...secondRound, area_m2: 70 }]);
 
   expect(await getLot('B')).toMatchObject({ area_m2: 90, auctions: { length: 3 } });
+});
+
+test('a bulk load of an empty catalogue leaves every index as it was', async () => {
+  const { importRows, services } = await createImportContext();
+  const listIndexes = async () =>
+    (await services.pool.query('select pg_get_indexdef(indexrelid), indisvalid from pg_index order by 1')).rows;
+  const indexes = await listIndexes();
+
+  await importRows(createRows(MIN_BULK_LOAD_LOT_COUNT));
+
+  expect(await listIndexes()).toEqual(indexes);
+});
+
+test('searches are answered during a large load that replaces every lot', async () => {
+  const { importRows, call } = await createImportContext();
+  await importRows([createRow({ starting_price_eur: 120_000 })]);
+  let page;
+
+  await importRows(createRows(MIN_BULK_LOAD_LOT_COUNT), {
+    beforeCommit: async () => (page = await call(searchProperties)),
+  });
+
+  expect(page.items).toMatchObject([{ starting_price_eur: 120_000 }]);
 });
