@@ -25,7 +25,7 @@ async function countByDay(db: Database, now: Date): Promise<Overview['days']> {
     and created_at < (day + 1)::timestamp at time zone 'Europe/Rome'`;
   const { rows } = await sql<Overview['days'][number]>`
     select to_char(day, 'YYYY-MM-DD') as day,
-      (select count(*) from search_entry where ${isOnDay}) as lot_count,
+      (select count(*) from property where deleted_at is null and ${isOnDay}) as lot_count,
       (select count(*) from contact_request where ${isOnDay}) as request_count
     from (select ${getRomeDay(now)}::date - age as day from generate_series(0, 29) age) days
     order by day`.execute(db);
