@@ -7,10 +7,7 @@ import type { Lot } from './lot.ts';
 
 export type ListingKey = Pick<Listing, 'source_key'> & Pick<LotFacts, 'town_code' | 'case_number' | 'case_year'>;
 
-/**
- * Returns the ids of the lots that listings can update or join: those of this source that have one of their ids, or
- * share a town and case with one. A lot whose auctions are not yet saved counts as one of this source.
- */
+/** Returns the ids of this source's lots that have one of the listings' ids, or share a town and case with one. */
 export async function findRelatedPropertyIds(
   { trx, sourceId }: ImportContext,
   listings: ListingKey[],
@@ -30,7 +27,7 @@ export async function findRelatedPropertyIds(
       select id from property
       where town_code = court_case.town_code and case_number = court_case.case_number
         and (case_year = court_case.case_year) is not false
-        and (select bool_or(source_id = ${sourceId}) from auction where property_id = property.id) is not false
+        and ${sourceId} = any(array(select source_id from auction where property_id = property.id))
       offset 0
     ) related`.execute(trx);
   return rows.map((row) => row.id);

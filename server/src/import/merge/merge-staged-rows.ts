@@ -6,7 +6,7 @@ import type { Listing, LocatedListing } from '../listing.ts';
 import { findRelatedPropertyIds, loadLots, type ListingKey } from './load-lots.ts';
 import type { Lot } from './lot.ts';
 import { mergeListings } from './merge-listings.ts';
-import { saveAuctions, saveProperties, type SerializedLots } from './save-lots.ts';
+import { saveLots, type SerializedLots } from './save-lots.ts';
 
 /** Merging a batch blocks the event loop, so a larger one would delay the server's requests. */
 export const KEYS_PER_BATCH = 400;
@@ -89,7 +89,14 @@ function parseListing(row: StagedListing, files: LoadFile[]): LocatedListing {
   };
 }
 
-/** Merges the staged ids whose rows changed. PostgreSQL saves the auctions of one batch while the next is merged. */
+/** True if `rows` can update or join one of `unsavedLots`. `relatedIds` are the lots that the database found for them. */
+function isAnyLotRelated(unsavedLots: Lot[], rows: ListingKey[], relatedIds: string[]): boolean {
+  const ids = new Set(relatedIds);
+  const cases = new Set(rows.map((row) => row.case_number && `${row.town_code} ${row.case_number}`));
+  return unsavedLots.some(({ id, facts }) => ids.has(id) || cases.has(`${facts.town_code} ${facts.case_number}`));
+}
+
+/** Merges the staged ids whose rows changed. PostgreSQL saves one batch while the next is merged. */
 export async function mergeStagedRows(
   context: ImportContext,
   files: LoadFile[],
@@ -99,10 +106,9 @@ export async function mergeStagedRows(
   await compareStagedKeys(context);
   await countUnchangedKeys(context, restoredAuctionIds);
 
-  /** A batch whose properties are saved, and whose auctions are not. */
   let pendingLots: SerializedLots | undefined;
-  async function savePendingAuctions(): Promise<void> {
-    if (pendingLots) await saveAuctions(context, pendingLots);
+  async function savePendingLots(): Promise<void> {
+    if (pendingLots) await saveLots(context, pendingLots);
     pendingLots = undefined;
   }
 
@@ -118,19 +124,19 @@ export async function mergeStagedRows(
   let rowCount = 0;
   for (const batch of await listBatches(trx)) {
     const rows = await readBatch(trx, batch);
-    const relatedIds = await findRelatedPropertyIds(context, rows);
-    // Two batches can share a lot, which must be whole before it is loaded again.
-    if (relatedIds.some((id) => pendingLots?.propertyIds.has(id))) await savePendingAuctions();
+    let relatedIds = await findRelatedPropertyIds(context, rows);
+    if (pendingLots && isAnyLotRelated(pendingLots.lots, rows, relatedIds)) {
+      await savePendingLots();
+      relatedIds = await findRelatedPropertyIds(context, rows);
+    }
     const relatedLots = await loadLots(trx, relatedIds);
 
-    const tasks = [mergeBatch(rows, relatedLots), savePendingAuctions()] as const;
+    const tasks = [mergeBatch(rows, relatedLots), savePendingLots()] as const;
     // If one fails, the other must end before the transaction is rolled back.
     await Promise.allSettled(tasks);
-    const [mergedLots] = await Promise.all(tasks);
-    await saveProperties(context, mergedLots);
-    pendingLots = mergedLots;
+    [pendingLots] = await Promise.all(tasks);
     rowCount += rows.length;
     context.onProgress?.({ stage: 'merging', rowCount });
   }
-  await savePendingAuctions();
+  await savePendingLots();
 }

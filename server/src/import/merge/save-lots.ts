@@ -1,14 +1,26 @@
 import { sql, type RawBuilder } from 'kysely';
+import { unnestRows } from '../../db/unnest-rows.ts';
 import type { ImportContext } from '../import-context.ts';
-import { LOT_COLUMNS, SALE_COLUMNS } from './fact-columns.ts';
+import { LOT_COLUMN_TYPES, LOT_COLUMNS, SALE_COLUMN_TYPES, SALE_COLUMNS } from './fact-columns.ts';
 import type { Lot } from './lot.ts';
+
+const PROPERTY_COLUMN_TYPES = { id: 'uuid', ...LOT_COLUMN_TYPES };
+const AUCTION_COLUMN_TYPES = {
+  id: 'uuid',
+  property_id: 'uuid',
+  source_key: 'text',
+  round_index: 'integer',
+  previous_days: 'text[]',
+  listing_hash: 'bigint',
+  ...SALE_COLUMN_TYPES,
+};
 
 /** The result of a merge, ready to send to the database. */
 export interface SerializedLots {
   /** Every lot that the merge saw, changed or not. */
-  propertyIds: Set<string>;
-  propertiesJson: string;
-  auctionsJson: string;
+  lots: Lot[];
+  propertyRows: RawBuilder<unknown>;
+  auctionRows: RawBuilder<unknown>;
   /** The rounds of the listed ids that the load did not list. */
   unlistedAuctionIds: string[];
 }
@@ -23,6 +35,7 @@ export function serializeLots(
   { lots, changedLots }: { lots: Lot[]; changedLots: Lot[] },
   listingHashes: Map<string, number>,
 ): SerializedLots {
+  const properties = changedLots.map((lot) => ({ id: lot.id, ...lot.facts }));
   const auctions = lots.flatMap((lot) =>
     lot.rounds
       .filter((round) => round.isListed)
@@ -40,37 +53,32 @@ export function serializeLots(
     .flatMap((lot) => lot.rounds)
     .filter((round) => !round.isListed && round.sourceId === sourceId && listingHashes.has(round.sourceKey));
   return {
-    propertyIds: new Set(lots.map((lot) => lot.id)),
-    propertiesJson: JSON.stringify(changedLots.map((lot) => ({ id: lot.id, ...lot.facts }))),
-    auctionsJson: JSON.stringify(auctions),
+    lots,
+    propertyRows: unnestRows(properties, PROPERTY_COLUMN_TYPES),
+    auctionRows: unnestRows(auctions, AUCTION_COLUMN_TYPES),
     unlistedAuctionIds: unlistedRounds.map((round) => round.id),
   };
 }
 
-export async function saveProperties(
-  { trx, now, photoHosts }: ImportContext,
-  { propertiesJson }: SerializedLots,
-): Promise<void> {
-  await sql`
-    insert into property (id, ${joinColumns(LOT_COLUMNS)}, photos, created_at, updated_at)
-    select id, ${joinColumns(LOT_COLUMNS)}, list_public_photos(source_photos, ${photoHosts}), ${now}, ${now}
-    from json_populate_recordset(null::property, ${propertiesJson})
-    on conflict (id) do update set
-      (${joinColumns(LOT_COLUMNS)}) = (${joinColumns(LOT_COLUMNS, 'excluded.')}),
-      photos = case when 'photos' = any(property.corrected_fields) then property.photos else excluded.photos end,
-      updated_at = excluded.updated_at`.execute(trx);
-}
-
-/** Call it after saveProperties. */
-export async function saveAuctions(
-  { trx, now, sourceId, runId }: ImportContext,
-  { auctionsJson, unlistedAuctionIds }: SerializedLots,
+/** One statement saves both tables, so PostgreSQL finishes it while the caller's thread is busy. */
+export async function saveLots(
+  { trx, now, sourceId, runId, photoHosts }: ImportContext,
+  { propertyRows, auctionRows, unlistedAuctionIds }: SerializedLots,
 ): Promise<void> {
   const updatedColumns = [...SALE_COLUMNS, 'previous_days', 'listing_hash'];
   await sql`
+    with saved_property as (
+      insert into property (id, ${joinColumns(LOT_COLUMNS)}, photos, created_at, updated_at)
+      select id, ${joinColumns(LOT_COLUMNS)}, list_public_photos(source_photos, ${photoHosts}), ${now}, ${now}
+      from ${propertyRows} merged
+      on conflict (id) do update set
+        (${joinColumns(LOT_COLUMNS)}) = (${joinColumns(LOT_COLUMNS, 'excluded.')}),
+        photos = case when 'photos' = any(property.corrected_fields) then property.photos else excluded.photos end,
+        updated_at = excluded.updated_at
+    )
     insert into auction (id, property_id, source_key, round_index, ${joinColumns(updatedColumns)}, source_id, first_run_id, status_changed_at)
     select id, property_id, source_key, round_index, ${joinColumns(updatedColumns)}, ${sourceId}, ${runId}, ${now}
-    from json_populate_recordset(null::auction, ${auctionsJson})
+    from ${auctionRows} merged
     on conflict (id) do update set
       (${joinColumns(updatedColumns)}) = (${joinColumns(updatedColumns, 'excluded.')}),
       status_changed_at = case when auction.status = excluded.status then auction.status_changed_at else ${now} end`.execute(

@@ -8,7 +8,7 @@ import type { ImportContext } from '../../import/import-context.ts';
 import type { Listing } from '../../import/listing.ts';
 import { findRelatedPropertyIds, loadLots } from '../../import/merge/load-lots.ts';
 import { mergeListings } from '../../import/merge/merge-listings.ts';
-import { saveAuctions, saveProperties } from '../../import/merge/save-lots.ts';
+import { saveLots } from '../../import/merge/save-lots.ts';
 import { inferFacts } from '../../import/normalize/infer-facts.ts';
 import { ReportBuilder } from '../../import/report-builder.ts';
 import type { Services } from '../../services.ts';
@@ -60,8 +60,7 @@ async function mergeListing(
     listingHashes: new Map([[listing.source_key, MARKER_HASH]]),
     restoredAuctionIds: new Set(),
   });
-  await saveProperties(context, lots);
-  await saveAuctions(context, lots);
+  await saveLots(context, lots);
   return trx
     .updateTable('auction')
     .set({ listing_hash: null })
