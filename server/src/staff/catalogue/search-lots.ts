@@ -9,6 +9,7 @@ import { buildCriteria } from '../../search/criteria.ts';
 import { buildMatchCondition, buildUpcomingCondition } from '../../search/match-condition.ts';
 import { getOffset } from '../read-page.ts';
 
+const MAX_SORTED_MATCH_COUNT = 10_000;
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/i;
 
 /** `text` is a lot's id or link, a source's id, or else the words of a public search. */
@@ -34,16 +35,18 @@ export async function searchLots(
 ): Promise<{ items: PropertySummary[]; total: number }> {
   const isUpcoming = buildUpcomingCondition(now);
   const isInPeriod = { all: sql`true`, upcoming: isUpcoming, past: sql`not ${isUpcoming}` }[query.period];
-  const matches = sql`from search_entry entry where ${isInPeriod} and ${await buildTextCondition(db, query.q ?? '')}`;
-  const { ids, total } = await db
-    .selectNoFrom([
-      sql<number>`(select count(*) ${matches})`.as('total'),
-      sql<string[]>`array(
-      select property_id ${matches}
-      order by created_at desc, property_id desc limit ${query.per_page} offset ${getOffset(query)}
-    )`.as('ids'),
-    ])
+  const matches = sql`
+    select property_id, created_at from search_entry entry
+    where ${isInPeriod} and ${await buildTextCondition(db, query.q ?? '')}`;
+  const { total } = await db
+    .selectNoFrom(sql<number>`(select count(*) from (${matches}) match)`.as('total'))
     .executeTakeFirstOrThrow();
+  // The planner overestimates a rare word, and would scan most of the date index for it. OFFSET 0 hides the order.
+  const candidates = total <= MAX_SORTED_MATCH_COUNT ? sql`${matches} offset 0` : matches;
+  const { rows } = await sql<{ property_id: string }>`
+    select property_id from (${candidates}) match
+    order by created_at desc, property_id desc limit ${query.per_page} offset ${getOffset(query)}`.execute(db);
+  const ids = rows.map((row) => row.property_id);
   const properties = await findProperties(db, ids);
   return { items: properties.toSorted((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id)), total };
 }
