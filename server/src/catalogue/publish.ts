@@ -4,7 +4,7 @@ import { buildUpcomingCondition } from '../search/match-condition.ts';
 import type { Services } from '../services.ts';
 import { rebuildSearchEntries, vacuumSearchEntries } from './search-entries.ts';
 
-/** Makes catalogue writers take turns. Call it first in a transaction that changes lots or auctions; readers never wait. */
+/** Makes catalogue writers take turns. Call it first in a transaction that changes lots or auctions. */
 export async function lockCatalogue(trx: Database): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('catalogue'))`.execute(trx);
 }
