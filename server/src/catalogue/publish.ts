@@ -40,6 +40,11 @@ async function hideDuplicateRounds(trx: Database, propertyIds: readonly string[]
     where auction.id = ranked.id`.execute(trx);
 }
 
+async function rebuildDerivedRows(trx: Database, propertyIds: readonly string[], now: Date): Promise<void> {
+  await rebuildSearchEntries(trx, propertyIds, now);
+  await sql`select update_likely_duplicates(${propertyIds})`.execute(trx);
+}
+
 /** Exposes changes to the given lots to searches and to the alert job. Call it last in the transaction that made them. */
 export async function publishCatalogueChanges(
   trx: Database,
@@ -52,7 +57,7 @@ export async function publishCatalogueChanges(
     from unnest(${propertyIds}::uuid[]) changed_id
     left join search_entry entry on entry.property_id = changed_id and ${buildUpcomingCondition(now)}`.execute(trx);
   await hideDuplicateRounds(trx, propertyIds);
-  await rebuildSearchEntries(trx, propertyIds, now);
+  await rebuildDerivedRows(trx, propertyIds, now);
 }
 
 /** Archives the sales that have ended, redacts the lots that left the market three months ago, and vacuums. */
@@ -61,7 +66,7 @@ export async function refreshStaleSearchEntries({ db, now }: Pick<Services, 'db'
     await lockCatalogue(trx);
     const { rows } = await sql<{ property_id: string }>`
       select property_id from search_entry where stale_at <= ${now()}`.execute(trx);
-    await rebuildSearchEntries(
+    await rebuildDerivedRows(
       trx,
       rows.map((row) => row.property_id),
       now(),

@@ -51,6 +51,7 @@ export interface StaffTables {
   import_upload: ImportUploadTable;
   mail_failure: { job_id: string; kind: string; failed_at: Timestamp };
   alert_run: { id: Generated<number>; finished_at: Timestamp; sent_count: number; failed_count: number };
+  likely_duplicate: { first_id: string; second_id: string };
   distinct_lot_pair: { first_id: string; second_id: string };
   property: { merged_into_id: string | null };
   auction: { is_duplicate: Generated<boolean> };

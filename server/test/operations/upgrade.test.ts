@@ -10,6 +10,7 @@ import { runAlerts } from '../../src/alerts/run-alerts.ts';
 import { createDatabase, createPool } from '../../src/db/database.ts';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/db/migrate.ts';
 import { createLogger } from '../../src/logger.ts';
+import { findDuplicates } from '../../src/staff/catalogue/find-duplicates.ts';
 import { selectInbox } from '../../src/staff/inbox/select-inbox.ts';
 import { createTemporaryDirectory } from '../import/import-context.ts';
 import { createTestContext } from '../support/test-context.ts';
@@ -80,6 +81,23 @@ test('a request of release 1 is listed by the time of its last reply', async () 
   expect(await selectInbox(db).execute()).toMatchObject([
     { status: 'sent', last_message_at: '2027-01-12T00:00:00.000Z' },
   ]);
+});
+
+test('the duplicates among the lots of release 1 are suggested right after an upgrade', async () => {
+  const { url, db } = await createReleasedDatabase();
+  await runStatement(
+    url,
+    `create temporary table lot_copy as table property;
+    create temporary table entry_copy as table search_entry;
+    update lot_copy set id = gen_random_uuid();
+    update entry_copy set property_id = (select id from lot_copy);
+    insert into property table lot_copy;
+    insert into search_entry table entry_copy`,
+  );
+
+  await migrateDatabase(db);
+
+  expect((await findDuplicates(db, { page: 1, per_page: 10 })).total).toBe(1);
 });
 
 test('a migration that fails halfway changes nothing', async () => {

@@ -83,6 +83,14 @@ test('lots with one price are suggested within a Rome day, also when the clocks 
   expect((await member.call(listDuplicates)).items).toMatchObject([{ id: sameDayIds.sort().join() }]);
 });
 
+test('a merged pair is no longer suggested', async () => {
+  const { member, mergePair } = await createPairContext();
+
+  await mergePair();
+
+  expect((await member.call(listDuplicates)).total).toBe(0);
+});
+
 test("the duplicate's link opens the merged lot, with one round and the facts of both", async () => {
   const { pair, mergePair, call } = await createPairContext();
 
