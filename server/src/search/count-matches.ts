@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { buildMatchCondition, groupPlaceCodes } from './match-condition.ts';
-import { buildScopeCondition, type SearchScope } from './search-scope.ts';
+import { buildScopeCondition, getEntryTable, type SearchScope } from './search-scope.ts';
 
 /** Splits a scope into disjoint parts, one for each level of its places, so that each is counted from one index. */
 function buildPartConditions(scope: SearchScope): RawBuilder<unknown>[] {
@@ -17,7 +17,7 @@ function buildPartConditions(scope: SearchScope): RawBuilder<unknown>[] {
 
 export async function countMatches(db: Database, scope: SearchScope): Promise<number> {
   const counts = buildPartConditions(scope).map(
-    (condition) => sql`(select count(*) from search_entry entry where ${condition})`,
+    (condition) => sql`(select count(*) from ${getEntryTable(scope)} where ${condition})`,
   );
   const { rows } = await sql<{ total: number }>`select ${sql.join(counts, sql` + `)} as total`.execute(db);
   return rows[0]?.total ?? 0;

@@ -8,7 +8,7 @@ import { restrictToBounds } from './criteria.ts';
 import { groupByBox, groupByCell } from './map-cells.ts';
 import { chooseCellSize } from './map-grid.ts';
 import type { CacheReader } from './search-cache.ts';
-import { buildScopeCondition, type SearchScope } from './search-scope.ts';
+import { buildScopeCondition, getEntryTable, type SearchScope } from './search-scope.ts';
 
 /** A viewport with smaller cells usually holds under 500 lots, and Italy has too many such cells to cache. */
 const MIN_CACHED_CELL_WIDTH_DEGREES = 1 / 8;
@@ -28,7 +28,7 @@ async function readLotPoints(db: Database, scope: SearchScope): Promise<string |
       select
         property_id as id, lat, lng, starting_price_eur, 1 as count, null as bbox,
         case when has_exact_position then 'exact' else 'town' end as position
-      from search_entry entry where ${buildScopeCondition(scope)} limit ${MAX_MAP_POINTS + 1}
+      from ${getEntryTable(scope)} where ${buildScopeCondition(scope)} limit ${MAX_MAP_POINTS + 1}
     ) point
     having count(*) <= ${MAX_MAP_POINTS}`.execute(db);
   return rows[0]?.json;

@@ -7,7 +7,7 @@ type CriterionName = keyof Criteria;
 /** Returns the SQL operand of a criterion, or undefined if the search is known not to use it. */
 type GetOperand = (name: CriterionName) => Sql | undefined;
 
-const PLACE_COLUMNS = ['region_code', 'province', 'town_code'] as const;
+export const PLACE_COLUMNS = ['region_code', 'province', 'town_code'] as const;
 type PlaceColumn = (typeof PLACE_COLUMNS)[number];
 
 /** Codes of different levels never collide: towns have six digits, regions two digits, and provinces two letters. */

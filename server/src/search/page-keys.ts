@@ -4,6 +4,7 @@ import { getPlaceColumn } from './match-condition.ts';
 import { countFromPriceHistogram } from './price-histogram.ts';
 import { readSegment, type ListQuery, type PageKey } from './read-segment.ts';
 import type { CacheReader } from './search-cache.ts';
+import { countFromTownCounts } from './town-counts.ts';
 
 /** Up to this many matches, sorting them all is cheaper than scanning the sort key's index for a page of them. */
 const MAX_SORTED_MATCH_COUNT = 500;
@@ -22,7 +23,10 @@ function canCountWhileSorting({ criteria, showPast, offset }: ListQuery): boolea
 }
 
 export async function readPageKeys(db: Database, cache: CacheReader, query: ListQuery): Promise<CountedKeys> {
-  let total = query.cursor?.total ?? (await countFromPriceHistogram(db, cache, query));
+  let total =
+    query.cursor?.total ??
+    (await countFromPriceHistogram(db, cache, query)) ??
+    (await countFromTownCounts(db, cache, query));
   if (total === undefined && canCountWhileSorting(query)) {
     const { keys, matchCount = 0 } = await readSegment(db, query, 'upcoming', { shouldSortAll: true });
     return { keys, total: matchCount };

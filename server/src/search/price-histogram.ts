@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import { countMatches } from './count-matches.ts';
 import type { CacheReader } from './search-cache.ts';
-import { buildScopeCondition, type SearchScope } from './search-scope.ts';
+import { buildScopeCondition, getEntryTable, type SearchScope } from './search-scope.ts';
 
 const BUCKET_WIDTH_EUR = 5000;
 const LAST_BUCKET_EUR = 1_000_000;
@@ -19,7 +19,7 @@ async function readPriceHistogram(db: Database, scope: SearchScope): Promise<Pri
   const position = sql`least(starting_price_eur, ${LAST_BUCKET_EUR}) / ${BUCKET_WIDTH_EUR}`;
   const { rows } = await sql<PriceBucket>`
     select min(starting_price_eur), max(starting_price_eur), count(*)
-    from search_entry entry where ${buildScopeCondition(scope)}
+    from ${getEntryTable(scope)} where ${buildScopeCondition(scope)}
     group by floor(${position}), ceil(${position})`.execute(db);
   return rows;
 }

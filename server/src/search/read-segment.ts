@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { Cursor } from './cursor.ts';
 import { buildMatchCondition, buildUpcomingCondition } from './match-condition.ts';
-import type { SearchScope } from './search-scope.ts';
+import { getEntryTable, type SearchScope } from './search-scope.ts';
 
 /** Results are the upcoming sales, followed by all other lots when show_past is on. */
 type Segment = Cursor['segment'];
@@ -63,7 +63,8 @@ export async function readSegment(
   }
 
   const matches = sql`
-    select property_id as id, ${sortKey} as key from search_entry entry where ${sql.join(conditions, sql` and `)}`;
+    select property_id as id, ${sortKey} as key from ${getEntryTable({ showPast: segment === 'past' })}
+    where ${sql.join(conditions, sql` and `)}`;
   // OFFSET 0 hides the order and the limit from the planning of the subquery.
   const candidates = shouldSortAll
     ? sql`select *, count(*) over () as match_count from (${matches} offset 0) match`

@@ -10,6 +10,11 @@ export interface SearchScope {
   asOf: Date;
 }
 
+/** Returns the table to search, as `entry`. A query is planned faster if it names the partition of upcoming sales. */
+export function getEntryTable({ showPast }: Pick<SearchScope, 'showPast'>): RawBuilder<unknown> {
+  return showPast ? sql`search_entry entry` : sql`search_entry_live entry`;
+}
+
 export function buildScopeCondition({ criteria, showPast, asOf }: SearchScope): RawBuilder<unknown> {
   const matchCondition = buildMatchCondition(criteria);
   return showPast ? matchCondition : sql`${matchCondition} and ${buildUpcomingCondition(asOf)}`;

@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { FREQUENT_REQUEST_COUNT } from '../../src/search/search-cache.ts';
 import { startTestServer } from '../support/test-server.ts';
-import { bboxArbitrary, lotArbitrary, NOW, searchArbitrary, TOWNS } from './arbitraries.ts';
+import { bboxArbitrary, lotArbitrary, NOW, placeArbitrary, searchArbitrary, TOWNS } from './arbitraries.ts';
 import { createRecord, matchesSearch, sortRecords } from './reference-search.ts';
 
 const sortArbitrary = fc.constantFrom(...SORTS);
@@ -80,6 +80,26 @@ test('the total of a price range stays exact once its search is frequent', async
       }
     }),
     { numRuns: 30 },
+  );
+});
+
+test('the total of several places, which may overlap, stays exact once its search is frequent', async () => {
+  const placeLists = fc.array(fc.array(placeArbitrary, { minLength: 2, maxLength: 5 }), {
+    minLength: 2 * FREQUENT_REQUEST_COUNT,
+    maxLength: 3 * FREQUENT_REQUEST_COUNT,
+  });
+
+  await fc.assert(
+    fc.asyncProperty(searchArbitrary, placeLists, async (baseSearch, lists) => {
+      for (const places of lists) {
+        const search = { ...baseSearch, filters: { ...baseSearch.filters, places } };
+
+        const { total } = await server.call(searchProperties, { body: search });
+
+        expect(total).toBe(findExpectedRecords(search).length);
+      }
+    }),
+    { numRuns: 50 },
   );
 });
 

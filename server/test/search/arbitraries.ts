@@ -63,7 +63,7 @@ function createRangeArbitrary(minField, maxField, value) {
   });
 }
 
-const place = town.chain(({ name, province, region }) =>
+export const placeArbitrary = town.chain(({ name, province, region }) =>
   fc.constantFrom({ level: 'city', name }, { level: 'province', name: province }, { level: 'region', name: region }),
 );
 const near = fc
@@ -71,7 +71,7 @@ const near = fc
   .map(([{ name, lng, lat }, radius_km]) => ({ name, lng, lat, radius_km }));
 
 const filterGroup = fc.oneof(
-  fc.record({ places: fc.array(place, { maxLength: 3 }), near }, { requiredKeys: [] }),
+  fc.record({ places: fc.array(placeArbitrary, { maxLength: 3 }), near }, { requiredKeys: [] }),
   fc.record({ categories: fc.subarray([...CATEGORIES]) }),
   fc.record({ subtypes: fc.array(subtype, { maxLength: 2 }) }),
   fc.record({ courts: fc.array(court, { maxLength: 2 }) }),

@@ -1,0 +1,39 @@
+import { sql } from 'kysely';
+import type { Database } from '../db/database.ts';
+import { PLACE_COLUMNS } from './match-condition.ts';
+import type { CacheReader } from './search-cache.ts';
+import { buildScopeCondition, getEntryTable, type SearchScope } from './search-scope.ts';
+
+/** The same object is listed under the codes of a town, of its province and of its region. */
+type TownCountsByCode = Record<string, { count: number }[]>;
+
+async function readTownCounts(db: Database, scope: SearchScope): Promise<TownCountsByCode> {
+  const columns = sql.raw(PLACE_COLUMNS.join());
+  const { rows } = await sql<{ codes: string[]; count: number }>`
+    select json_build_array(${columns}) as codes, count(*)
+    from ${getEntryTable(scope)} where ${buildScopeCondition(scope)} group by ${columns}`.execute(db);
+  const townCounts: TownCountsByCode = {};
+  for (const { codes, ...town } of rows) for (const code of codes) (townCounts[code] ??= []).push(town);
+  return townCounts;
+}
+
+/**
+ * Counts the matches in several places from the cached counts by town of the same search without them. Returns
+ * undefined if there are fewer than two places, or no frequent search.
+ */
+export async function countFromTownCounts(
+  db: Database,
+  cache: CacheReader,
+  scope: SearchScope,
+): Promise<number | undefined> {
+  const { place_codes: codes = [], ...criteria } = scope.criteria;
+  // A radius adds its lots to those of the places.
+  if (codes.length < 2 || criteria.near_point) return undefined;
+  const townCounts = await cache.getResultIfFrequent(['towns', criteria, scope.showPast], () =>
+    readTownCounts(db, { ...scope, criteria }),
+  );
+  if (!townCounts) return undefined;
+
+  const towns = new Set(codes.flatMap((code) => townCounts[code] ?? []));
+  return towns.values().reduce((total, town) => total + town.count, 0);
+}
