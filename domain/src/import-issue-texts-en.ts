@@ -2,7 +2,8 @@
 export const ENGLISH_ISSUE_TEXTS = {
   // The whole load is refused.
   file_unreadable: 'The file cannot be read ({{cause}})',
-  file_too_large: 'The file exceeds the limit of {{limit_mb}} MB for this format; split it, or save it as CSV',
+  file_too_large:
+    'The file exceeds the limit of {{limit_mb}} MB for this format; split it, or save it as CSV if it is not one',
   too_many_rows: 'The load exceeds the limit of {{limit}} rows; split it',
   row_too_long: 'The row exceeds 1 MB; check for a quotation mark that is never closed',
   unsupported_format: 'Files of type {{extension}} are not supported; save it as XLSX, CSV, JSON or JSON Lines',

@@ -2,7 +2,8 @@ import type { ENGLISH_ISSUE_TEXTS } from './import-issue-texts-en.ts';
 
 export const ITALIAN_ISSUE_TEXTS: typeof ENGLISH_ISSUE_TEXTS = {
   file_unreadable: 'Impossibile leggere il file ({{cause}})',
-  file_too_large: 'Il file supera il limite di {{limit_mb}} MB per questo formato; dividilo o salvalo come CSV',
+  file_too_large:
+    'Il file supera il limite di {{limit_mb}} MB per questo formato; dividilo o salvalo come CSV, se non lo è già',
   too_many_rows: 'Il caricamento supera il limite di {{limit}} righe; dividilo',
   row_too_long: 'La riga supera 1 MB; controlla che le virgolette siano chiuse',
   unsupported_format: 'I file {{extension}} non sono supportati; salvalo come XLSX, CSV, JSON o JSON Lines',
