@@ -55,7 +55,7 @@ begin
   ) lot_group (lot_ids)
   cross join lateral (
     with member as (
-      select id, court, case_number, case_year, lot_number, category,
+      select id, court, case_number, case_year, lot_number, category, id = any(property_ids) as is_given,
         (select is_live from search_entry where property_id = property.id),
         array(
           select source_id || ' ' || get_rome_day(auction_at) from auction
@@ -64,7 +64,8 @@ begin
       from property where id = any(lot_ids) and deleted_at is null
     )
     select lot.id, other.id from member lot join member other on lot.id < other.id
-    where (lot.is_live or other.is_live) and not lot.listed_days && other.listed_days
+    where (lot.is_given or other.is_given) and (lot.is_live or other.is_live)
+      and not lot.listed_days && other.listed_days
       and (lot.court, lot.case_number, lot.case_year, lot.lot_number, lot.category)
         = (other.court, other.case_number, other.case_year, other.lot_number, other.category) is not false
   ) pair

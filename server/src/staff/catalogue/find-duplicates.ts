@@ -5,20 +5,18 @@ import { findProperties } from '../../catalogue/find-properties.ts';
 import type { Database } from '../../db/database.ts';
 import { readPage } from '../read-page.ts';
 
-const IS_KEPT_APART = sql`exists (
-  select from distinct_lot_pair
-  where least(first_id, second_id) = likely_duplicate.first_id
-    and greatest(first_id, second_id) = likely_duplicate.second_id
-)`;
+const IS_NOT_KEPT_APART = sql<boolean>`
+  not exists (select from distinct_lot_pair where (first_id, second_id) = (pair.first_id, pair.second_id))
+  and not exists (select from distinct_lot_pair where (first_id, second_id) = (pair.second_id, pair.first_id))`;
 
 export async function findDuplicates(
   db: Database,
   query: PageQuery,
 ): Promise<{ items: DuplicatePair[]; total: number }> {
   const openPairs = db
-    .selectFrom('likely_duplicate')
+    .selectFrom('likely_duplicate as pair')
     .select(sql<string[]>`array[first_id, second_id]`.as('ids'))
-    .where(sql<boolean>`not ${IS_KEPT_APART}`)
+    .where(IS_NOT_KEPT_APART)
     .orderBy('first_id')
     .orderBy('second_id');
   const { items: pairs, total } = await readPage(openPairs, query);
