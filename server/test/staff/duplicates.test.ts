@@ -2,10 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { getProperty } from '@aste/domain/api/catalogue';
 import { sendContactRequest } from '@aste/domain/api/contact-requests';
 import { addFavourite, listFavourites, removeFavourite, updateFavourite } from '@aste/domain/api/favourites';
+import { saveSearch } from '@aste/domain/api/saved-searches';
 import { searchProperties } from '@aste/domain/api/search';
 import { keepLotsApart, listDuplicates, mergeLots } from '@aste/domain/api/staff/duplicates';
 import { listLots } from '@aste/domain/api/staff/lots';
 import { expect, test } from 'vitest';
+import { matchCatalogueChanges } from '../../src/alerts/match-changes.ts';
+import { runAlerts } from '../../src/alerts/run-alerts.ts';
+import { extractLotIds } from '../alerts/alert-context.ts';
 import { createRow, LATER_DAY, PAST_DAY } from '../import/import-context.ts';
 import { createStaffContext } from './staff-context.ts';
 
@@ -21,11 +25,12 @@ async function createPairContext() {
   return { ...context, pair, mergePair: () => context.member.call(mergeLots, { body: pair }) };
 }
 
-test('the same case in two sources is suggested until staff keep the lots apart', async () => {
+test.for([0, 1])('the same case in two sources is suggested until staff keep lot %i apart', async (index) => {
   const { member, pair } = await createPairContext();
+  const ids = Object.values(pair).sort();
   expect((await member.call(listDuplicates)).total).toBe(1);
 
-  await member.call(keepLotsApart, { body: pair });
+  await member.call(keepLotsApart, { body: { lot_id: ids[index], duplicate_id: ids[1 - index] } });
 
   expect((await member.call(listDuplicates)).total).toBe(0);
 });
@@ -114,6 +119,26 @@ test('a merge leaves one favourite to each user who saved either lot', async () 
 
   for (const user of users)
     expect((await user.call(listFavourites)).items).toMatchObject([{ property_id: pair.lot_id }]);
+});
+
+test.for([
+  ['the duplicate', 90_000],
+  ['both lots', 100_000],
+])('an unsent alert about %s announces the merged lot once', async ([, price_max]) => {
+  const { member, importLot, addUser, services, mailbox } = await createStaffContext();
+  const user = await addUser();
+  await user.call(saveSearch, { params: { id: randomUUID() }, body: { name: 'Monza', filters: { price_max } } });
+  const lot_id = await importLot(createRow(CASE));
+  const duplicate_id = await importLot(
+    { ...DUPLICATE_ROW, auction_at: LATER_DAY, starting_price_eur: 75_000 },
+    'agency',
+  );
+  await matchCatalogueChanges(services.db, services.now());
+
+  await member.call(mergeLots, { body: { lot_id, duplicate_id } });
+
+  await runAlerts(services, 0);
+  expect(mailbox.mails.flatMap(extractLotIds)).toEqual([lot_id]);
 });
 
 test("the duplicate's id edits the favourite of the merged lot", async () => {

@@ -52,6 +52,15 @@ async function copyRoundCorrections(trx: Database, from: StoredLot, to: StoredLo
   }
 }
 
+/** An index on property_id would slow the alert job, so the matches are found by one look-up for each saved search. */
+async function moveAlertMatches(trx: Database, lotId: string, duplicateId: string): Promise<void> {
+  await sql`
+    update alert_match moved set property_id = ${lotId}
+    where saved_search_id = any(array(select id from saved_search order by id)) and property_id = ${duplicateId}
+      and not exists (select from alert_match where saved_search_id = moved.saved_search_id and property_id = ${lotId})
+  `.execute(trx);
+}
+
 /** Moves everything that points at `duplicateId` to `lotId`, and deletes it. The caller holds the catalogue lock. */
 export async function mergeDuplicate(trx: Database, lotId: string, duplicateId: string, now: Date): Promise<void> {
   const lot = await readStoredLot(trx, lotId);
@@ -70,13 +79,11 @@ export async function mergeDuplicate(trx: Database, lotId: string, duplicateId: 
     .execute();
   for (const table of ['contact_request', 'catalogue_change'] as const)
     await trx.updateTable(table).set({ property_id: lotId }).where('property_id', '=', duplicateId).execute();
-  for (const [table, owner] of Object.entries({ favourite: 'user_id', alert_match: 'saved_search_id' })) {
-    await sql`
-      update ${sql.table(table)} set property_id = ${lotId}
-      where property_id = ${duplicateId}
-        and ${sql.ref(owner)} not in (select ${sql.ref(owner)} from ${sql.table(table)} where property_id = ${lotId})
-    `.execute(trx);
-  }
+  await sql`
+    update favourite set property_id = ${lotId}
+    where property_id = ${duplicateId}
+      and user_id not in (select user_id from favourite where property_id = ${lotId})`.execute(trx);
+  await moveAlertMatches(trx, lotId, duplicateId);
   await mergeFavouriteDetails(trx, lotId, duplicateId);
 
   await trx.updateTable('property').set({ updated_at: now }).where('id', '=', lotId).execute();
