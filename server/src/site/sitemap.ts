@@ -6,6 +6,8 @@ import type { Services } from '../services.ts';
 
 /** The limit of the sitemap protocol for one file. */
 const MAX_URLS_PER_FILE = 50_000;
+/** Each file lists one range of ids. They are random, so its size varies by a few hundred. */
+const MEAN_URLS_PER_FILE = 40_000;
 
 function renderSitemap(rootTag: string, entryTag: string, urls: string[]): string {
   return [
@@ -22,16 +24,24 @@ async function countUpcomingLots(db: Database, now: Date): Promise<number> {
   return rows[0]?.count ?? 0;
 }
 
+/** Returns the first and the last id in one of `rangeCount` equal ranges. */
+function getIdRange(index: number, rangeCount: number): string[] {
+  const getStart = (rangeIndex: number): bigint => (2n ** 128n * BigInt(rangeIndex)) / BigInt(rangeCount);
+  return [getStart(index), getStart(index + 1) - 1n].map((id) => id.toString(16).padStart(32, '0'));
+}
+
 /** /sitemap.xml lists the upcoming lots, or is an index of numbered files when they do not fit in one. */
 export function registerSitemapRoutes(
   app: FastifyInstance,
   { db, now, site }: Pick<Services, 'db' | 'now' | 'site'>,
-  urlsPerFile = MAX_URLS_PER_FILE,
+  urlsPerFile = MEAN_URLS_PER_FILE,
 ): void {
-  async function renderLotFile(fileIndex: number): Promise<string> {
+  async function renderLotFile(fileIndex: number, fileCount: number): Promise<string> {
+    const [firstId, lastId] = getIdRange(fileIndex, fileCount);
     const { rows } = await sql<{ property_id: string }>`
-      select property_id from search_entry entry where ${buildUpcomingCondition(now())}
-      order by property_id limit ${urlsPerFile} offset ${fileIndex * urlsPerFile}`.execute(db);
+      select property_id from search_entry entry
+      where ${buildUpcomingCondition(now())} and property_id between ${firstId} and ${lastId}
+      order by property_id limit ${MAX_URLS_PER_FILE}`.execute(db);
     const urls = rows.map((row) => `${site.public_url}/property/${row.property_id}`);
     return renderSitemap('urlset', 'url', urls);
   }
@@ -40,14 +50,18 @@ export function registerSitemapRoutes(
 
   app.get('/sitemap.xml', async (_request, reply) => {
     const fileCount = Math.ceil((await countUpcomingLots(db, now())) / urlsPerFile);
-    const fileUrls = Array.from({ length: fileCount }, (_, index) => `${site.public_url}/sitemap-${index}.xml`);
-    const sitemap = fileCount > 1 ? renderSitemap('sitemapindex', 'sitemap', fileUrls) : await renderLotFile(0);
+    const fileUrls = Array.from(
+      { length: fileCount },
+      (_, index) => `${site.public_url}/sitemap-${index}-of-${fileCount}.xml`,
+    );
+    const sitemap = fileCount > 1 ? renderSitemap('sitemapindex', 'sitemap', fileUrls) : await renderLotFile(0, 1);
     return reply.type('application/xml').send(sitemap);
   });
 
-  // The bound on the digits keeps the offset within PostgreSQL's integer range.
-  app.get<{ Params: { index: string } }>('/sitemap-:index(^\\d{1,4}).xml', async (request, reply) => {
-    const sitemap = await renderLotFile(Number(request.params.index));
-    return reply.type('application/xml').send(sitemap);
+  const filePath = '/sitemap-:index(^\\d{1,4})-of-:count(^\\d{1,4}).xml';
+  app.get<{ Params: { index: string; count: string } }>(filePath, async ({ params }, reply) => {
+    const [fileIndex, fileCount] = [Number(params.index), Number(params.count)];
+    if (fileIndex >= fileCount) return reply.callNotFound();
+    return reply.type('application/xml').send(await renderLotFile(fileIndex, fileCount));
   });
 }
