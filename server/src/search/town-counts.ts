@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
+import type { Criteria } from './criteria.ts';
 import { PLACE_COLUMNS } from './match-condition.ts';
 import type { CacheReader } from './search-cache.ts';
 import { buildScopeCondition, getEntryTable, type SearchScope } from './search-scope.ts';
@@ -17,9 +18,14 @@ async function readTownCounts(db: Database, scope: SearchScope): Promise<TownCou
   return townCounts;
 }
 
+/** The counts take a scan of the country and 2 MB of memory, so only the few searches that many users share get them. */
+function isCommonSearch({ categories = [], ...otherCriteria }: Criteria): boolean {
+  return categories.length <= 1 && Object.values<unknown>(otherCriteria).every((value) => value === undefined);
+}
+
 /**
- * Counts the matches in several places from the cached counts by town of the same search without them. Returns
- * undefined if there are fewer than two places, or no frequent search.
+ * Counts the upcoming sales in several places from the cached counts by town of the same search without them. Returns
+ * undefined for any other search, and until this one is frequent.
  */
 export async function countFromTownCounts(
   db: Database,
@@ -27,9 +33,8 @@ export async function countFromTownCounts(
   scope: SearchScope,
 ): Promise<number | undefined> {
   const { place_codes: codes = [], ...criteria } = scope.criteria;
-  // A radius adds its lots to those of the places.
-  if (codes.length < 2 || criteria.near_point) return undefined;
-  const townCounts = await cache.getResultIfFrequent(['towns', criteria, scope.showPast], () =>
+  if (codes.length < 2 || scope.showPast || !isCommonSearch(criteria)) return undefined;
+  const townCounts = await cache.getResultIfFrequent(['towns', criteria], () =>
     readTownCounts(db, { ...scope, criteria }),
   );
   if (!townCounts) return undefined;

@@ -84,13 +84,14 @@ test('the total of a price range stays exact once its search is frequent', async
 });
 
 test('the total of several places, which may overlap, stays exact once its search is frequent', async () => {
+  const categorySearch = fc.constantFrom([], ['land']).map((categories) => ({ filters: { categories } }));
   const placeLists = fc.array(fc.array(placeArbitrary, { minLength: 2, maxLength: 5 }), {
     minLength: 2 * FREQUENT_REQUEST_COUNT,
     maxLength: 3 * FREQUENT_REQUEST_COUNT,
   });
 
   await fc.assert(
-    fc.asyncProperty(searchArbitrary, placeLists, async (baseSearch, lists) => {
+    fc.asyncProperty(fc.oneof(searchArbitrary, categorySearch), placeLists, async (baseSearch, lists) => {
       for (const places of lists) {
         const search = { ...baseSearch, filters: { ...baseSearch.filters, places } };
 
