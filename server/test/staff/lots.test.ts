@@ -142,3 +142,26 @@ test('a lot is found by its town, case, source id or link', async () => {
   for (const q of ['lecco', '412/2023', 'K2', `${url}/property/${id}`])
     expect(await member.call(listLots, { querystring: { q } }), q).toMatchObject({ total: 1, items: [{ id }] });
 });
+
+test.for([
+  ['all', [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10]],
+  ['upcoming', [1, 2, 4, 5, 7, 8, 10]],
+  ['past', [0, 3, 6, 9]],
+])('the pages of %s lots list each once, newest first', async ([period, expectedIndexes]) => {
+  const { member, addLots } = await createStaffContext();
+  const lots = await addLots(
+    Array.from({ length: 11 }, (_, index) => ({
+      created_at: new Date(Date.UTC(2027, 0, 20 - index)),
+      status: index % 3 === 0 ? 'withdrawn' : 'scheduled',
+    })),
+  );
+
+  const pages = await Promise.all(
+    [1, 2, 3, 4, 5, 6, 7].map((page) => member.call(listLots, { querystring: { period, page, per_page: 2 } })),
+  );
+
+  expect(pages.flatMap(({ items }) => items.map(({ id }) => id))).toEqual(
+    expectedIndexes.map((index) => lots[index].id),
+  );
+  expect(new Set(pages.map(({ total }) => total))).toEqual(new Set([expectedIndexes.length]));
+});
