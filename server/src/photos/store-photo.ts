@@ -14,6 +14,9 @@ const SIZES = {
 /** JPEG, PNG, GIF, WebP and AVIF, in hexadecimal. sharp would also render SVG, and its own block list is process-wide. */
 const RASTER_SIGNATURE = /^(ffd8ff|89504e47|47494638|52494646.{8}57454250|0000.{4}6674797061766966)/;
 
+// Where MALLOC_ARENA_MAX is set, as in the start script, sharp would use every core for one image.
+sharp.concurrency(1);
+
 /** Lowers the quality of a very detailed image, such as one of foliage, until it fits in `maxBytes`. */
 async function encodeWebp(image: Sharp, quality: number, maxBytes: number): Promise<Buffer> {
   const webp = await image.webp({ quality }).toBuffer();
