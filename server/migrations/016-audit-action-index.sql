@@ -1,0 +1,1 @@
+create index on audit_entry (action, id);
